@@ -1,0 +1,45 @@
+import type { ProblemTable } from '../core/problems';
+
+export const attendanceProblems = {
+  session_cancelled: [409, 'This session was cancelled.', '휴강된 수업입니다.'],
+  left_roster: [
+    422,
+    'A child is no longer on this roster, so nothing was saved. Check the list and save again.',
+    '명단에 없는 학생이 있어 저장하지 않았습니다. 명단을 확인하고 다시 저장해 주세요.',
+  ],
+  child_repeated: [
+    422,
+    'A child is listed twice.',
+    '같은 학생이 두 번 들어 있습니다.',
+  ],
+  too_early_to_mark: [
+    422,
+    'A later day takes only riders and excused marks.',
+    '수업일 전에는 차량 탑승과 공결만 저장할 수 있습니다.',
+  ],
+  roster_clash: [
+    409,
+    'Someone else marked the same child, so nothing was saved.',
+    '다른 사람이 같은 학생의 출결을 바꿔 저장하지 않았습니다.',
+  ],
+  qr_unknown: [
+    404,
+    'This is not a HoopBell check-in code. Scan the one your coach is showing.',
+    '훕벨 출석 코드가 아닙니다. 코치가 보여 주는 코드를 스캔해 주세요.',
+  ],
+  qr_expired: [
+    409,
+    "This code is not valid now. Ask the coach for today's code.",
+    '지금은 사용할 수 없는 코드입니다. 코치에게 오늘의 코드를 요청해 주세요.',
+  ],
+  not_on_roster: [
+    404,
+    'Your child is not on the list for this class. Please ask the coach.',
+    '이 수업 명단에 자녀가 없습니다. 코치에게 문의해 주세요.',
+  ],
+  session_over: [
+    409,
+    'This class has ended and the coach has recorded attendance. Ask the coach to change it.',
+    '수업이 끝나 코치가 출결을 기록했습니다. 변경은 코치에게 문의해 주세요.',
+  ],
+} satisfies ProblemTable;

@@ -1,0 +1,52 @@
+import type { ProblemTable } from '../core/problems';
+
+const WRONG_CODE = [
+  'That code is wrong or has expired. Check it, or get a new one.',
+  '인증번호가 틀렸거나 만료되었습니다. 확인하거나 새로 받아 주세요.',
+] as const;
+
+export const authProblems = {
+  bad_identifier: [
+    422,
+    'Enter a mobile number like 010-1234-5678, or an e-mail.',
+    '휴대폰 번호(010-1234-5678) 또는 이메일을 입력해 주세요.',
+  ],
+  bad_code: [
+    422,
+    'Enter the six digits of the code.',
+    '인증번호 6자리를 입력해 주세요.',
+  ],
+  password_length: [
+    422,
+    'Use 8 to 128 characters.',
+    '8자 이상 128자 이하로 입력해 주세요.',
+  ],
+  password_common: [
+    422,
+    'That password is too common. Choose one that is harder to guess.',
+    '너무 흔한 비밀번호입니다. 추측하기 어려운 비밀번호를 입력해 주세요.',
+  ],
+  wrong_credentials: [
+    401,
+    'Those details do not match an account. Check them and try again.',
+    '입력한 정보와 일치하는 계정이 없습니다. 다시 확인해 주세요.',
+  ],
+  wrong_password: [
+    422,
+    'That is not your current password.',
+    '현재 비밀번호가 일치하지 않습니다.',
+  ],
+  wrong_code: [401, ...WRONG_CODE],
+  // For a signed-in caller, a 401 would mean that the sign-in has ended.
+  wrong_confirmation: [422, ...WRONG_CODE],
+  channel_unavailable: [
+    409,
+    'A code cannot be sent there. Please contact your branch.',
+    '인증번호를 보낼 수 없습니다. 지점에 문의해 주세요.',
+  ],
+  email_taken: [
+    409,
+    'Another account already uses this e-mail.',
+    '다른 계정에서 사용 중인 이메일입니다.',
+  ],
+} satisfies ProblemTable;

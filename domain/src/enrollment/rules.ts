@@ -1,0 +1,54 @@
+import { after, HOUR, type Instant, monthOf, shiftMonth } from '../core/dates';
+import { fold } from '../core/text';
+import { gradeIn, LAST_GRADE } from '../family/rules';
+import type { Child } from '../family/schemas';
+import type { Class } from './schemas';
+
+/** The statuses in which an enrollment takes up a seat. */
+export const SEATED = ['pending', 'active'] as const;
+
+/** How long an unpaid enrollment keeps its seat. */
+export const SEAT_HOLD_MS = 168 * HOUR;
+
+export const seatHeldUntil = (enrolledAt: Instant) =>
+  after(enrolledAt, SEAT_HOLD_MS);
+
+export const startMonths = (today: string) =>
+  [0, 1, 2].map(ahead => shiftMonth(monthOf(today), ahead));
+
+type Pupil = Pick<Child, 'gender' | 'district' | 'grade' | 'schoolYear'>;
+type Intake = Pick<
+  Class,
+  'type' | 'gender' | 'district' | 'gradeMin' | 'gradeMax'
+>;
+
+/** Why a class does not suit a child in a month, or null when it does. Seats are judged apart. */
+export function mismatch(child: Pupil, intake: Intake, month: string) {
+  const grade = gradeIn(child, month);
+  if (grade > LAST_GRADE) return 'graduated';
+  if (intake.type === 'private') return null;
+  if (grade < intake.gradeMin || grade > intake.gradeMax) return 'wrong_grade';
+  if (intake.gender !== 'mixed' && intake.gender !== child.gender)
+    return 'wrong_gender';
+  if (
+    intake.type === 'team' &&
+    fold(intake.district ?? '') !== fold(child.district)
+  )
+    return 'wrong_district';
+  return null;
+}
+
+/** Why a child cannot enroll, or null when they can. */
+export function enrollmentBar(
+  child: Pupil,
+  offer: Intake & Pick<Class, 'seatsLeft'>,
+  month: string,
+  alreadySeated: boolean,
+) {
+  if (alreadySeated) return 'already_enrolled';
+  return (
+    mismatch(child, offer, month) ?? (offer.seatsLeft > 0 ? null : 'class_full')
+  );
+}
+
+export type EnrollmentBar = NonNullable<ReturnType<typeof enrollmentBar>>;

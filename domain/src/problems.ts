@@ -1,0 +1,112 @@
+import type * as z from 'zod';
+import { attendanceProblems } from './attendance/problems';
+import { authProblems } from './auth/problems';
+import type { Language } from './core/language';
+import { coreProblems } from './core/problems';
+import { enrollmentProblems } from './enrollment/problems';
+import { familyProblems } from './family/problems';
+import { tuitionProblems } from './tuition/problems';
+
+const problems = {
+  ...coreProblems,
+  ...attendanceProblems,
+  ...authProblems,
+  ...enrollmentProblems,
+  ...familyProblems,
+  ...tuitionProblems,
+};
+
+export type ProblemCode = keyof typeof problems;
+type Values = Record<string, string | number>;
+
+export const isProblemCode = (text: string): text is ProblemCode =>
+  Object.hasOwn(problems, text);
+
+export function problemText(
+  code: ProblemCode,
+  language: Language,
+  values: Values = {},
+) {
+  const [, english, korean] = problems[code];
+  return (language === 'ko' ? korean : english).replace(
+    /\{(\w+)\}/g,
+    (_, name: string) => String(values[name] ?? ''),
+  );
+}
+
+/** The body of every error answer. */
+export interface ProblemBody {
+  code: ProblemCode;
+  message: string;
+  /** A message for each refused field, by its dotted path. */
+  fields?: Record<string, string>;
+  /** Seconds until a throttled call may be tried again. */
+  retryAfter?: number;
+  details?: unknown;
+}
+
+interface Particulars {
+  values?: Values;
+  fields?: Record<string, ProblemCode>;
+  retryAfter?: number;
+  details?: unknown;
+}
+
+/** A refusal that the person can be told about. */
+export class Problem extends Error {
+  readonly code: ProblemCode;
+  readonly status: number;
+  readonly particulars: Particulars;
+
+  constructor(code: ProblemCode, particulars: Particulars = {}) {
+    super(code);
+    this.code = code;
+    this.status = problems[code][0];
+    this.particulars = particulars;
+  }
+
+  /** A refusal that a form shows beside one field. */
+  static at(path: string, code: ProblemCode, values?: Values) {
+    return new Problem(code, { fields: { [path]: code }, values });
+  }
+
+  body(language: Language): ProblemBody {
+    const { values, fields, ...rest } = this.particulars;
+    const say = (code: ProblemCode) => problemText(code, language, values);
+    return {
+      code: this.code,
+      message: say(this.code),
+      fields:
+        fields &&
+        Object.fromEntries(
+          Object.entries(fields).map(([path, code]) => [path, say(code)]),
+        ),
+      ...rest,
+    };
+  }
+}
+
+/** Gives a problem code to the issues whose schema names none. */
+export const issueCodes = {
+  error: (issue: z.core.$ZodRawIssue): ProblemCode =>
+    issue.input === undefined || issue.input === '' ? 'required' : 'invalid',
+};
+
+export function parseInput<S extends z.ZodType>(
+  schema: S,
+  input: unknown,
+): z.output<S> {
+  const result = schema.safeParse(input, issueCodes);
+  if (result.success) return result.data;
+  const fields: Record<string, ProblemCode> = {};
+  for (const { path, message } of result.error.issues) {
+    fields[path.join('.')] ??= isProblemCode(message) ? message : 'invalid';
+  }
+  throw new Problem('invalid_input', { fields });
+}
+
+/** The record, or a 404 that does not tell "missing" from "not yours". */
+export function found<T>(record: T | undefined | null): T {
+  if (record === undefined || record === null) throw new Problem('not_found');
+  return record;
+}
