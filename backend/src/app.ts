@@ -1,0 +1,35 @@
+import { Problem, SERVER_TIME_HEADER } from '@hoopbell/domain';
+import express, { type Router } from 'express';
+import helmet from 'helmet';
+import type { Context } from './context';
+import { answerErrors } from './middleware/errors';
+import { routes } from './routes';
+import type { Settings } from './settings';
+
+/** Twice the largest honest body, a save of a full roster. */
+const BODY_LIMIT = '64kb';
+
+export function createApp(
+  context: Context,
+  settings: Settings,
+  extraRoutes?: Router,
+) {
+  const app = express();
+  app.set('trust proxy', settings.TRUSTED_PROXIES ?? false);
+  app.set('etag', false);
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    // Answers are personal, so neither a proxy nor the phone's HTTP cache may keep them.
+    response.setHeader('cache-control', 'no-store');
+    response.setHeader(SERVER_TIME_HEADER, context.clock.now().toISOString());
+    next();
+  });
+  app.use(express.json({ limit: BODY_LIMIT }));
+  for (const route of routes) route.mount(app, context);
+  if (extraRoutes) app.use(extraRoutes);
+  app.use(() => {
+    throw new Problem('not_found');
+  });
+  app.use(answerErrors(context.log));
+  return app;
+}

@@ -1,0 +1,25 @@
+import type { Context } from '../context';
+import { scheduleSessions } from '../services/attendance/schedule';
+import { forgetExpired } from '../services/auth/devices';
+
+/**
+ * Each step asks what is due by the clock. It is safe to repeat and to run on two
+ * servers at once, and a long one stops early when `stopping` is aborted.
+ */
+const steps: ((context: Context, stopping?: AbortSignal) => Promise<void>)[] = [
+  scheduleSessions,
+  forgetExpired,
+];
+
+/** Does all the work that is due. A failing step does not hold up the rest. */
+export async function sweep(context: Context, stopping?: AbortSignal) {
+  const faults: unknown[] = [];
+  for (const step of steps) {
+    if (stopping?.aborted) return;
+    await step(context, stopping).catch((err: unknown) => {
+      context.log.error({ err, step: step.name }, 'sweep step failed');
+      faults.push(err);
+    });
+  }
+  if (faults.length > 0) throw faults[0];
+}

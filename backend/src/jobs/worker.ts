@@ -1,0 +1,50 @@
+import { run, type TaskList } from 'graphile-worker';
+import type pg from 'pg';
+import type { Context } from '../context';
+import { sendCode } from '../services/auth/sendCode';
+import { pushNotices, sendNotice } from '../services/notices/deliver';
+import { enqueue, type Payloads } from './enqueue';
+import { workerLogger } from './logger';
+import { sweep } from './sweep';
+
+/** Enough that a long sweep never holds up a sign-in code. */
+const CONCURRENCY = 4;
+
+export async function startWorker(
+  context: Context,
+  pool: pg.Pool,
+  sweeps: boolean,
+) {
+  const stopping = new AbortController();
+  let sweeping = false;
+
+  const tasks: {
+    [T in keyof Payloads]: (payload: Payloads[T]) => Promise<void>;
+  } = {
+    async sweep() {
+      if (sweeping) return;
+      sweeping = true;
+      await sweep(context, stopping.signal).finally(() => (sweeping = false));
+    },
+    sendCode: payload => sendCode(context, payload),
+    pushNotices: payload => pushNotices(context, payload),
+    sendNotice: payload => sendNotice(context, payload),
+  };
+
+  const runner = await run({
+    pgPool: pool,
+    taskList: tasks as TaskList,
+    crontab: sweeps ? '* * * * * sweep ?max=1' : '#',
+    concurrency: CONCURRENCY,
+    noHandleSignals: true,
+    logger: workerLogger(context.log),
+  });
+  if (sweeps) await enqueue(context.db, 'sweep', {});
+
+  return {
+    stop() {
+      stopping.abort();
+      return runner.stop();
+    },
+  };
+}

@@ -1,0 +1,6 @@
+/** The source of all business time. */
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };

@@ -1,0 +1,35 @@
+import type { ServerEvent } from '@hoopbell/domain';
+import { sql } from 'kysely';
+import type { Db } from '../db/connect';
+
+export const LIVE_CHANNEL = 'live';
+
+export const topic = {
+  user: (parentId: string) => `user:${parentId}`,
+  device: (deviceId: string) => `device:${deviceId}`,
+  staff: (branchId: string) => `staff:${branchId}`,
+};
+
+/** What crosses between servers. Without an event, it closes the topics' sockets. */
+export interface Broadcast {
+  topics: string[];
+  event?: ServerEvent;
+}
+
+/** Keeps a broadcast under the 8,000 bytes that NOTIFY carries. */
+const TOPICS_PER_BROADCAST = 60;
+
+/** Sends an event to the topics' sockets, on every server, when the transaction commits. */
+export async function publish(trx: Db, topics: string[], event: ServerEvent) {
+  const payloads: string[] = [];
+  for (let start = 0; start < topics.length; start += TOPICS_PER_BROADCAST) {
+    const broadcast: Broadcast = {
+      topics: topics.slice(start, start + TOPICS_PER_BROADCAST),
+      event,
+    };
+    payloads.push(JSON.stringify(broadcast));
+  }
+  await sql`select pg_notify(${LIVE_CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(
+    trx,
+  );
+}

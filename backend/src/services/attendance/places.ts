@@ -1,0 +1,90 @@
+import {
+  endOf,
+  type Enrollment,
+  firstDayOf,
+  progressOf,
+  seoulDay,
+  shiftDay,
+  startOf,
+} from '@hoopbell/domain';
+import { sql } from 'kysely';
+import type { Db } from '../../db/connect';
+import { lock } from '../../db/locks';
+import { loadRoster } from './roster';
+
+// What joining and leaving a class do to rosters. None of it changes a past one.
+
+type Seat = Pick<Enrollment, 'childId' | 'classId'>;
+
+const sessionToday = (trx: Db, classId: string, now: Date) =>
+  trx
+    .selectFrom('sessions')
+    .selectAll()
+    .where('classId', '=', classId)
+    .where('date', '=', seoulDay(now))
+    .executeTakeFirst();
+
+/** The first day on which a new enrollment puts the child on the roster. */
+export async function firstRosterDay(
+  trx: Db,
+  { childId, classId, startMonth }: Seat & { startMonth: string },
+  now: Date,
+) {
+  const today = seoulDay(now);
+  if (firstDayOf(startMonth) > today) return firstDayOf(startMonth);
+  const session = await sessionToday(trx, classId, now);
+  if (!session) return today;
+  const listedAlready = await trx
+    .selectFrom('places')
+    .select('childId')
+    .where('sessionId', '=', session.id)
+    .where('childId', '=', childId)
+    .where('makeup', 'is', false)
+    .executeTakeFirst();
+  const closed = session.status === 'done' && now >= endOf(session);
+  return listedAlready || closed ? shiftDay(today, 1) : today;
+}
+
+/** The last roster day of a child who leaves now: today only if today's class has begun for them. */
+export async function lastRosterDay(
+  trx: Db,
+  { childId, classId }: Seat,
+  now: Date,
+) {
+  const today = seoulDay(now);
+  const session = await sessionToday(trx, classId, now);
+  if (!session) return shiftDay(today, -1);
+  await lock(trx, { sessions: session.id });
+  const marked = await trx
+    .selectFrom('attendance')
+    .select('id')
+    .where('sessionId', '=', session.id)
+    .where('childId', '=', childId)
+    .where('status', 'is not', null)
+    .executeTakeFirst();
+  return marked || now >= startOf(session) ? today : shiftDay(today, -1);
+}
+
+/** Drops a child's shuttle ticks and advance marks at coming sessions where they have lost their place. */
+export async function releaseLostPlaces(trx: Db, childId: string, now: Date) {
+  await sql`
+    delete from attendance a using sessions s
+    where s.id = a.session_id and a.child_id = ${childId} and s.date >= ${seoulDay(now)}
+      and not exists (select from places p where p.session_id = s.id and p.child_id = ${childId})`.execute(
+    trx,
+  );
+}
+
+/** Keeps today's session "done" exactly when everyone is marked, after its roster has changed. */
+export async function refreshProgress(trx: Db, classId: string, now: Date) {
+  const session = await sessionToday(trx, classId, now);
+  if (!session) return;
+  await lock(trx, { sessions: session.id });
+  const { items } = await loadRoster(trx, session.id);
+  await trx
+    .updateTable('sessions')
+    .set({ status: progressOf(items, session.date, seoulDay(now)) })
+    .where('id', '=', session.id)
+    .where('status', '<>', 'cancelled')
+    .execute();
+}

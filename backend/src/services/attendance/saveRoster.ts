@@ -1,0 +1,92 @@
+import {
+  type attendanceApi,
+  byChild,
+  type Clash,
+  mergeSave,
+  type Parsed,
+  Problem,
+  type RosterRow,
+  seoulDay,
+} from '@hoopbell/domain';
+import type { CallerContext } from '../../context';
+import type { Db } from '../../db/connect';
+import { lock } from '../../db/locks';
+import { transaction } from '../../db/transaction';
+import { plainHash } from '../auth/hashes';
+import { record } from './record';
+import { readRoster } from './roster';
+
+async function isRepeat(
+  { caller, idempotencyKey }: CallerContext,
+  trx: Db,
+  sessionId: string,
+  requestHash: string,
+) {
+  if (!idempotencyKey) return false;
+  const earlier = await trx
+    .selectFrom('rosterEvents')
+    .select('requestHash')
+    .where('sessionId', '=', sessionId)
+    .where('actorId', '=', caller.id)
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+  if (earlier && earlier.requestHash !== requestHash)
+    throw new Problem('key_reused');
+  return Boolean(earlier);
+}
+
+async function explain(
+  trx: Db,
+  sessionId: string,
+  clashes: { row: RosterRow; mine: Clash['mine'] }[],
+): Promise<Clash[]> {
+  const marks = byChild(
+    await trx
+      .selectFrom('attendance')
+      .leftJoin('parents', 'parents.id', 'markedBy')
+      .select(['childId', 'parents.name as by', 'markedAt as at', 'method'])
+      .where('sessionId', '=', sessionId)
+      .execute(),
+  );
+  return clashes.map(({ row: { childId, name, status }, mine }) => ({
+    childId,
+    name,
+    mine,
+    theirs: status,
+    by: null,
+    at: null,
+    method: null,
+    ...marks.get(childId),
+  }));
+}
+
+export const saveRoster = (
+  context: CallerContext,
+  { id, changes }: Parsed<typeof attendanceApi.saveRoster>,
+) =>
+  transaction(context.db, async trx => {
+    const { caller, clock, idempotencyKey } = context;
+    await lock(trx, { sessions: id });
+    const roster = await readRoster({ db: trx, caller }, { id });
+
+    // A repeat writes nothing, so it cannot undo what a colleague has corrected since.
+    const requestHash = plainHash(JSON.stringify(changes));
+    if (await isRepeat(context, trx, id, requestHash)) return roster;
+
+    const { effective, clashes } = mergeSave(
+      roster.session,
+      roster.items,
+      changes,
+      seoulDay(clock.now()),
+    );
+    if (clashes.length > 0)
+      throw new Problem('roster_clash', {
+        details: await explain(trx, id, clashes),
+      });
+    return record(context, trx, roster, {
+      method: 'manual',
+      changes: effective,
+      idempotencyKey,
+      requestHash,
+    });
+  });

@@ -1,0 +1,61 @@
+import { type NoticeContent, wordNotice } from '@hoopbell/domain';
+import type { Context } from '../../context';
+import { enqueue, type Payloads } from '../../jobs/enqueue';
+import { confirmedDestinationsOf, sendTo } from '../auth/channels';
+
+async function wordedNotices({ db }: Context, ids: number[]) {
+  const rows = await db
+    .selectFrom('notices')
+    .innerJoin('parents', 'parents.id', 'parentId')
+    .select([
+      'notices.id',
+      'parentId',
+      'kind',
+      'data',
+      'language',
+      'phone',
+      'email',
+      'phoneConfirmed',
+      'emailConfirmed',
+    ])
+    .where(eb => eb('notices.id', '=', eb.fn.any(eb.val(ids))))
+    .orderBy('notices.id')
+    .execute();
+  return rows.map(row => ({
+    ...row,
+    message: wordNotice(row as NoticeContent, row.language),
+  }));
+}
+
+export async function pushNotices(
+  context: Context,
+  { noticeIds }: Payloads['pushNotices'],
+) {
+  for (const { id, parentId, message } of await wordedNotices(
+    context,
+    noticeIds,
+  )) {
+    try {
+      await context.push?.notify(parentId, message);
+    } catch (error) {
+      if (noticeIds.length === 1) throw error;
+      // Tried again on its own, so that the others are not pushed twice.
+      await enqueue(context.db, 'pushNotices', { noticeIds: [id] });
+    }
+  }
+}
+
+export async function sendNotice(
+  context: Context,
+  { noticeId, channel }: Payloads['sendNotice'],
+) {
+  const [notice] = await wordedNotices(context, [noticeId]);
+  const destination =
+    notice &&
+    confirmedDestinationsOf(context, notice).find(
+      each => each.channel === channel,
+    );
+  if (!destination) return;
+  const { title, body } = notice.message;
+  await sendTo(context, destination, title, `${title}\n${body}`);
+}
