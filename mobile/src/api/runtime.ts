@@ -1,0 +1,134 @@
+import { DAY, type Endpoint, type Input } from '@hoopbell/domain';
+import { QueryClient } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
+import { AppState as Foreground } from 'react-native';
+import type { Ports } from '../ports';
+import { type AppState, type AppStore, createStore } from '../store';
+import type { ApiError } from './ApiError';
+import { createDiskCache } from './diskCache';
+import { createLive } from './live';
+import { createReachability } from './reachability';
+import { createSession } from './session';
+import { createTransport, type SendOptions } from './transport';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+  }
+}
+
+/** A screen opened again within this time is not read again, unless something has changed. */
+const FRESH_MS = 30_000;
+
+function onChange<T>(
+  store: AppStore,
+  select: (state: AppState) => T,
+  react: (value: T) => void,
+) {
+  let last = select(store.getState());
+  return store.subscribe(() => {
+    const value = select(store.getState());
+    if (value !== last) react((last = value));
+  });
+}
+
+/** Everything behind the screens, built from the ports. */
+export function createRuntime(ports: Ports) {
+  const { store, persistor, restored } = createStore(ports.storage);
+  const queries = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        staleTime: FRESH_MS,
+        gcTime: 7 * DAY,
+        refetchOnWindowFocus: false,
+        retry: (failures, error) => failures < 1 && error.status >= 500,
+      },
+      // By default a save made offline would wait, and be sent later by itself.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const transport = createTransport(
+    ports,
+    store,
+    () => store.getState().device.language ?? ports.deviceLanguage,
+  );
+  const reachability = createReachability(ports, store, transport);
+  const cache = createDiskCache(ports.storage, queries);
+  const session = createSession(ports, store, transport, cache);
+  const live = createLive(ports, store, session);
+  const stops: (() => void)[] = [];
+
+  /** Marks every read as outdated. Only the screen in view fetches at once. */
+  const reread = () => queries.invalidateQueries();
+
+  function followSignIn() {
+    if (store.getState().session.parent) live.connect();
+    else live.hangUp();
+  }
+
+  function resume() {
+    void queries.invalidateQueries({}, { cancelRefetch: false });
+    if (!store.getState().connection.live) followSignIn();
+  }
+
+  return {
+    ports,
+    store,
+    persistor,
+    queries,
+    session,
+    live,
+    reread,
+    assertOnline: reachability.assertOnline,
+
+    async call<E extends Endpoint>(
+      endpoint: E,
+      input: Input<E>,
+      options?: SendOptions,
+    ) {
+      if (endpoint.method !== 'GET') await reachability.assertOnline();
+      return session.send(endpoint, input, options);
+    },
+
+    async start() {
+      await restored;
+      await session.restore();
+      const foreground = Foreground.addEventListener(
+        'change',
+        state => state === 'active' && resume(),
+      );
+      stops.push(
+        () => foreground.remove(),
+        reachability.watch(),
+        onChange(store, state => state.session.parent?.id, followSignIn),
+        onChange(
+          store,
+          state => state.connection.offline,
+          offline => offline || resume(),
+        ),
+        live.subscribe(({ type }) => {
+          if (type === 'ready') resume();
+          if (type === 'roster' || type === 'notice') void reread();
+        }),
+      );
+      followSignIn();
+    },
+
+    stop() {
+      stops.splice(0).forEach(stop => stop());
+      live.hangUp();
+      cache.stop();
+    },
+  };
+}
+
+export type Runtime = ReturnType<typeof createRuntime>;
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime() {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime needs App above it');
+  return runtime;
+}

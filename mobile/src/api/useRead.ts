@@ -1,0 +1,63 @@
+import {
+  type Endpoint,
+  endpointName,
+  type Input,
+  type Output,
+  type Page,
+} from '@hoopbell/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type * as z from 'zod';
+import type { ApiError } from './ApiError';
+import { useRuntime } from './runtime';
+
+/** What the UI kit needs to know of a read. */
+export interface Read<T = unknown> {
+  data: T | undefined;
+  error: ApiError | null;
+  dataUpdatedAt: number;
+  refetch(): Promise<unknown>;
+}
+
+export interface PagedRead<T> extends Read<T[]> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage(): Promise<unknown>;
+}
+
+export const readKey = <E extends Endpoint>(
+  endpoint: E,
+  input: Input<E> | null,
+) => [endpointName(endpoint), input];
+
+/** Reads an endpoint while its screen is in view. A null input waits. */
+export function useRead<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E> | null,
+): Read<Output<E>> {
+  const { call } = useRuntime();
+  return useQuery<Output<E>>({
+    queryKey: readKey(endpoint, input),
+    queryFn: input === null ? skipToken : () => call(endpoint, input),
+    subscribed: useIsFocused(),
+  });
+}
+
+const allItems = <T>({ pages }: { pages: Page<T>[] }) =>
+  pages.flatMap(page => page.items);
+
+/** Reads a list that has a `cursor`, a page at a time. */
+export function usePagedRead<I extends z.ZodType<object, object>, T>(
+  endpoint: Endpoint<I, z.ZodType<Page<T>>>,
+  input: z.input<I>,
+): PagedRead<T> {
+  const { call } = useRuntime();
+  return useInfiniteQuery({
+    queryKey: [...readKey(endpoint, input), 'pages'],
+    queryFn: ({ pageParam }) => call(endpoint, { ...input, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: allItems<T>,
+    subscribed: useIsFocused(),
+  });
+}

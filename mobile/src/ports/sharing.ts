@@ -1,0 +1,12 @@
+export interface SharedFile {
+  /** With its extension. */
+  name: string;
+  type: string;
+  base64: string;
+}
+
+/** The system's share sheet. Closing it without sharing is no error. */
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+}
