@@ -1,0 +1,72 @@
+import { type SessionSummary, startOf } from '@hoopbell/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, Divider, Row, Stack, Text } from '../../components';
+import { useFormats, useText } from '../../i18n';
+import { adminText } from '../../i18n/admin';
+import { space } from '../../theme';
+import { useProgress } from './useProgress';
+
+const fills = {
+  cancelled: 'ink',
+  unsaved: 'yellow',
+  later: 'white',
+  empty: 'white',
+  toMark: 'orange',
+  done: 'green',
+} as const;
+
+function stateOf(
+  session: SessionSummary,
+  unsaved: boolean,
+  now: Date,
+): keyof typeof fills {
+  if (session.status === 'cancelled') return 'cancelled';
+  if (unsaved) return 'unsaved';
+  if (session.children === 0) return 'empty';
+  if (session.status === 'done') return 'done';
+  if (now < startOf(session)) return 'later';
+  return session.marked < session.children ? 'toMark' : 'done';
+}
+
+export function SessionCard({
+  session,
+  now,
+  dated,
+}: {
+  session: SessionSummary;
+  now: Date;
+  dated?: boolean;
+}) {
+  const t = useText(adminText);
+  const f = useFormats();
+  const navigation = useNavigation();
+  const { progress, unsaved } = useProgress(session);
+  const state = stateOf(session, unsaved, now);
+  const riders =
+    session.riders > 0 ? ` · ${t('riders', { count: session.riders })}` : '';
+  return (
+    <Card
+      onPress={() => navigation.navigate('Roster', { sessionId: session.id })}
+    >
+      <Row gap={space.gap}>
+        <Stack gap={0} style={styles.when}>
+          <Text variant="title">{session.startTime}</Text>
+          <Text variant="secondary">
+            {dated ? f.shortDate(session.date) : f.minutes(session.durationMin)}
+          </Text>
+        </Stack>
+        <Divider />
+        <Stack grow gap={0}>
+          <Text variant="title">{session.title}</Text>
+          <Text variant="secondary">
+            {session.cancelReason ?? progress + riders}
+          </Text>
+        </Stack>
+        <Badge fill={fills[state]} label={t(state)} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ when: { minWidth: 46 } });

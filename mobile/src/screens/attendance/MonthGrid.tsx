@@ -1,0 +1,78 @@
+import {
+  type CalendarEntry,
+  daysOf,
+  firstDayOf,
+  weekdayOf,
+} from '@hoopbell/domain';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components';
+import { useFormats } from '../../i18n';
+import { DayCell } from './DayCell';
+
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+interface Props {
+  month: string;
+  entries: CalendarEntry[];
+  today: string;
+  selected: string | undefined;
+  onSelect(day: string): void;
+}
+
+export function MonthGrid({
+  month,
+  entries,
+  today,
+  selected,
+  onSelect,
+}: Props) {
+  const f = useFormats();
+  const days = daysOf(month);
+  const blanks = weekdayOf(firstDayOf(month));
+  return (
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.week}>
+        {WEEKDAYS.map(weekday => (
+          <Text
+            key={weekday}
+            variant="label"
+            color="muted"
+            center
+            style={styles.cell}
+          >
+            {f.weekday(weekday).slice(0, 1)}
+          </Text>
+        ))}
+      </View>
+      {Array.from(
+        { length: Math.ceil((blanks + days.length) / 7) },
+        (_, week) => (
+          <View key={week} style={styles.week}>
+            {WEEKDAYS.map(weekday => {
+              const day = days[week * 7 + weekday - blanks];
+              return (
+                <View key={weekday} style={styles.cell}>
+                  {day && (
+                    <DayCell
+                      day={day}
+                      entries={entries.filter(entry => entry.date === day)}
+                      isToday={day === today}
+                      selected={day === selected}
+                      onPress={() => onSelect(day)}
+                    />
+                  )}
+                </View>
+              );
+            })}
+          </View>
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: 6, paddingBottom: 8, gap: 4 },
+  week: { flexDirection: 'row', gap: 4 },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,105 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { type ReactNode, useEffect, useRef } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Stack, Text } from '../../components';
+import { CourtScene } from '../../components/art/CourtScene';
+import { Wordmark } from '../../components/art/Wordmark';
+import { useText } from '../../i18n';
+import { commonText } from '../../i18n/common';
+import { colors, cx, size, space } from '../../theme';
+
+const PICTURE_SHARE = 0.32;
+
+interface Props {
+  title: string;
+  hint?: string;
+  /** The first screen: nothing to go back to, and the picture takes the spare room. */
+  first?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of the signed-out screens: the court above, a form below. */
+export function CourtPage({ title, hint, first, children }: Props) {
+  const t = useText(commonText);
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const minHeight = Math.round(useWindowDimensions().height * PICTURE_SHARE);
+  const scroller = useRef<ScrollView>(null);
+
+  // The picture makes way for the keyboard, so that the fields and their button stay in view.
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () =>
+      scroller.current?.scrollTo({ y: minHeight }),
+    );
+    return () => shown.remove();
+  }, [minHeight]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {focused && <StatusBar barStyle="light-content" />}
+      <View style={[styles.underStatusBar, { height: insets.top }]} />
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerStyle={styles.spare}
+      >
+        <View style={[cx(styles, 'picture', { spare: first }), { minHeight }]}>
+          <CourtScene />
+          {!first && (
+            <View style={styles.back}>
+              <IconButton
+                icon={ArrowLeft}
+                label={t('back')}
+                onPress={navigation.goBack}
+              />
+            </View>
+          )}
+          <View style={styles.wordmark}>
+            <Wordmark />
+          </View>
+        </View>
+        <Stack
+          gap={space.gutter}
+          style={[
+            cx(styles, 'form', { spare: !first }),
+            { paddingBottom: insets.bottom + space.gutter },
+          ]}
+        >
+          <Stack gap={2}>
+            <Text role="heading" variant="figure">
+              {title}
+            </Text>
+            {Boolean(hint) && <Text color="muted">{hint}</Text>}
+          </Stack>
+          {children}
+        </Stack>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.white },
+  spare: { flexGrow: 1 },
+  underStatusBar: { backgroundColor: colors.blue },
+  picture: {
+    backgroundColor: colors.blue,
+    borderBottomWidth: size.border,
+    borderColor: colors.ink,
+  },
+  back: { position: 'absolute', top: space.gutter, left: space.wideGutter },
+  wordmark: { position: 'absolute', bottom: 22, left: space.wideGutter },
+  form: { padding: space.wideGutter },
+});

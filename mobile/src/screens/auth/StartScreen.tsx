@@ -1,0 +1,28 @@
+import { Button, Callout, Divider, LanguageSwitch } from '../../components';
+import { useText } from '../../i18n';
+import { authText } from '../../i18n/auth';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store';
+import { CourtPage } from './CourtPage';
+
+export function StartScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const t = useText(authText);
+  const expired = useAppSelector(state => state.session.expired);
+  return (
+    <CourtPage first title={t('tagline')} hint={t('pitch')}>
+      {expired && <Callout tone="warning" text={t('expired')} />}
+      <Button
+        main
+        label={t('signIn')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+      <Button
+        kind="secondary"
+        label={t('createAccount')}
+        onPress={() => navigation.navigate('SignUp')}
+      />
+      <Divider />
+      <LanguageSwitch />
+    </CourtPage>
+  );
+}

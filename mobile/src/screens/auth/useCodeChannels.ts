@@ -1,0 +1,25 @@
+import { serverApi } from '@hoopbell/domain';
+import { useRead } from '../../api/useRead';
+import { useText } from '../../i18n';
+import { authText } from '../../i18n/auth';
+
+function channelsOf({ sms, email }: { sms: boolean; email: boolean }) {
+  if (sms) return email ? 'both' : 'sms';
+  return email ? 'email' : 'none';
+}
+
+/** How this server can send a code, so that the screens promise nothing else. */
+export function useCodeChannels() {
+  const t = useText(authText);
+  const capabilities = useRead(serverApi.capabilities, {});
+  const channels = capabilities.data && channelsOf(capabilities.data);
+  return {
+    capabilities,
+    canSend: channels !== 'none',
+    promise: channels && t(`sendsBy_${channels}`),
+    sentTo: (identifier: string) =>
+      channels && channels !== 'none'
+        ? t(`sentBy_${channels}`, { identifier })
+        : undefined,
+  };
+}

@@ -1,0 +1,81 @@
+import type { Roster } from '@hoopbell/domain';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Card, EmptyState, Loaded, Screen, Text } from '../../components';
+import { useFormats, useText } from '../../i18n';
+import { adminText } from '../../i18n/admin';
+import type { ScreenProps } from '../../navigation/routes';
+import { colors, space } from '../../theme';
+import { useRoster } from './useRoster';
+
+/** Scanners need a white margin of about four modules around a code. */
+const QUIET_ZONE = 36;
+const LARGEST_CODE = 420;
+
+function Code({ session, items }: Roster) {
+  const t = useText(adminText);
+  const f = useFormats();
+  const side = Math.min(
+    LARGEST_CODE,
+    useWindowDimensions().width - 2 * (space.gutter + QUIET_ZONE),
+  );
+  if (!session.qrToken)
+    return (
+      <EmptyState
+        icon={QrCodeIcon}
+        title={t('codeOff')}
+        hint={t('codeOffHint')}
+      />
+    );
+
+  const present = items.filter(row => row.status === 'present').length;
+  const expected = items.filter(row => !row.status).map(row => row.name);
+  return (
+    <>
+      <Card
+        main
+        flush
+        accessible
+        role="img"
+        aria-label={t('checkInCode')}
+        style={styles.code}
+      >
+        <QRCode value={session.qrToken} size={side} color={colors.ink} />
+      </Card>
+      <Text color="muted" center>
+        {t('codeHint', { date: f.date(session.date) })}
+      </Text>
+      <Card tone="success" aria-live="polite">
+        <Text variant="figure" color="success" center>
+          {t('presentOf', { present, children: items.length })}
+        </Text>
+        {expected.length > 0 && (
+          <Text variant="secondary" center>
+            {t('stillExpected', { names: expected.join(', ') })}
+          </Text>
+        )}
+      </Card>
+    </>
+  );
+}
+
+export function CheckInCodeScreen({ route }: ScreenProps<'CheckInCode'>) {
+  const t = useText(adminText);
+  const { roster, session, when } = useRoster(route.params.sessionId);
+  return (
+    <Screen
+      title={session?.title ?? t('checkInCode')}
+      subtitle={when}
+      read={roster}
+    >
+      <Loaded read={roster} skeleton={[358, 88]}>
+        {loaded => <Code {...loaded} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { alignItems: 'center', paddingVertical: QUIET_ZONE },
+});

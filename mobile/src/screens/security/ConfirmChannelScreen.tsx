@@ -1,0 +1,64 @@
+import { securityApi } from '@hoopbell/domain';
+import { useRuntime } from '../../api/runtime';
+import { useWriteForm } from '../../api/useWriteForm';
+import {
+  Button,
+  CodeField,
+  ErrorCallout,
+  Screen,
+  Stack,
+  Text,
+  useToast,
+} from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useText } from '../../i18n';
+import { authText } from '../../i18n/auth';
+import { securityText } from '../../i18n/security';
+import type { ScreenProps } from '../../navigation/routes';
+import { accountUpdated } from '../../store/session';
+import { space } from '../../theme';
+import { Resend } from '../auth/Resend';
+
+export function ConfirmChannelScreen({
+  navigation,
+  route,
+}: ScreenProps<'ConfirmChannel'>) {
+  const { channel, resendAt } = route.params;
+  const t = useText(securityText);
+  const auth = useText(authText);
+  const toast = useToast();
+  const { phone, email } = useAccount();
+  const { store, call } = useRuntime();
+  const { control, submit, pending, error } = useWriteForm(
+    securityApi.confirmChannel,
+    { channel, code: '' },
+    parent => {
+      store.dispatch(accountUpdated(parent));
+      toast(t('nowConfirmed'));
+      navigation.goBack();
+    },
+  );
+  return (
+    <Screen title={t(`confirm_${channel}`)}>
+      <Stack gap={space.wideGutter}>
+        <Text>
+          {t('codeSentTo', {
+            address: (channel === 'email' && email) || phone,
+          })}
+        </Text>
+        <CodeField
+          control={control}
+          name="code"
+          label={auth('code')}
+          onFilled={submit}
+        />
+        <ErrorCallout error={error} />
+        <Button main label={t('confirm')} busy={pending} onPress={submit} />
+        <Resend
+          firstAt={resendAt}
+          request={() => call(securityApi.requestConfirmation, { channel })}
+        />
+      </Stack>
+    </Screen>
+  );
+}
