@@ -1,0 +1,75 @@
+import type { Ports } from '@hoopbell/backend/context';
+import { connect } from '@hoopbell/backend/db/connect';
+import { createLog } from '@hoopbell/backend/log';
+import { smtpMailer } from '@hoopbell/backend/ports/mail';
+import { startServer } from '@hoopbell/backend/server';
+import { readSettings } from '@hoopbell/backend/settings';
+import { seedOnce } from '../seed';
+import { localBilling } from './billing';
+import { settableClock } from './clock';
+import { claimDatabase } from './database';
+import { createOutbox } from './outbox';
+import { devRoutes } from './routes';
+import { startSmtpInbox } from './smtpInbox';
+
+const DEFAULTS = {
+  HOST: '127.0.0.1',
+  LOG_LEVEL: 'warn',
+  JWT_SECRET: 'only-for-development-3f9c1b7e5a2d8046',
+};
+
+interface Options {
+  /** False leaves the database empty. */
+  seed?: boolean;
+  /** False runs due work only on POST /dev/jobs. */
+  sweeps?: boolean;
+  /** Replaces or removes stand-ins. */
+  adjust?: (ports: Ports) => Ports;
+}
+
+/** The real server, handed a stand-in for each outside service. */
+export async function startDevServer(
+  env: Record<string, string | undefined>,
+  { seed = true, sweeps, adjust = ports => ports }: Options = {},
+) {
+  const settings = readSettings({ ...DEFAULTS, ...env });
+  // The stand-ins keep their records in the database, where they outlast a restart and serve two servers.
+  const { db } = await connect(
+    { ...settings, DATABASE_POOL_SIZE: 3 },
+    createLog(settings.LOG_LEVEL),
+  );
+  await claimDatabase(db);
+  const clock = await settableClock(db);
+  const outbox = createOutbox(db);
+  const billing = localBilling(db);
+  const inbox = await startSmtpInbox(outbox);
+
+  const server = await startServer({
+    settings,
+    sweeps,
+    ports: adjust({
+      clock,
+      billing,
+      mail: smtpMailer(inbox.url, 'HoopBell <hello@hoopbell.example>'),
+      sms: { send: (to, text) => outbox.record({ channel: 'sms', to, text }) },
+      push: {
+        notify: (to, { title, body }) =>
+          outbox.record({ channel: 'push', to, text: `${title}\n${body}` }),
+      },
+    }),
+    async prepare(context) {
+      if (seed) await seedOnce(context);
+      return devRoutes(context, { clock, outbox, billing });
+    },
+  });
+
+  return {
+    url: `http://127.0.0.1:${server.port}`,
+    context: server.context,
+    async stop() {
+      await server.stop();
+      await inbox.stop();
+      await db.destroy();
+    },
+  };
+}
