@@ -1,0 +1,33 @@
+import { guarded, open, own } from './world';
+
+const newChild = {
+  name: 'Jiho',
+  birthDate: '2016-05-14',
+  gender: 'M',
+  school: 'Daechi',
+  district: 'Gangnam-gu',
+  grade: 4,
+};
+
+export const familyAccess = {
+  'POST /auth/signup': open(({ branch }) => ({
+    parent: {
+      name: 'Sora',
+      phone: '010-0008-0001',
+      birthDate: '1985-03-12',
+      password: 'a long enough phrase',
+      termsConsent: true,
+      guardianConsent: true,
+    },
+    children: [newChild],
+    branchId: branch.id,
+  })),
+  'GET /branches': open(() => ({ q: 'gang' })),
+  'GET /children': own(),
+  'GET /branches/:id/classes': own(({ branch }) => ({ id: branch.id })),
+  'POST /enrollments': guarded(async ({ academy, branch, child }) => ({
+    childId: child.id,
+    classId: (await academy.addClass(branch)).id,
+    startMonth: '2027-01',
+  })),
+};

@@ -1,0 +1,12 @@
+import { attendanceAccess } from './attendance';
+import { authAccess } from './auth';
+import { familyAccess } from './family';
+import { tuitionAccess } from './tuition';
+
+/** Every route, with who may call it and a valid input for it. */
+export const accessTable = {
+  ...attendanceAccess,
+  ...authAccess,
+  ...familyAccess,
+  ...tuitionAccess,
+};

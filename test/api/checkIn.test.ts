@@ -1,0 +1,116 @@
+import { expect, test } from 'vitest';
+import {
+  mark,
+  ride,
+  save,
+  scan,
+  showCode,
+  storedMarks,
+} from '../support/roster';
+import { sharedAcademy } from '../support/sharedAcademy';
+
+const academy = await sharedAcademy();
+
+test("the first scan gives present and keeps the shuttle; the next never undoes the coach's correction", async () => {
+  const {
+    coach,
+    session,
+    children: [a],
+  } = await academy.addRoster(['A']);
+  await save(coach, session, [ride(a)]);
+  const code = await showCode(coach, session);
+  expect(code).toMatch(/^[0-9a-f]{32}$/);
+
+  const scans = await Promise.all(
+    Array.from({ length: 5 }, () => scan(a, code)),
+  );
+  expect(scans.filter(({ body }) => body.result === 'checked_in')).toHaveLength(
+    1,
+  );
+  expect(await storedMarks(coach, session)).toEqual({ A: 'present+shuttle' });
+
+  await save(coach, session, [mark(a, 'absent', 'present')]);
+  expect((await scan(a, code)).body.result).toBe('already_checked_in');
+  expect(await storedMarks(coach, session)).toEqual({ A: 'absent+shuttle' });
+  expect(
+    JSON.stringify([
+      scans[0].body,
+      (await a.parent.get(`/children/${a.id}/attendance`)).body,
+    ]),
+  ).not.toContain(code);
+});
+
+test("a code works for its own session, on Seoul's date, while the method is QR", async () => {
+  const {
+    coach,
+    offer,
+    session,
+    children: [a],
+  } = await academy.addRoster(['A']);
+  const other = await academy.addRoster([]);
+  const code = await showCode(coach, session);
+  expect((await scan(a, 'https://example.com')).body.code).toBe('qr_unknown');
+  expect(
+    (await scan(a, await showCode(other.coach, other.session))).body.code,
+  ).toBe('not_on_roster');
+  expect(
+    (
+      await scan(
+        a,
+        await showCode(coach, await academy.sessionOf(offer, '2027-01-28')),
+      )
+    ).body.code,
+  ).toBe('qr_expired');
+  await coach.put(`/sessions/${session.id}/method`, { method: 'manual' });
+  expect((await scan(a, code)).body.code).toBe('qr_expired');
+
+  await showCode(coach, session);
+  await academy.setClock('2027-01-22T00:00:00+09:00');
+  await a.parent.signIn();
+  expect((await scan(a, code)).body.code).toBe('qr_expired');
+});
+
+test("a late arrival's scan overrules absent only until the session ends", async () => {
+  const {
+    coach,
+    session,
+    children: [a, b, c],
+  } = await academy.addRoster(['A', 'B', 'C']);
+  const code = await showCode(coach, session);
+  await save(coach, session, [mark(a, 'absent'), mark(b, 'absent')]);
+  await scan(a, code);
+
+  await academy.setClock('2027-01-21T17:00:00+09:00');
+  for (const account of [coach, b.parent, c.parent]) await account.signIn();
+  expect((await scan(b, code)).body.code).toBe('session_over');
+  await scan(c, code);
+  expect(await storedMarks(coach, session)).toEqual({
+    A: 'present',
+    B: 'absent',
+    C: 'present',
+  });
+});
+
+test('a parent with two children on the roster is asked which', async () => {
+  const {
+    coach,
+    offer,
+    session,
+    children: [a],
+  } = await academy.addRoster(['A']);
+  await academy.addEnrollment(
+    await academy.addChild(a.parent, { name: 'Twin' }),
+    offer,
+  );
+  const { body } = await a.parent.post('/check-ins', {
+    qrToken: await showCode(coach, session),
+  });
+  expect(body).toMatchObject({
+    result: 'choose_child',
+    children: [{ name: 'A' }, { name: 'Twin' }],
+  });
+  expect(await storedMarks(coach, session)).toEqual({
+    A: 'unmarked',
+    Twin: 'unmarked',
+  });
+});

@@ -1,0 +1,102 @@
+import { CLOSE_SIGNED_OUT, DAY, MINUTE } from '@hoopbell/domain';
+import { expect, test } from 'vitest';
+import { clientFor, socketFor } from '../support/http';
+import { sharedAcademy } from '../support/sharedAcademy';
+
+const academy = await sharedAcademy();
+const branch = await academy.addBranch();
+const refresh = ({ refreshToken }) =>
+  academy.anyone.post('/auth/refresh', { refreshToken });
+const statusOf = async ({ accessToken }) =>
+  (await clientFor(academy.url, accessToken).get('/me')).status;
+
+test('an access token lasts fifteen minutes, and the refresh token is stored hashed', async () => {
+  const parent = await academy.addParent(branch);
+  await academy.advance(14 * MINUTE);
+  expect(await statusOf(parent)).toBe(200);
+  await academy.advance(MINUTE);
+  expect(await statusOf(parent)).toBe(401);
+  expect(await statusOf((await refresh(parent)).body)).toBe(200);
+  expect(
+    JSON.stringify(await academy.sql`select * from refresh_tokens`),
+  ).not.toContain(parent.refreshToken);
+});
+
+test('a refresh can be repeated until its successor is used; a replay then ends only that device', async () => {
+  const parent = await academy.addParent(branch);
+  const first = { ...parent };
+  const otherDevice = await parent.signIn();
+  const lost = await refresh(first);
+  const second = await refresh(first);
+  expect(second.body.refreshToken).toBe(lost.body.refreshToken);
+  const third = await refresh(second.body);
+  expect(third.status).toBe(200);
+
+  expect((await refresh(first)).status).toBe(401);
+  expect((await refresh(third.body)).status).toBe(401);
+  expect(await statusOf(third.body)).toBe(401);
+  expect(await statusOf(otherDevice)).toBe(200);
+});
+
+test('a sign-in ends after 30 idle days, or 180 in all', async () => {
+  const idle = await academy.addParent(branch);
+  let busy = await academy.addParent(branch);
+  for (let round = 1; round <= 6; round++) {
+    await academy.advance(29 * DAY);
+    busy = (await refresh(busy)).body;
+    if (round === 2) expect((await refresh(idle)).status).toBe(401);
+  }
+  expect(await statusOf(busy)).toBe(200);
+  await academy.advance(6 * DAY);
+  expect((await refresh(busy)).status).toBe(401);
+});
+
+test('signing out takes effect at once and closes the socket', async () => {
+  const parent = await academy.addParent(branch);
+  const socket = await socketFor(academy.url, parent.accessToken);
+  await academy.anyone.post('/auth/logout', {
+    refreshToken: parent.refreshToken,
+  });
+  expect(await socket.closed).toBe(CLOSE_SIGNED_OUT);
+  expect(await statusOf(parent)).toBe(401);
+  expect(await (await socketFor(academy.url, parent.accessToken)).closed).toBe(
+    CLOSE_SIGNED_OUT,
+  );
+});
+
+test('a lost role takes effect at once and closes the socket', async () => {
+  const admin = await academy.addAdmin(branch);
+  const socket = await socketFor(academy.url, admin.accessToken);
+  await academy.sql`update parents set role = 'parent', admin_branch_id = null where id = ${admin.id}`;
+  expect(await socket.closed).toBe(CLOSE_SIGNED_OUT);
+  expect((await admin.get(`/branches/${branch.id}/sessions`)).status).toBe(403);
+});
+
+test('one device, all others, or a new password signs devices out', async () => {
+  const parent = await academy.addParent(branch);
+  const [tablet, laptop] = [{ ...parent }, { ...(await parent.signIn()) }];
+  await parent.signIn();
+  const { items } = (await parent.get('/me/devices')).body;
+  expect(items.map(device => device.current)).toEqual([true, false, false]);
+
+  await parent.delete(`/me/devices/${items[2].id}`);
+  expect([await statusOf(tablet), await statusOf(laptop)]).toEqual([401, 200]);
+  await parent.delete('/me/devices');
+  expect([await statusOf(laptop), await statusOf(parent)]).toEqual([401, 200]);
+
+  const older = { ...parent };
+  await parent.signIn();
+  expect(
+    (
+      await parent.put('/me/password', {
+        currentPassword: 'wrong',
+        password: 'a fresh long phrase',
+      })
+    ).body.fields,
+  ).toHaveProperty('currentPassword');
+  await parent.put('/me/password', {
+    currentPassword: parent.password,
+    password: 'a fresh long phrase',
+  });
+  expect([await statusOf(older), await statusOf(parent)]).toEqual([401, 200]);
+});

@@ -1,0 +1,7 @@
+import { attendanceScenes } from './attendance';
+import { authScenes } from './auth';
+
+export const scenesByArea = {
+  auth: authScenes,
+  attendance: attendanceScenes,
+};

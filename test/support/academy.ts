@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+import { seedOnce } from '../../dev/seed';
+import { startDevServer } from '../../dev/server/start';
+import { createDatabase } from './database';
+import { clientFor } from './http';
+import { recordsFor } from './records';
+
+/** A Thursday, twelve minutes before the default class. */
+export const NOW = '2027-01-21T15:48:00+09:00';
+export const TODAY = '2027-01-21';
+
+/** The real server with the dev stand-ins, on a database of its own that is empty unless seeded. */
+export async function openAcademy({
+  env = {},
+  seed = false,
+  adjust = undefined,
+} = {}) {
+  const database = await createDatabase();
+  const start = PORT =>
+    startDevServer(
+      {
+        DATABASE_URL: database.url,
+        DATABASE_POOL_SIZE: '6',
+        LOG_LEVEL: 'error',
+        PORT,
+        ...env,
+      },
+      { seed: false, sweeps: false, adjust },
+    );
+  let server = await start('0');
+  const { url } = server;
+  const anyone = clientFor(url);
+
+  async function dev(method, path, body?) {
+    const answer = await anyone[method](`/dev/${path}`, body);
+    if (answer.status !== 200)
+      throw new Error(`/dev/${path} answered ${answer.status}`);
+    return answer.body;
+  }
+
+  const academy = {
+    url,
+    databaseUrl: database.url,
+    anyone,
+    get context() {
+      return server.context;
+    },
+    get db() {
+      return server.context.db;
+    },
+    /** Rows of a tagged SQL statement. */
+    sql: async (strings, ...values) =>
+      (await sql(strings, ...values).execute(academy.db)).rows,
+    setClock: now => dev('put', 'clock', { now }),
+    advance: ms =>
+      academy.setClock(new Date(server.context.clock.now().getTime() + ms)),
+    runJobs: () => dev('post', 'jobs'),
+    charges: async () => (await dev('get', 'charges')).items,
+    /** The texts sent to a number, e-mail or account id, once all due work has run. */
+    async sentTo(to) {
+      await academy.runJobs();
+      return (await dev('get', 'outbox')).items
+        .filter(item => item.to === to)
+        .map(item => item.text);
+    },
+    codeFor: async to =>
+      (await academy.sentTo(to))
+        .findLast(text => /\d{6}/.test(text))
+        ?.match(/\d{6}/)[0],
+    async restart() {
+      await server.stop();
+      server = await start(new URL(url).port);
+    },
+    async close() {
+      await server.stop();
+      await database.drop();
+    },
+  };
+  await academy.setClock(NOW);
+  if (seed) await seedOnce(server.context);
+  return Object.assign(academy, recordsFor(academy));
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    root: import.meta.dirname,
+    include: ['{rules,api}/**/*.test.ts'],
+    // Far from Seoul, so that any use of the local zone shows.
+    env: { TZ: 'America/Los_Angeles' },
+    maxWorkers: 2,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
