@@ -3,10 +3,22 @@ import { authNotices } from './auth/notices';
 import { formats } from './core/formats';
 import type { Language } from './core/language';
 import type { NoticeKind } from './core/notice';
+import { enrollmentNotices } from './enrollment/notices';
+import { familyNotices } from './family/notices';
+import { makeupsNotices } from './makeups/notices';
+import { managementNotices } from './management/notices';
+import { newsNotices } from './news/notices';
+import { tuitionNotices } from './tuition/notices';
 
 const kinds = {
   ...attendanceNotices,
   ...authNotices,
+  ...managementNotices,
+  ...newsNotices,
+  ...makeupsNotices,
+  ...tuitionNotices,
+  ...enrollmentNotices,
+  ...familyNotices,
 };
 
 type Kinds = typeof kinds;

@@ -5,6 +5,9 @@ import type { Language } from './core/language';
 import { coreProblems } from './core/problems';
 import { enrollmentProblems } from './enrollment/problems';
 import { familyProblems } from './family/problems';
+import { makeupsProblems } from './makeups/problems';
+import { managementProblems } from './management/problems';
+import { newsProblems } from './news/problems';
 import { tuitionProblems } from './tuition/problems';
 
 const problems = {
@@ -14,6 +17,9 @@ const problems = {
   ...enrollmentProblems,
   ...familyProblems,
   ...tuitionProblems,
+  ...managementProblems,
+  ...newsProblems,
+  ...makeupsProblems,
 };
 
 export type ProblemCode = keyof typeof problems;

@@ -1,13 +1,25 @@
 import type { Context } from '../context';
 import { scheduleSessions } from '../services/attendance/schedule';
 import { forgetExpired } from '../services/auth/devices';
+import { enrollmentDue } from '../services/enrollment/due';
+import { makeupsDue } from '../services/makeups/due';
+import { tuitionDue } from '../services/tuition/due';
 
 /**
  * Each step asks what is due by the clock. It is safe to repeat and to run on two
  * servers at once, and a long one stops early when `stopping` is aborted.
  */
-const steps: ((context: Context, stopping?: AbortSignal) => Promise<void>)[] = [
+export type SweepStep = (
+  context: Context,
+  stopping?: AbortSignal,
+) => Promise<void>;
+
+// Tuition comes before enrollments, so that a last month is billed before its enrollment ends.
+const steps: SweepStep[] = [
   scheduleSessions,
+  ...tuitionDue,
+  ...enrollmentDue,
+  ...makeupsDue,
   forgetExpired,
 ];
 

@@ -2,6 +2,10 @@ import { attendanceRoutes } from './attendance';
 import { authRoutes } from './auth';
 import { enrollmentRoutes } from './enrollment';
 import { familyRoutes } from './family';
+import { inboxRoutes } from './inbox';
+import { makeupsRoutes } from './makeups';
+import { managementRoutes } from './management';
+import { newsRoutes } from './news';
 import { serverRoutes } from './server';
 import { tuitionRoutes } from './tuition';
 
@@ -10,6 +14,10 @@ export const routes = [
   ...familyRoutes,
   ...tuitionRoutes,
   ...enrollmentRoutes,
+  ...managementRoutes,
+  ...inboxRoutes,
+  ...newsRoutes,
+  ...makeupsRoutes,
   ...authRoutes,
   ...serverRoutes,
 ];

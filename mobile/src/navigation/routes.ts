@@ -1,7 +1,18 @@
-import type { Channel } from '@hoopbell/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { AdminRoutes } from '../screens/admin/routes';
+import type { AttendanceRoutes } from '../screens/attendance/routes';
+import type { AuthRoutes } from '../screens/auth/routes';
+import type { EnrollmentRoutes } from '../screens/enrollment/routes';
+import type { InboxRoutes } from '../screens/inbox/routes';
+import type { MakeupsRoutes } from '../screens/makeups/routes';
+import type { ManagementRoutes } from '../screens/management/routes';
+import type { MyPageRoutes } from '../screens/myPage/routes';
+import type { NewsRoutes } from '../screens/news/routes';
+import type { SecurityRoutes } from '../screens/security/routes';
+import type { SignUpRoutes } from '../screens/signUp/routes';
+import type { TuitionRoutes } from '../screens/tuition/routes';
 
 export type TabRoutes = {
   Home: undefined;
@@ -13,40 +24,19 @@ export type TabRoutes = {
 };
 
 export type Routes = {
-  Welcome: undefined;
-  SignIn: { identifier?: string } | undefined;
-  RequestCode: { purpose: 'signIn' | 'reset'; identifier: string };
-  SignInCode: { identifier: string; resendAt: number };
-  NewPassword: { identifier: string; resendAt: number };
-  SignUp: undefined;
-
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Security: undefined;
-  ChangePassword: undefined;
-  ConfirmChannel: { channel: Channel; resendAt: number };
-  Scan: undefined;
-  BranchPicker: undefined;
-  EditAccount: undefined;
-  ChildForm: { childId?: string };
-  Enroll: { classId: string; startMonth: string };
-  Enrollments: undefined;
-  Pay: { invoiceId: string };
-  Receipt: { paymentId: string; justPaid?: boolean };
-  Payments: undefined;
-  Subscriptions: undefined;
-  StartAutopay: { enrollmentId: string };
-  MakeupRequest: { childId: string; missedSessionId: string };
-  Makeups: undefined;
-  Inbox: undefined;
-
-  Roster: { sessionId: string };
-  RosterHistory: { sessionId: string };
-  CheckInCode: { sessionId: string };
-  Shuttle: { date: string };
-  MakeupApprovals: undefined;
-  PaymentStatus: undefined;
-  BranchMenu: undefined;
-};
+} & AdminRoutes &
+  AttendanceRoutes &
+  AuthRoutes &
+  EnrollmentRoutes &
+  InboxRoutes &
+  MakeupsRoutes &
+  ManagementRoutes &
+  MyPageRoutes &
+  NewsRoutes &
+  SecurityRoutes &
+  SignUpRoutes &
+  TuitionRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,

@@ -2,8 +2,14 @@ import { adminScreens } from '../screens/admin';
 import { attendanceScreens } from '../screens/attendance';
 import { authScreens } from '../screens/auth';
 import { enrollmentScreens } from '../screens/enrollment';
+import { inboxScreens } from '../screens/inbox';
+import { makeupAdminScreens, makeupScreens } from '../screens/makeups';
+import { managementScreens } from '../screens/management';
+import { myPageScreens } from '../screens/myPage';
+import { newsAdminScreens } from '../screens/news';
 import { securityScreens } from '../screens/security';
-import { tuitionScreens } from '../screens/tuition';
+import { signUpScreens } from '../screens/signUp';
+import { tuitionAdminScreens, tuitionScreens } from '../screens/tuition';
 import type { ScreenGroup } from './routes';
 import { Tabs } from './Tabs';
 
@@ -11,12 +17,16 @@ import { Tabs } from './Tabs';
 
 export const signedOutScreens: ScreenGroup = {
   ...authScreens,
+  ...signUpScreens,
 };
 
 export const parentScreens: ScreenGroup = {
   Tabs,
   ...attendanceScreens,
   ...enrollmentScreens,
+  ...inboxScreens,
+  ...makeupScreens,
+  ...myPageScreens,
   ...securityScreens,
   ...tuitionScreens,
 };
@@ -24,4 +34,8 @@ export const parentScreens: ScreenGroup = {
 export const administratorScreens: ScreenGroup = {
   ...parentScreens,
   ...adminScreens,
+  ...managementScreens,
+  ...makeupAdminScreens,
+  ...newsAdminScreens,
+  ...tuitionAdminScreens,
 };

@@ -3,6 +3,7 @@ import { classes } from './002-classes';
 import { attendance } from './003-attendance';
 import { tuition } from './004-tuition';
 import { news } from './005-news';
+import { management } from './006-management';
 
 /** Applied in order of name. A released migration is never edited; add another. */
 export const migrations = {
@@ -11,4 +12,5 @@ export const migrations = {
   '003-attendance': attendance,
   '004-tuition': tuition,
   '005-news': news,
+  '006-management': management,
 };

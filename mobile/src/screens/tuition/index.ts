@@ -6,3 +6,5 @@ export const tuitionScreens: ScreenGroup = {
   Pay: PayScreen,
   Receipt: ReceiptScreen,
 };
+
+export const tuitionAdminScreens: ScreenGroup = {};

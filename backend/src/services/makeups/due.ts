@@ -1,0 +1,3 @@
+import type { SweepStep } from '../../jobs/sweep';
+
+export const makeupsDue: SweepStep[] = [];

@@ -1,0 +1,3 @@
+import type { ProblemTable } from '../core/problems';
+
+export const newsProblems = {} satisfies ProblemTable;

@@ -1,0 +1,6 @@
+export type AdminRoutes = {
+  Roster: { sessionId: string };
+  RosterHistory: { sessionId: string };
+  CheckInCode: { sessionId: string };
+  Shuttle: { date: string };
+};

@@ -1,0 +1,3 @@
+export type AttendanceRoutes = {
+  Scan: undefined;
+};

@@ -1,0 +1,4 @@
+export type EnrollmentRoutes = {
+  Enroll: { classId: string; startMonth: string };
+  Enrollments: undefined;
+};

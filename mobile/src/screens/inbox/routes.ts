@@ -1,0 +1,3 @@
+export type InboxRoutes = {
+  Inbox: undefined;
+};

@@ -1,0 +1,5 @@
+import type { ScreenGroup } from '../../navigation/routes';
+
+export const makeupScreens: ScreenGroup = {};
+
+export const makeupAdminScreens: ScreenGroup = {};

@@ -1,0 +1,5 @@
+export type MakeupsRoutes = {
+  MakeupRequest: { childId: string; missedSessionId: string };
+  Makeups: undefined;
+  MakeupApprovals: undefined;
+};

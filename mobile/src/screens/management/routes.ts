@@ -1,0 +1,3 @@
+export type ManagementRoutes = {
+  BranchMenu: undefined;
+};

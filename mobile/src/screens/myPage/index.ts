@@ -1,0 +1,3 @@
+import type { ScreenGroup } from '../../navigation/routes';
+
+export const myPageScreens: ScreenGroup = {};

@@ -1,0 +1,5 @@
+export type MyPageRoutes = {
+  BranchPicker: undefined;
+  EditAccount: undefined;
+  ChildForm: { childId?: string };
+};

@@ -1,0 +1,3 @@
+export type NewsRoutes = {
+  Reports: undefined;
+};

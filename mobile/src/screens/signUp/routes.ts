@@ -1,0 +1,3 @@
+export type SignUpRoutes = {
+  SignUp: undefined;
+};

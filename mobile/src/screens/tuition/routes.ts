@@ -1,0 +1,8 @@
+export type TuitionRoutes = {
+  Pay: { invoiceId: string };
+  Receipt: { paymentId: string; justPaid?: boolean };
+  Payments: undefined;
+  Subscriptions: undefined;
+  StartAutopay: { enrollmentId: string };
+  PaymentStatus: undefined;
+};
