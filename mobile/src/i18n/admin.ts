@@ -15,7 +15,10 @@ export const adminText = strings('admin', {
   ended: ['Ended · still to mark', '수업 종료 · 출석 미완료'],
   takeAttendance: ['Take attendance', '출석 체크'],
   children: [{ one: '1 child', other: '{{count}} children' }, '{{count}}명'],
-  riders: [{ one: '1 rider', other: '{{count}} riders' }, '탑승 {{count}}명'],
+  riders: [
+    { one: '1 rider', other: '{{count}} riders' },
+    '탑승\u00a0{{count}}명',
+  ],
   presentOf: [
     '{{present}} of {{children}} present',
     '{{children}}명 중 {{present}}명 출석',

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -34,7 +34,9 @@ export function CourtPage({ title, hint, first, children }: Props) {
   const navigation = useNavigation();
   const focused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const minHeight = Math.round(useWindowDimensions().height * PICTURE_SHARE);
+  const { width, height } = useWindowDimensions();
+  const minHeight = Math.round(height * PICTURE_SHARE);
+  const [pictureHeight, setPictureHeight] = useState(minHeight);
   const scroller = useRef<ScrollView>(null);
 
   // The picture makes way for the keyboard, so that the fields and their button stay in view.
@@ -55,8 +57,13 @@ export function CourtPage({ title, hint, first, children }: Props) {
         bounces={false}
         contentContainerStyle={styles.spare}
       >
-        <View style={[cx(styles, 'picture', { spare: first }), { minHeight }]}>
-          <CourtScene />
+        <View
+          style={[cx(styles, 'picture', { spare: first }), { minHeight }]}
+          onLayout={({ nativeEvent }) =>
+            setPictureHeight(nativeEvent.layout.height || minHeight)
+          }
+        >
+          <CourtScene width={width} height={pictureHeight} />
           {!first && (
             <View style={styles.back}>
               <IconButton
