@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 import { attendanceProblems } from './attendance/problems';
 import { authProblems } from './auth/problems';
 import type { Language } from './core/language';
@@ -41,15 +41,16 @@ export function problemText(
 }
 
 /** The body of every error answer. */
-export interface ProblemBody {
-  code: ProblemCode;
-  message: string;
+export const problemSchema = z.object({
+  code: z.enum(Object.keys(problems) as ProblemCode[]),
+  message: z.string(),
   /** A message for each refused field, by its dotted path. */
-  fields?: Record<string, string>;
+  fields: z.record(z.string(), z.string()).optional(),
   /** Seconds until a throttled call may be tried again. */
-  retryAfter?: number;
-  details?: unknown;
-}
+  retryAfter: z.number().optional(),
+  details: z.unknown().optional(),
+});
+export type ProblemBody = z.infer<typeof problemSchema>;
 
 interface Particulars {
   values?: Values;

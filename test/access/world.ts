@@ -1,12 +1,12 @@
 /** One family with something of everything, and the two strangers who must not reach any of it. */
-export async function buildWorld(academy) {
+export async function buildWorld(academy, roster?) {
   const {
     branch,
     coach,
     offer,
     session,
     children: [child],
-  } = await academy.addRoster(['Privatechild']);
+  } = roster ?? (await academy.addRoster(['Privatechild']));
   const { parent, enrollment } = child;
   const enrolled = async title => {
     const { id: classId } = await academy.addClass(branch, {
@@ -55,14 +55,21 @@ export const own = (input = () => ({})) => ({ kind: 'own', input });
 /** Names a record of the world's family or branch, so both strangers are refused. */
 export const guarded = input => ({ kind: 'guarded', input });
 
+const asText = value =>
+  typeof value === 'string'
+    ? value.toWellFormed()
+    : String(JSON.stringify(value));
+
 /** Calls an endpoint as a client, with the path's parameters taken from the input. */
 export function callAs(client, { method, path }, input) {
   const rest = { ...input };
   const url = path.replace(/:(\w+)/g, (_, name) => {
     delete rest[name];
-    return encodeURIComponent(input[name]);
+    return encodeURIComponent(asText(input[name]));
   });
   return method === 'GET'
-    ? client.get(`${url}?${new URLSearchParams(rest)}`)
+    ? client.get(
+        `${url}?${new URLSearchParams(Object.entries(rest).map(([name, value]) => [name, asText(value)]))}`,
+      )
     : client[method.toLowerCase()](url, rest);
 }

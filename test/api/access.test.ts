@@ -40,6 +40,8 @@ test.each(served)('%s keeps out whom it should', async (name, endpoint) => {
 
   // The rightful caller gets through, so the refusals above were about who asked.
   const rightful = endpoint.access === 'admin' ? world.coach : world.parent;
-  const { status } = await callAs(rightful, endpoint, request);
+  const { status, body } = await callAs(rightful, endpoint, request);
   expect([401, 403, 404, 500]).not.toContain(status);
+  if (status < 204)
+    expect(endpoint.output.safeParse(body).error).toBeUndefined();
 });
