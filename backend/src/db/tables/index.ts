@@ -1,13 +1,13 @@
 import type { AccountTables } from './accounts';
 import type { AttendanceTables } from './attendance';
 import type { ClassTables } from './classes';
+import type { ManagementTables } from './management';
 import type { NewsTables } from './news';
 import type { TuitionTables } from './tuition';
 
-export interface Tables
-  extends
-    AccountTables,
-    AttendanceTables,
-    ClassTables,
-    NewsTables,
-    TuitionTables {}
+export type Tables = AccountTables &
+  AttendanceTables &
+  ClassTables &
+  ManagementTables &
+  NewsTables &
+  TuitionTables;
