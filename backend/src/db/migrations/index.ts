@@ -4,6 +4,7 @@ import { attendance } from './003-attendance';
 import { tuition } from './004-tuition';
 import { news } from './005-news';
 import { management } from './006-management';
+import { operator } from './007-operator';
 
 /** Applied in order of name. A released migration is never edited; add another. */
 export const migrations = {
@@ -13,4 +14,5 @@ export const migrations = {
   '004-tuition': tuition,
   '005-news': news,
   '006-management': management,
+  '007-operator': operator,
 };
