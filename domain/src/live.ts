@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { id } from './core/fields';
+import { type ChatMessage, messageBodyField } from './news/schemas';
 import type { ProblemBody } from './problems';
 
 export const SOCKET_PATH = '/ws';
@@ -9,17 +11,46 @@ export const HEARTBEAT_MS = 25_000;
 /** The close code for a refused token, an ended sign-in or a changed role. */
 export const CLOSE_SIGNED_OUT = 4401;
 
+const reference = z.string().regex(/^[\w-]{1,64}$/);
+
 /** The first frame is `auth`, which keeps the token out of URLs and logs. */
 export const clientEvent = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string() }),
   z.object({ type: z.literal('ping') }),
+  z.object({ type: z.literal('join'), branchId: id }),
+  z.object({
+    type: z.literal('message'),
+    body: messageBodyField,
+    /** By default, the room joined last. */
+    branchId: id.optional(),
+    clientId: reference.optional(),
+  }),
+  z.object({ type: z.literal(['pin', 'unpin']), id }),
 ]);
 
 export type ClientEvent = z.input<typeof clientEvent>;
 
+const referring = z.object({ clientId: reference, id: reference }).partial();
+
+/** What an `error` calls the frame that it refuses: its `clientId`, or else its `id`. */
+export function referenceOf(frame: unknown) {
+  const { data } = referring.safeParse(frame);
+  return data?.clientId ?? data?.id;
+}
+
+/** Each carries the whole message as it now stands. */
+export type ChatEvent = ChatMessage & {
+  type: 'message' | 'pinned' | 'unpinned' | 'removed';
+};
+
 export type ServerEvent =
   | { type: 'ready' }
   | { type: 'pong' }
-  | ({ type: 'error' } & ProblemBody)
+  | ({ type: 'error'; ref?: string } & ProblemBody)
   | { type: 'roster'; sessionId: string }
-  | { type: 'notice' };
+  | { type: 'notice' }
+  /** Everything from here on will be heard, so it is the moment to catch up. */
+  | { type: 'joined'; branchId: string }
+  /** The account's rooms, or its standing in them, may have changed. */
+  | { type: 'rooms' }
+  | ChatEvent;

@@ -3,62 +3,105 @@ import {
   CLOSE_SIGNED_OUT,
   parseInput,
   Problem,
+  referenceOf,
   type ServerEvent,
 } from '@hoopbell/domain';
 import type { RawData, WebSocket } from 'ws';
-import type { Caller, Context } from '../context';
+import type { RequestContext } from '../context';
 import { asProblem } from '../middleware/errors';
+import { readAccount } from '../services/auth/accounts';
 import { authenticate } from '../services/auth/authenticate';
-import type { Hub } from './hub';
+import { createAllowance } from './allowance';
+import { type Chat, openChat } from './chat';
+import { type Hub, sendFrame } from './hub';
 import { topic } from './publish';
 
 const SIGN_IN_WITHIN_MS = 10_000;
 
-function readFrame(frame: RawData): unknown {
+function readFrame(data: RawData): unknown {
   try {
-    return JSON.parse(frame.toString());
+    return JSON.parse(data.toString());
   } catch {
-    throw new Problem('unreadable');
+    return undefined;
   }
 }
 
 /** Serves one socket: it signs in first, and its frames are handled in order. */
-export function serveSocket(context: Context, hub: Hub, socket: WebSocket) {
-  let caller: Caller | undefined;
-  let queue = Promise.resolve();
-  const send = (event: ServerEvent) => socket.send(JSON.stringify(event));
-  const deadline = setTimeout(() => socket.close(), SIGN_IN_WITHIN_MS);
+export function serveSocket(
+  context: RequestContext,
+  hub: Hub,
+  socket: WebSocket,
+) {
+  let { language } = context;
+  let chat: Chat | undefined;
+  let queue: Promise<unknown> = Promise.resolve();
+  let waiting = 0;
+  const send = (event: ServerEvent) => sendFrame(socket, JSON.stringify(event));
+  const drop = () => socket.terminate();
+  const deadline = setTimeout(drop, SIGN_IN_WITHIN_MS);
+  const countFrame = createAllowance(drop);
+
+  function inTurn(
+    work: () => Promise<void>,
+    onError: (error: unknown) => void,
+  ) {
+    waiting++;
+    queue = queue
+      .then(work)
+      .catch(onError)
+      .finally(() => waiting--);
+  }
 
   async function signIn(token: string) {
     const { id, deviceId } = await authenticate(context, token);
-    hub.follow(socket, topic.user(id));
     hub.follow(socket, topic.device(deviceId));
+    hub.follow(socket, topic.user(id), event => {
+      if (event.type !== 'rooms') return true;
+      // The client is told once the change holds. If it cannot be checked, nothing more is heard.
+      inTurn(async () => chat?.recheck().then(() => send(event)), drop);
+      return false;
+    });
     // Read again, in case a sign-out was broadcast before the topics were followed.
-    caller = await authenticate(context, token);
+    const caller = await authenticate(context, token);
     if (caller.adminBranchId)
       hub.follow(socket, topic.staff(caller.adminBranchId));
+    ({ language } = await readAccount(context.db, id));
+    chat = openChat({ ...context, language, caller }, hub, socket);
     clearTimeout(deadline);
     send({ type: 'ready' });
   }
 
-  async function handle(frame: RawData) {
-    const event = parseInput(clientEvent, readFrame(frame));
-    if (event.type === 'auth') return caller ? undefined : signIn(event.token);
-    if (!caller) throw new Problem('signed_out');
-    send({ type: 'pong' });
+  async function handle(frame: unknown) {
+    if (frame === undefined) throw new Problem('unreadable');
+    const event = parseInput(clientEvent, frame);
+    if (event.type === 'auth') return chat ? undefined : signIn(event.token);
+    if (!chat) throw new Problem('signed_out');
+    if (event.type === 'ping') return send({ type: 'pong' });
+    const answer = await chat.handle(event);
+    if (answer) send(answer);
   }
 
-  function refuse(error: unknown) {
+  function refuse(frame: unknown, error: unknown) {
     const problem = asProblem(error, context.log);
-    send({ type: 'error', ...problem.body('en') });
+    send({ type: 'error', ref: referenceOf(frame), ...problem.body(language) });
     if (problem.code === 'signed_out') socket.close(CLOSE_SIGNED_OUT);
-    else if (!caller) socket.close();
+    else if (!chat) socket.close();
   }
 
   socket
-    .on('message', frame => {
-      queue = queue.then(() => handle(frame)).catch(refuse);
+    .on('message', data => {
+      const refusal = countFrame(waiting);
+      if (socket.readyState !== socket.OPEN) return;
+      const frame = readFrame(data);
+      if (refusal) refuse(frame, refusal);
+      else
+        inTurn(
+          () => handle(frame),
+          error => refuse(frame, error),
+        );
     })
+    .on('ping', () => countFrame(waiting))
+    .on('pong', () => countFrame(waiting))
     .on('error', err =>
       context.log.debug({ err }, 'socket closed on a bad frame'),
     )

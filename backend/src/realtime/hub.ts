@@ -1,32 +1,41 @@
-import { CLOSE_SIGNED_OUT } from '@hoopbell/domain';
+import { CLOSE_SIGNED_OUT, type ServerEvent } from '@hoopbell/domain';
 import type { WebSocket } from 'ws';
 import type { Broadcast } from './publish';
 
+/** A reader this far behind is dropped. It catches up when it reconnects. */
+const MAX_UNSENT_BYTES = 1024 * 1024;
+
+export function sendFrame(socket: WebSocket, frame: Buffer | string) {
+  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+  else socket.send(frame, { binary: false });
+}
+
+/** Sees each event of a topic first, and decides whether the socket gets it. */
+type Gate = (event: ServerEvent) => boolean;
+
 /** Which of this server's sockets follow which topics. */
 export function createHub() {
-  const followers = new Map<string, Set<WebSocket>>();
+  const followers = new Map<string, Map<WebSocket, Gate>>();
 
   return {
-    /** Follows a topic until the returned function is called or the socket closes. */
-    follow(socket: WebSocket, topic: string) {
-      const leave = () => {
-        socket.off('close', leave);
-        followers.get(topic)?.delete(socket);
-        if (followers.get(topic)?.size === 0) followers.delete(topic);
-      };
-      if (socket.readyState === socket.OPEN) {
-        followers.set(topic, (followers.get(topic) ?? new Set()).add(socket));
-        socket.on('close', leave);
-      }
-      return leave;
+    /** Follows a topic until the socket closes. */
+    follow(socket: WebSocket, topic: string, gate: Gate = () => true) {
+      const sockets = followers.get(topic) ?? new Map<WebSocket, Gate>();
+      if (socket.readyState !== socket.OPEN || sockets.has(socket)) return;
+      followers.set(topic, sockets.set(socket, gate));
+      socket.setMaxListeners(socket.getMaxListeners() + 1).once('close', () => {
+        sockets.delete(socket);
+        if (sockets.size === 0) followers.delete(topic);
+      });
     },
 
     deliver({ topics, event }: Broadcast) {
-      const frame = event && JSON.stringify(event);
+      // Encoded once, however many sockets get it.
+      const frame = Buffer.from(JSON.stringify(event ?? null));
       for (const topic of topics) {
-        for (const socket of followers.get(topic) ?? []) {
-          if (frame) socket.send(frame);
-          else socket.close(CLOSE_SIGNED_OUT);
+        for (const [socket, admits] of followers.get(topic) ?? []) {
+          if (!event) socket.close(CLOSE_SIGNED_OUT);
+          else if (admits(event)) sendFrame(socket, frame);
         }
       }
     },

@@ -8,6 +8,7 @@ export const topic = {
   user: (parentId: string) => `user:${parentId}`,
   device: (deviceId: string) => `device:${deviceId}`,
   staff: (branchId: string) => `staff:${branchId}`,
+  room: (branchId: string) => `room:${branchId}`,
 };
 
 /** What crosses between servers. Without an event, it closes the topics' sockets. */

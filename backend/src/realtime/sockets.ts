@@ -1,4 +1,4 @@
-import { HEARTBEAT_MS, SOCKET_PATH } from '@hoopbell/domain';
+import { HEARTBEAT_MS, languageOf, SOCKET_PATH } from '@hoopbell/domain';
 import type { Server } from 'node:http';
 import { type WebSocket, WebSocketServer } from 'ws';
 import type { Context } from '../context';
@@ -32,7 +32,9 @@ export async function startRealtime(
   http.on('upgrade', (request, stream, head) =>
     sockets.handleUpgrade(request, stream, head, socket => {
       socket.on('pong', () => silent.delete(socket));
-      serveSocket(context, hub, socket);
+      const language = languageOf(request.headers['accept-language']);
+      const address = request.socket.remoteAddress ?? '';
+      serveSocket({ ...context, language, address }, hub, socket);
     }),
   );
 

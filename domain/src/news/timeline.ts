@@ -1,0 +1,34 @@
+import type { ChatMessage, Room } from './schemas';
+
+/**
+ * Joins copies of messages that came by any route and in any order: each is kept
+ * once, at its latest revision, and the newest message comes first.
+ */
+export function mergeMessages(known: ChatMessage[], incoming: ChatMessage[]) {
+  const latest = new Map(known.map(message => [message.id, message]));
+  for (const message of incoming) {
+    if (message.revision > (latest.get(message.id)?.revision ?? 0))
+      latest.set(message.id, message);
+  }
+  return [...latest.values()].sort((a, b) => b.seq - a.seq);
+}
+
+/** What others have said after the message at `seq`. */
+export const unreadAfter = (
+  messages: ChatMessage[],
+  seq: number,
+  readerId: string,
+) =>
+  messages.filter(
+    message =>
+      message.seq > seq && message.authorId !== readerId && !message.removedAt,
+  ).length;
+
+/** The server's count, brought up to date with what this phone has heard and read since. */
+export const unreadIn = (
+  { unread, lastSeq }: Room,
+  { messages, readSeq }: { messages: ChatMessage[]; readSeq: number },
+  readerId: string,
+) =>
+  (readSeq < lastSeq ? unread : 0) +
+  unreadAfter(messages, Math.max(lastSeq, readSeq), readerId);
