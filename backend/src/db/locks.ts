@@ -14,9 +14,9 @@ const LOCK_ORDER = [
 type Wanted = Partial<Record<(typeof LOCK_ORDER)[number], string | string[]>>;
 
 /**
- * The one place that takes row locks. A branch guards its pins, a class its
- * seats, an enrollment its money, and a session its roster and makeup seats.
- * Read what you decide on after locking.
+ * The one place that takes row locks. A branch guards its pins and closures, a
+ * class its seats and timetable, an enrollment its money, and a session its
+ * roster and makeup seats. Read what you decide on after locking.
  */
 export async function lock(trx: Db, wanted: Wanted) {
   for (const table of LOCK_ORDER) {

@@ -25,6 +25,7 @@ export * from './layout';
 export * from './Link';
 export * from './Loaded';
 export * from './Menu';
+export * from './MonthGrid';
 export * from './NoChildren';
 export * from './Outcome';
 export * from './PagedList';

@@ -18,6 +18,7 @@ import {
   EmptyState,
   IconButton,
   Loaded,
+  MonthGrid,
   NoChildren,
   Row,
   Screen,
@@ -31,8 +32,8 @@ import { commonText } from '../../i18n/common';
 import type { TabRoutes } from '../../navigation/routes';
 import { useAppDispatch } from '../../store';
 import { childChosen } from '../../store/session';
+import { DayCell } from './DayCell';
 import { EntryCard } from './EntryCard';
-import { MonthGrid } from './MonthGrid';
 import { statusLooks } from './statusLooks';
 
 const TOTALS = [...MARKS, 'upcoming'] as const;
@@ -103,13 +104,17 @@ export function CalendarScreen({
               onChange={next => setView({ month: next })}
             />
             {(calendar.data || !calendar.error) && (
-              <MonthGrid
-                month={month}
-                entries={entries}
-                today={today}
-                selected={shownDay}
-                onSelect={day => setView({ month, day })}
-              />
+              <MonthGrid month={month}>
+                {day => (
+                  <DayCell
+                    day={day}
+                    entries={entries.filter(entry => entry.date === day)}
+                    isToday={day === today}
+                    selected={day === shownDay}
+                    onPress={() => setView({ month, day })}
+                  />
+                )}
+              </MonthGrid>
             )}
           </Card>
           <Loaded read={calendar} skeleton={[54, 96]}>

@@ -1,31 +1,17 @@
-import {
-  type CalendarEntry,
-  daysOf,
-  firstDayOf,
-  weekdayOf,
-} from '@hoopbell/domain';
+import { daysOf, firstDayOf, weekdayOf } from '@hoopbell/domain';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components';
-import { useFormats } from '../../i18n';
-import { DayCell } from './DayCell';
+import { useFormats } from '../i18n';
+import { Text } from './Text';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 interface Props {
   month: string;
-  entries: CalendarEntry[];
-  today: string;
-  selected: string | undefined;
-  onSelect(day: string): void;
+  children(day: string): ReactNode;
 }
 
-export function MonthGrid({
-  month,
-  entries,
-  today,
-  selected,
-  onSelect,
-}: Props) {
+export function MonthGrid({ month, children }: Props) {
   const f = useFormats();
   const days = daysOf(month);
   const blanks = weekdayOf(firstDayOf(month));
@@ -52,15 +38,7 @@ export function MonthGrid({
               const day = days[week * 7 + weekday - blanks];
               return (
                 <View key={weekday} style={styles.cell}>
-                  {day && (
-                    <DayCell
-                      day={day}
-                      entries={entries.filter(entry => entry.date === day)}
-                      isToday={day === today}
-                      selected={day === selected}
-                      onPress={() => onSelect(day)}
-                    />
-                  )}
+                  {day && children(day)}
                 </View>
               );
             })}
