@@ -1,13 +1,26 @@
+import * as z from 'zod';
+import { day, id } from './fields';
 import type { Formats } from './formats';
 
 /** The screen that a notice opens. */
-export type NoticeLink =
-  | { to: 'attendance'; childId: string; date: string }
-  | { to: 'invoice'; invoiceId: string }
-  | { to: 'receipt'; paymentId: string }
-  | { to: 'news'; branchId: string }
-  | { to: 'enrollments' | 'subscriptions' | 'makeups' | 'security' }
-  | { to: 'makeupApprovals' | 'paymentStatus' };
+export const noticeLinkSchema = z.discriminatedUnion('to', [
+  z.object({ to: z.literal('attendance'), childId: id, date: day }),
+  z.object({ to: z.literal('invoice'), invoiceId: id }),
+  z.object({ to: z.literal('receipt'), paymentId: id }),
+  z.object({ to: z.literal('news'), branchId: id }),
+  z.object({
+    to: z.enum([
+      'enrollments',
+      'subscriptions',
+      'makeups',
+      'security',
+      'makeupApprovals',
+      'paymentStatus',
+      'reports',
+    ]),
+  }),
+]);
+export type NoticeLink = z.infer<typeof noticeLinkSchema>;
 
 type Wording<D> = (data: D, format: Formats) => [title: string, body: string];
 

@@ -1,6 +1,7 @@
 import type { NoticeLink } from './notice';
 
 export interface PushMessage {
+  noticeId: number;
   title: string;
   body: string;
   link: NoticeLink;

@@ -44,7 +44,9 @@ create table makeup_requests (
   id uuid primary key default gen_random_uuid(),
   child_id uuid not null references children,
   missed_session_id uuid not null references sessions,
-  target_session_id uuid references sessions,
+  target_session_id uuid references sessions on delete set null,
+  -- Why the request lost its target, until the parent picks another.
+  slot_lost text check (slot_lost is null or target_session_id is null),
   note text not null,
   status text not null check (status in ('pending', 'approved', 'declined', 'withdrawn')),
   decline_reason text,
@@ -53,6 +55,8 @@ create table makeup_requests (
 );
 create unique index one_makeup_per_absence on makeup_requests (missed_session_id, child_id)
   where status <> 'withdrawn';
+create unique index one_makeup_per_slot on makeup_requests (child_id, target_session_id)
+  where status in ('pending', 'approved');
 create index on makeup_requests (child_id);
 create index on makeup_requests (target_session_id);
 create index on makeup_requests (created_at) where status = 'pending';

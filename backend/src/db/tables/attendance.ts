@@ -1,5 +1,6 @@
 import type {
   AttendanceMethod,
+  Makeup,
   Mark,
   RosterChange,
   Session,
@@ -46,7 +47,8 @@ export interface AttendanceTables {
     missedSessionId: string;
     targetSessionId: string | null;
     note: string;
-    status: 'pending' | 'approved' | 'declined' | 'withdrawn';
+    slotLost: Makeup['slotLost'];
+    status: Makeup['status'];
     declineReason: string | null;
     createdAt: Instant;
   };

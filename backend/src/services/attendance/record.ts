@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { publish, topic } from '../../realtime/publish';
+import { withdrawCorrected } from '../makeups/release';
 import { notify } from '../notices/notify';
 
 interface Entry {
@@ -113,6 +114,8 @@ export async function record(
       return [{ parentId, kind: 'attendance_changed' as const, data }];
     }),
   );
+  if (entry.changes.some(change => change.status?.from === 'absent'))
+    await withdrawCorrected(context, trx, [session.id]);
   await publish(trx, [topic.staff(session.branchId)], {
     type: 'roster',
     sessionId: session.id,

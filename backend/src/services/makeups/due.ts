@@ -1,3 +1,40 @@
+import { sql } from 'kysely';
+import { transaction } from '../../db/transaction';
 import type { SweepStep } from '../../jobs/sweep';
+import { lockMakeup } from './change';
+import { makeupsWhere } from './lists';
+import { takeSlotAway, untaken } from './release';
+import { judgeSlot, seatsLeft } from './slots';
 
-export const makeupsDue: SweepStep[] = [];
+/** Hands back the requests whose slot has passed or filled up unapproved, or has become the child's own class. */
+const releaseLapsedSlots: SweepStep = async (context, stopping) => {
+  const now = context.clock.now();
+  const lapsed = await makeupsWhere(
+    context.db,
+    sql`m.id in (
+      select m.id from makeup_requests m
+      join sessions s on s.id = m.target_session_id
+      join classes c on c.id = s.class_id
+      where m.status = 'pending'
+        and ((s.date + s.start_time) at time zone 'Asia/Seoul' <= ${now} or ${seatsLeft} = 0)
+      union
+      select m.id from makeup_requests m
+      join places p on p.session_id = m.target_session_id and p.child_id = m.child_id and not p.makeup)
+    and ${untaken(now)}`,
+  );
+  for (const seen of lapsed) {
+    if (stopping?.aborted) return;
+    await transaction(context.db, async trx => {
+      const makeup = await lockMakeup(trx, seen);
+      if (makeup?.status !== seen.status) return;
+      const judged = await judgeSlot(trx, makeup, makeup.targetSessionId, now);
+      // An approved makeup holds its seat, however full the session is.
+      const seated =
+        makeup.status === 'approved' && judged?.bar === 'slot_full';
+      if (judged?.bar && !seated)
+        await takeSlotAway(context, trx, makeup, judged.bar);
+    });
+  }
+};
+
+export const makeupsDue: SweepStep[] = [releaseLapsedSlots];

@@ -36,7 +36,7 @@ export async function pushNotices(
     noticeIds,
   )) {
     try {
-      await context.push?.notify(parentId, message);
+      await context.push?.notify(parentId, { ...message, noticeId: id });
     } catch (error) {
       if (noticeIds.length === 1) throw error;
       // Tried again on its own, so that the others are not pushed twice.

@@ -27,6 +27,7 @@ import { useNow } from '../../hooks/useNow';
 import { useText } from '../../i18n';
 import { adminText } from '../../i18n/admin';
 import { commonText } from '../../i18n/common';
+import { Bell } from '../inbox/Bell';
 import { DeskTiles } from './DeskTiles';
 import { NextSessionCard } from './NextSessionCard';
 import { SessionCard } from './SessionCard';
@@ -67,11 +68,14 @@ export function SessionsScreen() {
       subtitle={desk && common('branch', { name: desk.branchName })}
       read={day}
       actions={
-        <IconButton
-          icon={Settings2}
-          label={t('manageBranch')}
-          onPress={() => navigation.navigate('BranchMenu')}
-        />
+        <>
+          <IconButton
+            icon={Settings2}
+            label={t('manageBranch')}
+            onPress={() => navigation.navigate('BranchMenu')}
+          />
+          <Bell />
+        </>
       }
     >
       <Stepper

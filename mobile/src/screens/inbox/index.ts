@@ -1,3 +1,4 @@
 import type { ScreenGroup } from '../../navigation/routes';
+import { InboxScreen } from './InboxScreen';
 
-export const inboxScreens: ScreenGroup = {};
+export const inboxScreens: ScreenGroup = { Inbox: InboxScreen };

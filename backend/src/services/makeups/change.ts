@@ -1,0 +1,58 @@
+import { type Makeup, seoulDay } from '@hoopbell/domain';
+import type { Updateable } from 'kysely';
+import type { Context } from '../../context';
+import type { Db } from '../../db/connect';
+import { lock } from '../../db/locks';
+import type { Tables } from '../../db/tables';
+import { publish, topic } from '../../realtime/publish';
+import { refreshProgress, releaseLostPlaces } from '../attendance/places';
+import { loadMakeup } from './lists';
+
+/** What every notice about a request says. */
+export const about = ({ childId, childName }: Makeup) => ({
+  childId,
+  childName,
+});
+
+/** Locks what a request depends on and reads it again; null if its slot changed in between. */
+export async function lockMakeup(trx: Db, seen: Makeup) {
+  await lock(trx, {
+    children: seen.childId,
+    sessions: [seen.missedSessionId, seen.targetSessionId ?? []].flat(),
+  });
+  const makeup = await loadMakeup(trx, seen.id);
+  return makeup.targetSessionId === seen.targetSessionId ? makeup : null;
+}
+
+/** Writes a change to a locked request, and brings the roster that it touches and the staff's screens up to date. */
+export async function changeMakeup(
+  { clock }: Context,
+  trx: Db,
+  makeup: Makeup,
+  change: Updateable<Tables['makeupRequests']>,
+) {
+  const now = clock.now();
+  const sessionId = makeup.targetSessionId ?? makeup.missedSessionId;
+  await trx
+    .updateTable('makeupRequests')
+    .set(change)
+    .where('id', '=', makeup.id)
+    .execute();
+
+  const leaves = makeup.status === 'approved';
+  const joins = change.status === 'approved';
+  if (leaves) await releaseLostPlaces(trx, makeup.childId, now);
+  if ((leaves || joins) && makeup.target?.date === seoulDay(now)) {
+    const { classId } = await trx
+      .selectFrom('sessions')
+      .select('classId')
+      .where('id', '=', sessionId)
+      .executeTakeFirstOrThrow();
+    await refreshProgress(trx, classId, now);
+  }
+  await publish(trx, [topic.staff(makeup.branchId)], {
+    type: 'roster',
+    sessionId,
+  });
+  return loadMakeup(trx, makeup.id);
+}

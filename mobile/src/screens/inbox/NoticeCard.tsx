@@ -1,0 +1,77 @@
+import {
+  type Notice,
+  type NoticeLink,
+  seoulDay,
+  seoulTime,
+} from '@hoopbell/domain';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Flag from 'lucide-react-native/icons/flag';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Pin from 'lucide-react-native/icons/pin';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Repeat from 'lucide-react-native/icons/repeat';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {
+  Badge,
+  Card,
+  type Glyph,
+  Icon,
+  IconBox,
+  Row,
+  Stack,
+  Text,
+} from '../../components';
+import { useDayName } from '../../hooks/useDayName';
+import { useText } from '../../i18n';
+import { inboxText } from '../../i18n/inbox';
+import { type Fill, space } from '../../theme';
+import { useOpenLink } from './useOpenLink';
+
+const looks: Record<NoticeLink['to'], { icon: Glyph; fill: Fill }> = {
+  attendance: { icon: CalendarCheck, fill: 'blue' },
+  enrollments: { icon: LayoutGrid, fill: 'blue' },
+  invoice: { icon: Wallet, fill: 'orange' },
+  paymentStatus: { icon: Wallet, fill: 'orange' },
+  subscriptions: { icon: RefreshCw, fill: 'orange' },
+  receipt: { icon: ReceiptText, fill: 'green' },
+  makeups: { icon: Repeat, fill: 'yellow' },
+  makeupApprovals: { icon: Repeat, fill: 'yellow' },
+  news: { icon: Pin, fill: 'yellow' },
+  reports: { icon: Flag, fill: 'red' },
+  security: { icon: ShieldCheck, fill: 'ink' },
+};
+
+export function NoticeCard({
+  notice: { title, body, link, createdAt },
+  isNew,
+}: {
+  notice: Notice;
+  isNew: boolean;
+}) {
+  const t = useText(inboxText);
+  const dayName = useDayName();
+  const open = useOpenLink();
+  return (
+    <Card tone={isNew ? 'info' : undefined} onPress={() => open(link)}>
+      <Row gap={space.gap} align="flex-start">
+        <IconBox {...looks[link.to]} />
+        <Row grow gap={4}>
+          <Stack grow gap={2}>
+            <Text variant="title">{title}</Text>
+            <Text>{body}</Text>
+            <Row wrap>
+              <Text variant="secondary">
+                {dayName(seoulDay(createdAt))} {seoulTime(createdAt)}
+              </Text>
+              {isNew && <Badge fill="orange" label={t('new')} />}
+            </Row>
+          </Stack>
+          <Icon glyph={ChevronRight} />
+        </Row>
+      </Row>
+    </Card>
+  );
+}
