@@ -73,7 +73,9 @@ export const claimDatabase = (db: Db) =>
       create table dev.outbox (id bigint generated always as identity, channel text, "to" text, text text);
       create table dev.charges (
         id bigint generated always as identity,
-        attempt_id uuid primary key, invoice_id uuid, amount int, status text);`.execute(
-      trx,
-    );
+        attempt_id uuid, invoice_id uuid, amount int, card text, reason text,
+        status text generated always as (case when reason is null then 'succeeded' else 'failed' end) stored);
+      create index on dev.charges (attempt_id);
+      create index on dev.charges (card);
+      create table dev.dropped_cards (card text primary key);`.execute(trx);
   });

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser';
+import { payByCard } from '../support/card';
 import { signIn } from '../support/phone';
 
 test('a family enrolls and pays, a coach saves marks and a rider, and both outlast a restart', async ({
@@ -20,8 +21,7 @@ test('a family enrolls and pays, a coach saves marks and a rider, and both outla
   await parent.tap('Enroll in Tigers');
   await parent.tap('Enroll and pay');
   await parent.tap('Pay once');
-  await parent.fill('Card number', '4242 4242 4242 4242');
-  await parent.tap('Pay ₩160,000');
+  await payByCard(parent);
   await expect(parent.text('Payment complete')).toBeVisible();
   await expect(parent.text('Receipt number')).toBeVisible();
 

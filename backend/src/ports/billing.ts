@@ -1,13 +1,45 @@
-export type ChargeResult =
-  | { status: 'succeeded'; providerRef: string }
-  | { status: 'failed'; providerRef: string | null };
+import type { DeclineReason } from '@hoopbell/domain';
 
-/** A card provider. A call that throws has an unknown outcome, which `status` settles. */
+export interface Decline {
+  status: 'failed';
+  reason: DeclineReason;
+  providerRef?: string;
+}
+
+export type ChargeResult =
+  { status: 'succeeded'; providerRef: string } | Decline;
+
+/** A token fresh from the card sheet, or a card that `startAutopay` saved. */
+export type CardSource = { cardToken: string } | { providerRef: string };
+
+export interface Charge {
+  /** Unique to this attempt: the provider's order number. */
+  attemptId: string;
+  /** In won. */
+  amount: number;
+  card: CardSource;
+  /** Aborted when the server stops waiting. Nothing may be sent after that. */
+  signal: AbortSignal;
+}
+
+/** A card provider. A call that throws has an unknown outcome; see docs/billing.md. */
 export interface BillingService {
-  payOnce(
+  payOnce(invoiceId: string, charge: Charge): Promise<ChargeResult>;
+
+  /** Saves a card and charges nothing: the server keeps the schedule, and calls `payOnce`. */
+  startAutopay(
+    enrollmentId: string,
+    card: { subscriptionId: string; cardToken: string },
+  ): Promise<
+    { status: 'succeeded'; providerRef: string; cardLabel?: string } | Decline
+  >;
+
+  /** Drops one saved card. Dropping it again is no error. */
+  cancelAutopay(subscriptionId: string, providerRef: string): Promise<void>;
+
+  /** What became of an attempt. `unseen` is not a failure, as the charge may still be on its way. */
+  status(
     invoiceId: string,
-    charge: { attemptId: string; amount: number; cardToken: string },
-  ): Promise<ChargeResult>;
-  /** The outcome of an attempt. One that never reached the provider has failed. */
-  status(invoiceId: string, attemptId: string): Promise<ChargeResult>;
+    attemptId: string,
+  ): Promise<ChargeResult | { status: 'processing' } | { status: 'unseen' }>;
 }

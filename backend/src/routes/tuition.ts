@@ -1,11 +1,15 @@
 import { tuitionApi } from '@hoopbell/domain';
-import { readBill } from '../services/tuition/bills';
+import { checkPayment } from '../services/tuition/attempts';
+import { listBills, readBill } from '../services/tuition/bills';
 import { payOnce } from '../services/tuition/payOnce';
-import { readReceipt } from '../services/tuition/receipts';
+import { listPayments, readReceipt } from '../services/tuition/receipts';
 import { route } from './route';
 
 export const tuitionRoutes = [
+  route(tuitionApi.bills, listBills),
+  route(tuitionApi.payments, listPayments),
   route(tuitionApi.bill, readBill),
   route(tuitionApi.pay, payOnce),
+  route(tuitionApi.checkPayment, checkPayment),
   route(tuitionApi.receipt, readReceipt),
 ];

@@ -1,6 +1,26 @@
-import type { Invoice, Payment } from '@hoopbell/domain';
+import type {
+  DeclineReason,
+  Invoice,
+  Payment,
+  Subscription,
+} from '@hoopbell/domain';
 import type { Generated } from 'kysely';
-import type { Instant } from './columns';
+import type { Instant, Json } from './columns';
+
+/** Recognises the request that made a row, should it be sent again. */
+export interface RequestMark {
+  idempotencyKey: string | null;
+  requestHash: string | null;
+}
+
+export interface NewPlan extends RequestMark {
+  id: string;
+  enrollmentId: string;
+  providerRef: string;
+  cardLabel: string | null;
+  nextChargeDate: string;
+  agreedAmount: number;
+}
 
 export interface TuitionTables {
   invoices: {
@@ -11,21 +31,43 @@ export interface TuitionTables {
     status: Generated<Invoice['status']>;
     paidAt: Instant | null;
     paymentId: string | null;
+    claimedAt: Instant | null;
+    claimOpen: Generated<boolean>;
+    remindedOn: string | null;
     createdAt: Instant;
   };
-  payments: Omit<Payment, 'id' | 'createdAt'> & {
+  pastFees: { classId: string; amount: number; endedAt: Instant };
+  subscriptions: Omit<NewPlan, 'id'> & {
+    id: Generated<string>;
+    status: Subscription['status'];
+    failureCount: Generated<number>;
+    feeAgreedAt: Instant | null;
+    createdAt: Instant;
+  };
+  discardedCards: { subscriptionId: string; providerRef: string };
+  payments: RequestMark & {
     id: Generated<string>;
     number: Generated<number>;
+    parentId: string;
+    invoiceId: string;
+    amount: number;
+    refunded: Generated<number>;
+    surplus: Generated<boolean>;
+    method: Payment['method'];
+    providerRef: string | null;
+    status: Payment['status'];
+    declineReason: DeclineReason | null;
+    subscriptionId: string | null;
+    newPlan: Json<NewPlan> | null;
+    recordedBy: string | null;
     createdAt: Instant;
   };
-  subscriptions: {
+  refunds: RequestMark & {
     id: Generated<string>;
-    enrollmentId: string;
-    providerRef: string;
-    status: 'active' | 'past_due' | 'cancelled';
-    nextChargeDate: string;
-    failureCount: Generated<number>;
-    agreedAmount: number;
+    paymentId: string;
+    amount: number;
+    reason: string;
+    recordedBy: string;
     createdAt: Instant;
   };
 }

@@ -1,19 +1,84 @@
-import { found } from '@hoopbell/domain';
+import {
+  found,
+  PAGE_SIZE,
+  pageOf,
+  type Parsed,
+  type Receipt,
+  type tuitionApi,
+} from '@hoopbell/domain';
+import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
+import type { Db } from '../../db/connect';
 import { namedInvoices } from './bills';
 
-export async function readReceipt(
+export const namedPayments = (db: Db) =>
+  namedInvoices(db)
+    .innerJoin('payments as p', 'p.invoiceId', 'i.id')
+    .select([
+      'p.id',
+      'p.number',
+      'p.parentId',
+      'p.invoiceId',
+      'i.month',
+      'p.amount',
+      'p.refunded',
+      'p.surplus',
+      'p.method',
+      'p.providerRef',
+      'p.status',
+      'p.createdAt',
+    ]);
+
+export async function listPayments(
   { db, caller }: CallerContext,
-  { id }: { id: string },
+  { status, cursor }: Parsed<typeof tuitionApi.payments>,
 ) {
-  return found(
-    await namedInvoices(db)
-      .innerJoin('payments as p', 'p.invoiceId', 'i.id')
-      .selectAll('p')
-      .select('i.month')
+  let query = namedPayments(db).where('p.parentId', '=', caller.id);
+  if (status) query = query.where('p.status', '=', status);
+  if (cursor)
+    query = query.where('p.number', '<', eb =>
+      eb.selectFrom('payments').select('number').where('id', '=', cursor),
+    );
+  return pageOf(
+    await query
+      .orderBy('p.number', 'desc')
+      .limit(sql.lit(PAGE_SIZE + 1))
+      .execute(),
+  );
+}
+
+export async function readReceipt(
+  { db, caller }: Pick<CallerContext, 'db' | 'caller'>,
+  { id }: { id: string },
+): Promise<Receipt> {
+  const payment = found(
+    await namedPayments(db)
+      .leftJoin('parents as staff', 'staff.id', 'p.recordedBy')
+      .select([
+        'c.branchId',
+        'b.address as branchAddress',
+        'b.phone as branchPhone',
+        'staff.name as recordedBy',
+      ])
       .where('p.id', '=', id)
-      .where('p.parentId', '=', caller.id)
       .where('p.status', '=', 'succeeded')
+      .where(eb =>
+        eb('p.parentId', '=', caller.id).or('b.id', '=', caller.adminBranchId),
+      )
       .executeTakeFirst(),
   );
+  const refunds = await db
+    .selectFrom('refunds as r')
+    .innerJoin('parents as staff', 'staff.id', 'r.recordedBy')
+    .select([
+      'r.id',
+      'r.amount',
+      'r.reason',
+      'r.createdAt',
+      'staff.name as recordedBy',
+    ])
+    .where('r.paymentId', '=', id)
+    .orderBy('r.createdAt')
+    .execute();
+  return { ...payment, refunds };
 }
