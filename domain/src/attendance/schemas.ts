@@ -105,6 +105,8 @@ export const calendarEntrySchema = z.object({
   /** The child attends this session as a makeup. */
   makeup: z.boolean(),
   /** Where the request to make up for this session stands. */
-  makeupRequest: z.enum(['pending', 'approved', 'declined']).nullable(),
+  makeupRequest: z
+    .enum(['pending', 'needs_slot', 'approved', 'declined'])
+    .nullable(),
 });
 export type CalendarEntry = z.infer<typeof calendarEntrySchema>;

@@ -30,6 +30,7 @@ export const attendanceText = strings('attendance', {
     '보강 수업은 다시 보강할 수 없습니다',
   ],
   makeup_pending: ['Makeup requested', '보강 승인 대기 중'],
+  makeup_needs_slot: ['Pick another makeup slot', '보강 시간 다시 선택'],
   makeup_approved: ['Makeup approved', '보강 승인됨'],
   makeup_declined: ['Makeup declined', '보강 반려됨'],
   scan: ['Scan to check in', 'QR 출석'],

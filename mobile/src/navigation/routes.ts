@@ -19,7 +19,7 @@ export type TabRoutes = {
   Admin: undefined;
   Classes: undefined;
   Attendance: { childId: string; date: string } | undefined;
-  News: undefined;
+  News: { branchId: string } | undefined;
   MyPage: undefined;
 };
 

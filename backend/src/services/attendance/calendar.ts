@@ -29,7 +29,8 @@ export async function readCalendar(
           s.duration_min as "durationMin", s.status = 'cancelled' as cancelled,
           s.cancel_reason as "cancelReason", p.makeup, a.status as mark, a.shuttle is true as shuttle,
           (select title from classes where id = s.class_id),
-          (select status from makeup_requests
+          (select case when status = 'pending' and target_session_id is null then 'needs_slot' else status end
+           from makeup_requests
            where missed_session_id = s.id and child_id = ch.id and status <> 'withdrawn') as "makeupRequest"
         from places p
         join sessions s on s.id = p.session_id
