@@ -3,6 +3,7 @@ import type { AttendanceTables } from './attendance';
 import type { ClassTables } from './classes';
 import type { ManagementTables } from './management';
 import type { NewsTables } from './news';
+import type { OperatorTables } from './operator';
 import type { TuitionTables } from './tuition';
 
 export type Tables = AccountTables &
@@ -10,4 +11,5 @@ export type Tables = AccountTables &
   ClassTables &
   ManagementTables &
   NewsTables &
+  OperatorTables &
   TuitionTables;
