@@ -13,16 +13,11 @@ export function mergeMessages(known: ChatMessage[], incoming: ChatMessage[]) {
   return [...latest.values()].sort((a, b) => b.seq - a.seq);
 }
 
-/** What others have said after the message at `seq`. */
-export const unreadAfter = (
-  messages: ChatMessage[],
-  seq: number,
-  readerId: string,
-) =>
+/** The messages that can be unread. */
+export const saidByOthers = (messages: ChatMessage[], readerId: string) =>
   messages.filter(
-    message =>
-      message.seq > seq && message.authorId !== readerId && !message.removedAt,
-  ).length;
+    message => message.authorId !== readerId && !message.removedAt,
+  );
 
 /** The server's count, brought up to date with what this phone has heard and read since. */
 export const unreadIn = (
@@ -31,4 +26,6 @@ export const unreadIn = (
   readerId: string,
 ) =>
   (readSeq < lastSeq ? unread : 0) +
-  unreadAfter(messages, Math.max(lastSeq, readSeq), readerId);
+  saidByOthers(messages, readerId).filter(
+    ({ seq }) => seq > lastSeq && seq > readSeq,
+  ).length;

@@ -5,10 +5,12 @@ import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { StyleSheet, View } from 'react-native';
-import { type Glyph, Icon, Text, Touch } from '../components';
+import { Platform, StyleSheet, View } from 'react-native';
+import { CountBadge, type Glyph, Icon, Text, Touch } from '../components';
 import { useText } from '../i18n';
 import { commonText } from '../i18n/common';
+import { newsText } from '../i18n/news';
+import { useKeyboardShown } from '../screens/news/useKeyboardShown';
 import { colors, cx, size } from '../theme';
 import type { TabRoutes } from './routes';
 
@@ -21,18 +23,29 @@ const icons: Record<keyof TabRoutes, Glyph> = {
   MyPage: UserRound,
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps) {
   const t = useText(commonText);
+  const news = useText(newsText);
+  // Android would lift the bar on top of the keyboard; iOS covers it.
+  if (useKeyboardShown() && Platform.OS === 'android') return null;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const selected = index === state.index;
         const color = selected ? 'blue' : 'muted';
+        const count = Number(descriptors[route.key]?.options.tabBarBadge ?? 0);
         return (
           <Touch
             key={route.key}
             role="tab"
+            aria-label={t(name)}
+            accessibilityHint={count ? news('newCount', { count }) : undefined}
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
             style={cx(styles, 'tab', { selected })}
@@ -46,6 +59,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               {t(name)}
             </Text>
+            {count > 0 && (
+              <View style={styles.count}>
+                <CountBadge count={count} />
+              </View>
+            )}
           </Touch>
         );
       })}
@@ -70,5 +88,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 4,
     borderColor: colors.clear,
   },
+  count: { position: 'absolute', top: 1, left: '50%', marginLeft: 4 },
   selected: { borderColor: colors.orange },
 });

@@ -9,6 +9,8 @@ import { CalendarScreen } from '../screens/attendance/CalendarScreen';
 import { CatalogScreen } from '../screens/enrollment/CatalogScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MyPageScreen } from '../screens/myPage/MyPageScreen';
+import { NewsScreen } from '../screens/news/NewsScreen';
+import { useNewsFeed } from '../screens/news/useNewsFeed';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -17,6 +19,7 @@ const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function Tabs() {
   const { role } = useAccount();
+  const unread = useNewsFeed();
   useLanguageSync();
   return (
     <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
@@ -27,6 +30,11 @@ export function Tabs() {
       )}
       <Tab.Screen name="Classes" component={CatalogScreen} />
       <Tab.Screen name="Attendance" component={CalendarScreen} />
+      <Tab.Screen
+        name="News"
+        component={NewsScreen}
+        options={{ tabBarBadge: unread }}
+      />
       <Tab.Screen name="MyPage" component={MyPageScreen} />
     </Tab.Navigator>
   );

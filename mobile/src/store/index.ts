@@ -5,13 +5,17 @@ import type { KeyValueStore } from '../ports/storage';
 import { connectionSlice } from './connection';
 import { deviceSlice } from './device';
 import { draftsSlice } from './drafts';
+import { outboxSlice } from './outbox';
 import { sessionSlice } from './session';
+import { timelinesSlice } from './timelines';
 
 const reducer = combineSlices(
   connectionSlice,
   deviceSlice,
   draftsSlice,
+  outboxSlice,
   sessionSlice,
+  timelinesSlice,
 );
 
 export function createStore(storage: KeyValueStore) {
@@ -22,7 +26,7 @@ export function createStore(storage: KeyValueStore) {
         key: 'state',
         version: 1,
         storage,
-        blacklist: [connectionSlice.name],
+        blacklist: [connectionSlice.name, timelinesSlice.name],
         timeout: 0,
       },
       reducer,

@@ -1,3 +1,4 @@
 import type { ScreenGroup } from '../../navigation/routes';
+import { ReportsScreen } from './ReportsScreen';
 
-export const newsAdminScreens: ScreenGroup = {};
+export const newsAdminScreens: ScreenGroup = { Reports: ReportsScreen };

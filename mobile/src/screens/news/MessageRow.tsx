@@ -1,0 +1,90 @@
+import { type ChatMessage, seoulDay, seoulTime } from '@hoopbell/domain';
+import Pin from 'lucide-react-native/icons/pin';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, Stack, Text } from '../../components';
+import { useDayName } from '../../hooks/useDayName';
+import { useText } from '../../i18n';
+import { newsText } from '../../i18n/news';
+import { type Color, colors, cx, space } from '../../theme';
+import { AuthorAvatar, AuthorName } from './Author';
+import { Bubble } from './Bubble';
+
+const AVATAR = 32;
+
+function Separator({ label, color }: { label: string; color: Color }) {
+  const rule = (
+    <View style={[styles.rule, { backgroundColor: colors[color] }]} />
+  );
+  return (
+    <Row style={styles.separator}>
+      {rule}
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+      {rule}
+    </Row>
+  );
+}
+
+function DaySeparator({ day }: { day: string }) {
+  return <Separator color="muted" label={useDayName()(day)} />;
+}
+
+interface Props {
+  message: ChatMessage;
+  mine: boolean;
+  opensDay: boolean;
+  /** The first message that the reader had not seen. */
+  opensNews: boolean;
+  opensRun: boolean;
+  onChoose(message: ChatMessage): void;
+}
+
+export const MessageRow = memo(
+  ({ message, mine, opensDay, opensNews, opensRun, onChoose }: Props) => {
+    const t = useText(newsText);
+    const { pinned, createdAt } = message;
+    const time = seoulTime(createdAt);
+    const introduced = opensRun && !mine;
+    return (
+      <View>
+        {opensDay && <DaySeparator day={seoulDay(createdAt)} />}
+        {opensNews && <Separator color="danger" label={t('newFromHere')} />}
+        {message.removedAt ? (
+          <Text variant="secondary" center style={styles.opensRun}>
+            {t('wasRemoved')}
+          </Text>
+        ) : (
+          <Row
+            align="flex-start"
+            style={cx(styles, 'row', { opensRun, theirs: !mine })}
+          >
+            <View style={styles.avatar}>
+              {introduced && <AuthorAvatar message={message} size={AVATAR} />}
+            </View>
+            <Stack grow gap={4} align={mine ? 'flex-end' : 'flex-start'}>
+              {introduced && <AuthorName message={message} />}
+              <Bubble
+                body={message.body}
+                fill={mine ? 'blue' : 'white'}
+                icon={pinned ? Pin : undefined}
+                note={pinned ? `${t('pinned')} · ${time}` : time}
+                onPress={() => onChoose(message)}
+              />
+            </Stack>
+          </Row>
+        )}
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  row: { marginTop: 4 },
+  opensRun: { marginTop: space.gap },
+  theirs: { paddingRight: space.gutter },
+  avatar: { width: AVATAR },
+  separator: { marginTop: space.gutter },
+  rule: { flex: 1, height: 1, opacity: 0.35 },
+});

@@ -1,0 +1,16 @@
+import { useAction } from '../../api/useWrite';
+import { useToast } from '../../components';
+import { useText } from '../../i18n';
+import { newsText } from '../../i18n/news';
+import { useAsk } from './useAsk';
+
+export function usePinning(onDone: () => void) {
+  const t = useText(newsText);
+  const toast = useToast();
+  return useAction<{ type: 'pin' | 'unpin'; id: string }, void>(useAsk(), {
+    onSuccess(_, { type }) {
+      toast(t(`${type}Done`));
+      onDone();
+    },
+  });
+}

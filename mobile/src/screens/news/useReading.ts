@@ -1,0 +1,56 @@
+import {
+  type ChatMessage,
+  newsApi,
+  type Room,
+  saidByOthers,
+} from '@hoopbell/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useRuntime } from '../../api/runtime';
+import { useAccount } from '../../hooks/useAccount';
+import { readUpTo, selectTimeline } from '../../store/timelines';
+
+/** A burst of messages is marked as read with one request. */
+const SETTLE_MS = 400;
+
+function watchForeground(onChange: () => void) {
+  const listener = AppState.addEventListener('change', onChange);
+  return () => listener.remove();
+}
+
+/** Marks a room as read while its newest message is in view. Gives the message at which this visit's news began. */
+export function useReading(
+  room: Room,
+  messages: ChatMessage[],
+  atNewest: boolean,
+) {
+  const { call, store } = useRuntime();
+  const { id: readerId } = useAccount();
+  const { branchId, unread } = room;
+  const seq = Math.max(room.lastSeq, messages[0]?.seq ?? 0);
+  const inFront = useSyncExternalStore(
+    watchForeground,
+    () => AppState.currentState !== 'background',
+  );
+  const looking = useIsFocused() && inFront;
+
+  const [arrival, setArrival] = useState<{ seq: number; unread: number }>();
+  if (looking !== Boolean(arrival))
+    setArrival(looking ? { seq, unread } : undefined);
+
+  useEffect(() => {
+    if (!looking || !atNewest || unread === 0) return;
+    store.dispatch(readUpTo({ branchId, seq }));
+    setTimeout(() => {
+      if (selectTimeline(store.getState(), branchId).readSeq !== seq) return;
+      // At worst, these count as unread again after a restart.
+      call(newsApi.markRead, { id: branchId, seq }).catch(() => undefined);
+    }, SETTLE_MS);
+  }, [call, store, branchId, seq, unread, looking, atNewest]);
+
+  if (!arrival?.unread) return undefined;
+  return saidByOthers(messages, readerId).filter(
+    message => message.seq <= arrival.seq,
+  )[arrival.unread - 1];
+}
