@@ -6,7 +6,7 @@ import { MAKEUP_TEXT_LIMIT, makeupSchema, makeupSlotSchema } from './schemas';
 const absence = z.object({ childId: field.id, missedSessionId: field.id });
 const text = field.paragraph(MAKEUP_TEXT_LIMIT);
 const choice = absence.extend({
-  targetSessionId: z.uuid(field.because('slot_unchosen')).toLowerCase(),
+  targetSessionId: field.id,
   note: text.default(''),
 });
 const cursor = field.id.optional();

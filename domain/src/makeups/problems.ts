@@ -31,7 +31,6 @@ export const makeupsProblems = {
     'This request is no longer for that slot.',
     '신청한 보강 시간이 마감되었거나 변경되었습니다.',
   ],
-  slot_unchosen: [422, 'Pick a slot first.', '보강 시간을 선택해 주세요.'],
   slot_elsewhere: [
     422,
     'Pick a slot at the branch of the missed class.',

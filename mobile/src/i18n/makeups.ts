@@ -1,0 +1,78 @@
+import { strings } from '.';
+
+export const makeupsText = strings('makeups', {
+  makeups: ['Makeups', '보강 내역'],
+  pending: ['Pending', '승인 대기'],
+  approved: ['Approved', '승인'],
+  declined: ['Declined', '반려'],
+  withdrawn: ['Withdrawn', '철회'],
+  needsSlot: ['Needs a slot', '시간 재선택'],
+  missed: ['Missed', '결석'],
+  makeup: ['Makeup', '보강'],
+  makeupOf: ["{{name}}'s makeup", '{{name}} 보강'],
+  declinedBecause: ['Reason: {{reason}}', '반려 사유: {{reason}}'],
+  withdrawnWhy: [
+    'The absence was corrected, so no makeup is needed.',
+    '결석 기록이 정정되어 보강이 철회되었습니다.',
+  ],
+  none: ['No makeup requests yet', '보강 신청 내역이 없습니다'],
+  noneHint: [
+    'Tap an absence on the attendance calendar within 30 days to request one.',
+    '출석 달력에서 결석한 날을 누르면 30일 안에 신청할 수 있습니다.',
+  ],
+  openCalendar: ['Open the calendar', '출석 달력 보기'],
+  requestedOn: ['Requested {{date}}', '{{date}} 신청'],
+  changeSlot: ['Change the slot', '보강 시간 변경'],
+  pickAnother: ['Pick another slot', '다른 시간 선택'],
+  pickSlot: ['Pick a slot', '보강 시간 선택'],
+  pickSlotFirst: ['Pick a slot first', '보강 시간을 선택해 주세요'],
+  laterSlots: ['Show later slots', '다른 날짜 더 보기'],
+  seatsLeft: [
+    { one: '1 seat left', other: '{{count}} seats left' },
+    '{{count}}자리 남음',
+  ],
+  noSlots: ['No slot is free right now', '지금은 가능한 보강 시간이 없습니다'],
+  noSlotsHint: [
+    'No other class that suits {{name}} has a seat. Look again in a few days, or ask the branch.',
+    '{{name}} 학생에게 맞는 다른 수업에 빈자리가 없습니다. 며칠 뒤 다시 확인하거나 지점에 문의해 주세요.',
+  ],
+  note: ['Note for the coach (optional)', '코치에게 남길 말 (선택)'],
+  limit: ['Up to {{limit}} characters.', '{{limit}}자까지 쓸 수 있습니다.'],
+  send: ['Send request', '신청하기'],
+  sent: [
+    'Request sent. We will tell you when it is decided.',
+    '보강을 신청했습니다. 결과는 알림으로 알려 드립니다.',
+  ],
+  approvals: ['Makeup approvals', '보강 승인'],
+  waiting: ['Waiting', '승인 대기'],
+  history: ['History', '처리 내역'],
+  no_waiting: ['Nothing is waiting', '대기 중인 신청이 없습니다'],
+  no_waitingHint: [
+    'You get a notice when a parent requests a makeup.',
+    '학부모가 보강을 신청하면 알림으로 알려 드립니다.',
+  ],
+  no_history: ['No decisions yet', '처리 내역이 없습니다'],
+  no_historyHint: [
+    'Requests move here once they are approved or declined.',
+    '승인하거나 반려한 신청이 여기에 표시됩니다.',
+  ],
+  approve: ['Approve', '승인'],
+  approveFor: ['Approve {{name}}', '{{name}} 승인'],
+  approvedFor: [
+    '{{name}} is on the roster',
+    '{{name}} 학생을 명단에 추가했습니다',
+  ],
+  notApproved: ['Not approved. {{why}}', '승인하지 못했습니다. {{why}}'],
+  decline: ['Decline', '반려'],
+  declineFor: ['Decline {{name}}', '{{name}} 반려'],
+  declineTitle: ['Decline this makeup?', '보강을 반려할까요?'],
+  declineHint: [
+    "{{name}}'s parent reads your reason, and cannot request again for this absence.",
+    '{{name}} 학생의 학부모에게 사유가 전달되며, 이 결석은 다시 보강을 신청할 수 없습니다.',
+  ],
+  reason: ['Reason', '반려 사유'],
+  declinedDone: [
+    'Declined. The parent has been told.',
+    '반려하고 학부모에게 알렸습니다.',
+  ],
+});
