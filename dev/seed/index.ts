@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { PASSWORD } from '../logins';
 import { addAttendance } from './attendance';
 import { addBranch } from './branch';
+import { addNotices } from './notices';
 import { PLACES } from './places';
 import { collectRows } from './rows';
 import { addTuition } from './tuition';
@@ -31,4 +32,5 @@ export const seedOnce = ({ db, clock }: Context) =>
     for (const { place, cast } of branches)
       await addAttendance(trx, cast, now, place.makeupNote);
     await addTuition(trx, now);
+    await addNotices(trx, now);
   });

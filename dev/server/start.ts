@@ -9,6 +9,7 @@ import { localBilling } from './billing';
 import { settableClock } from './clock';
 import { claimDatabase } from './database';
 import { createOutbox } from './outbox';
+import { localPushSender } from './push';
 import { devRoutes } from './routes';
 import { startSmtpInbox } from './smtpInbox';
 
@@ -52,10 +53,7 @@ export async function startDevServer(
       billing,
       mail: smtpMailer(inbox.url, 'HoopBell <hello@hoopbell.example>'),
       sms: { send: (to, text) => outbox.record({ channel: 'sms', to, text }) },
-      push: {
-        notify: (to, { title, body }) =>
-          outbox.record({ channel: 'push', to, text: `${title}\n${body}` }),
-      },
+      push: localPushSender(db, outbox),
     }),
     async prepare(context) {
       if (seed) await seedOnce(context);

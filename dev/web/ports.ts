@@ -3,6 +3,8 @@ import { serverAt } from '../../mobile/src/api/server';
 import { deviceStorage } from '../../mobile/src/native/storage';
 import type { Ports } from '../../mobile/src/ports';
 import { CardSheet } from '../app/CardSheet';
+import { withLocalPush } from '../app/localPush';
+import { browserAlerts } from './alerts';
 import { BrowserScanner } from './BrowserScanner';
 
 const TOKENS = 'hoopbell.tokens';
@@ -11,7 +13,7 @@ function download(name: string, href: string) {
   Object.assign(document.createElement('a'), { download: name, href }).click();
 }
 
-export const browserPorts: Ports = {
+const ports: Ports = {
   ...serverAt(`${window.location.origin}/api`),
   watchNetwork(listener) {
     const stop = new AbortController();
@@ -49,3 +51,5 @@ export const browserPorts: Ports = {
   },
   CardCheckout: CardSheet,
 };
+
+export const browserPorts = withLocalPush(ports, browserAlerts);

@@ -27,11 +27,18 @@ export function useOpenLink() {
       case 'attendance':
         return navigate(
           'Tabs',
-          { screen: 'Attendance', params: { ...link } },
+          {
+            screen: 'Attendance',
+            params: { childId: link.childId, date: link.date },
+          },
           { pop: true },
         );
       case 'news':
-        return navigate('Tabs', { screen: 'News' }, { pop: true });
+        return navigate(
+          'Tabs',
+          { screen: 'News', params: { branchId: link.branchId } },
+          { pop: true },
+        );
       case 'invoice':
         return navigate('Pay', { invoiceId: link.invoiceId });
       case 'receipt':
