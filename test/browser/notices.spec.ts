@@ -1,0 +1,76 @@
+import { expect, test } from '../support/browser';
+import { mark, ride, save } from '../support/roster';
+
+/** A test can press neither the system's prompt nor its alerts, so the page gets ones that it can. */
+const answering = answer => ({
+  beforeLoad: context =>
+    context.addInitScript(`
+      window.prompts = 0;
+      window.alerts = [];
+      window.Notification = class {
+        static permission = 'default';
+        static async requestPermission() { prompts++; this.permission = '${answer}'; }
+        constructor(title) { this.title = title; alerts.push(this); }
+        close() { alerts = alerts.filter(alert => alert !== this); }
+      };`),
+});
+
+const system = ({ page }) =>
+  page.evaluate('({ prompts, alerts: alerts.map(alert => alert.title) })');
+
+test('permission is asked at the bell, and a tap on an alert opens its screen', async ({
+  academy,
+  open,
+}) => {
+  const {
+    coach,
+    offer,
+    children: [a],
+  } = await academy.addRoster(['Aram']);
+  const parent = await open(a.parent, answering('granted'));
+  await expect(parent.button('Notices')).toBeVisible();
+  expect((await system(parent)).prompts).toBe(0);
+  await parent.tap('Notices');
+  await expect(parent.text('No notices yet')).toBeVisible();
+  await parent.tap('Back');
+  await parent.tab('Classes');
+
+  await save(coach, await academy.sessionOf(offer, '2027-01-07'), [
+    mark(a, 'absent'),
+  ]);
+  await expect(parent.page).toHaveTitle('(1) HoopBell');
+  await expect
+    .poll(() => system(parent))
+    .toEqual({ prompts: 1, alerts: ['Aram: absent'] });
+  await parent.page.evaluate('alerts[0].onclick()');
+  await expect(parent.text('Thu 7 Jan · Tigers')).toBeVisible();
+  await expect(parent.page).toHaveTitle('HoopBell');
+});
+
+test('with permission refused, the badge alone tells of a notice', async ({
+  academy,
+  open,
+}) => {
+  const {
+    coach,
+    session,
+    children: [a],
+  } = await academy.addRoster(['Aram']);
+  await save(coach, session, [ride(a)]);
+  const parent = await open(a.parent, answering('denied'));
+  await parent.tap('Notices, 1 unread');
+  await expect(parent.text('Alerts are off')).toBeVisible();
+  await expect(parent.page).toHaveTitle('HoopBell');
+  await expect(parent.button(/^Aram: on the shuttle.*New$/)).toBeVisible();
+  await parent.tap('Back');
+
+  await save(coach, session, [mark(a, 'present')]);
+  expect(await academy.sentTo(a.parent.id)).toContain(
+    'Aram: present\nTigers · Thu 21 Jan',
+  );
+  await parent.tap(/^Notices, \d unread/);
+  await expect(parent.button(/^Aram: on the shuttle.*\d$/)).toBeVisible();
+  await parent.tap(/^Aram: present.*New$/);
+  await expect(parent.button('Thu 21 Jan: Present, Shuttle')).toBeVisible();
+  expect(await system(parent)).toEqual({ prompts: 1, alerts: [] });
+});
