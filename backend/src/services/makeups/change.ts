@@ -14,14 +14,15 @@ export const about = ({ childId, childName }: Makeup) => ({
   childName,
 });
 
-/** Locks what a request depends on and reads it again; null if its slot changed in between. */
+/** The session whose lock guards a request. */
+const guardOf = (makeup: Makeup) =>
+  makeup.targetSessionId ?? makeup.missedSessionId;
+
+/** Locks a request and reads it again. If it has `moved` in between, the lock does not cover it. */
 export async function lockMakeup(trx: Db, seen: Makeup) {
-  await lock(trx, {
-    children: seen.childId,
-    sessions: [seen.missedSessionId, seen.targetSessionId ?? []].flat(),
-  });
+  await lock(trx, { children: seen.childId, sessions: guardOf(seen) });
   const makeup = await loadMakeup(trx, seen.id);
-  return makeup.targetSessionId === seen.targetSessionId ? makeup : null;
+  return { makeup, moved: guardOf(makeup) !== guardOf(seen) };
 }
 
 /** Writes a change to a locked request, and brings the roster that it touches and the staff's screens up to date. */
@@ -32,7 +33,7 @@ export async function changeMakeup(
   change: Updateable<Tables['makeupRequests']>,
 ) {
   const now = clock.now();
-  const sessionId = makeup.targetSessionId ?? makeup.missedSessionId;
+  const sessionId = guardOf(makeup);
   await trx
     .updateTable('makeupRequests')
     .set(change)

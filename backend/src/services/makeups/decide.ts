@@ -1,4 +1,9 @@
-import { type makeupsApi, type Parsed, Problem } from '@hoopbell/domain';
+import {
+  type Makeup,
+  type makeupsApi,
+  type Parsed,
+  Problem,
+} from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
@@ -10,28 +15,36 @@ import { loadMakeup, makeupsWhere } from './lists';
 import { takeSlotAway } from './release';
 import { judgeSlot } from './slots';
 
-async function lockForDecision({ caller }: CallerContext, trx: Db, id: string) {
+type Approval = Parsed<typeof makeupsApi.approve>;
+
+const slotGone = ({ slotLost }: Makeup) =>
+  new Problem(slotLost ?? 'makeup_moved');
+
+async function lockForDecision(
+  { caller }: CallerContext,
+  trx: Db,
+  { id, targetSessionId: shown }: Approval,
+) {
   const seen = await loadMakeup(trx, id);
   assertAdminOf(caller, seen.branchId);
-  const makeup = await lockMakeup(trx, seen);
-  if (!makeup) throw new Problem('makeup_moved');
+  const { makeup, moved } = await lockMakeup(trx, seen);
+  if (moved || (shown && shown !== makeup.targetSessionId))
+    throw slotGone(makeup);
   return makeup;
 }
 
 export async function approveMakeup(
   context: CallerContext,
-  { id, targetSessionId }: Parsed<typeof makeupsApi.approve>,
+  approval: Approval,
 ) {
   const outcome = await transaction(context.db, async trx => {
-    const makeup = await lockForDecision(context, trx, id);
-    if (targetSessionId && targetSessionId !== makeup.targetSessionId)
-      throw new Problem('makeup_moved');
+    const makeup = await lockForDecision(context, trx, approval);
     if (makeup.status === 'approved') return makeup;
     if (makeup.status !== 'pending') throw new Problem('makeup_settled');
 
     const now = context.clock.now();
     const judged = await judgeSlot(trx, makeup, makeup.targetSessionId, now);
-    if (!judged) throw new Problem(makeup.slotLost ?? 'makeup_moved');
+    if (!judged) throw slotGone(makeup);
     if (judged.bar) {
       // Returned and not thrown, so that handing the request back to the parent commits.
       await takeSlotAway(context, trx, makeup, judged.bar);
@@ -45,7 +58,7 @@ export async function approveMakeup(
       },
     ]);
     if (judged.slot.seatsLeft === 1) {
-      const rivals = sql`m.target_session_id = ${judged.slot.id} and m.status = 'pending' and m.id <> ${id}`;
+      const rivals = sql`m.target_session_id = ${judged.slot.id} and m.status = 'pending' and m.id <> ${makeup.id}`;
       for (const rival of await makeupsWhere(trx, rivals))
         await takeSlotAway(context, trx, rival, 'slot_full');
     }
@@ -60,7 +73,7 @@ export const declineMakeup = (
   { id, reason }: Parsed<typeof makeupsApi.decline>,
 ) =>
   transaction(context.db, async trx => {
-    const makeup = await lockForDecision(context, trx, id);
+    const makeup = await lockForDecision(context, trx, { id });
     if (makeup.declineReason === reason) return makeup;
     if (makeup.status !== 'pending') throw new Problem('makeup_settled');
     await notify(context, trx, [

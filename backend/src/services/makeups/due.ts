@@ -25,8 +25,8 @@ const releaseLapsedSlots: SweepStep = async (context, stopping) => {
   for (const seen of lapsed) {
     if (stopping?.aborted) return;
     await transaction(context.db, async trx => {
-      const makeup = await lockMakeup(trx, seen);
-      if (makeup?.status !== seen.status) return;
+      const { makeup, moved } = await lockMakeup(trx, seen);
+      if (moved || makeup.status !== seen.status) return;
       const judged = await judgeSlot(trx, makeup, makeup.targetSessionId, now);
       // An approved makeup holds its seat, however full the session is.
       const seated =
