@@ -30,4 +30,16 @@ export const familyAccess = {
     classId: (await academy.addClass(branch)).id,
     startMonth: '2027-01',
   })),
+  'PUT /me/branch': own(({ branch }) => ({ branchId: branch.id })),
+  'GET /districts': open(),
+  'GET /classes/:id/offer': own(({ offer }) => ({ id: offer.id })),
+  'GET /enrollments': own(({ child }) => ({ childId: child.id })),
+  'GET /enrollments/:id': guarded(({ enrollment }) => ({ id: enrollment.id })),
+  'PUT /enrollments/:id/end-month': guarded(({ enrollment }) => ({
+    id: enrollment.id,
+    endMonth: '2027-02',
+  })),
+  'POST /enrollments/:id/cancel': guarded(({ enrollment }) => ({
+    id: enrollment.id,
+  })),
 };

@@ -1,5 +1,9 @@
 import { familyApi } from '@hoopbell/domain';
-import { searchBranches } from '../services/family/branches';
+import {
+  listDistricts,
+  searchBranches,
+  setBranch,
+} from '../services/family/branches';
 import { listChildren } from '../services/family/children';
 import { signUp } from '../services/family/signUp';
 import { created, route } from './route';
@@ -7,5 +11,7 @@ import { created, route } from './route';
 export const familyRoutes = [
   route(familyApi.signUp, signUp, created),
   route(familyApi.branches, searchBranches),
+  route(familyApi.setBranch, setBranch),
+  route(familyApi.districts, listDistricts),
   route(familyApi.children, listChildren),
 ];

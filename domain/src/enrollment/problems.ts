@@ -32,4 +32,29 @@ export const enrollmentProblems = {
     'Start this month or in one of the next two.',
     '이번 달부터 두 달 뒤까지만 시작할 수 있습니다.',
   ],
+  enrollment_over: [
+    409,
+    'This enrollment is already over.',
+    '이미 종료되었거나 취소된 수강입니다.',
+  ],
+  enrollment_unpaid: [
+    409,
+    'This enrollment has not begun. Cancel it instead.',
+    '아직 결제 전인 수강입니다. 신청을 취소해 주세요.',
+  ],
+  enrollment_unsettled: [
+    409,
+    'A payment for {title} is still being confirmed. Try again once it is settled.',
+    '{title} 수강료 결제를 확인하고 있습니다. 확인이 끝난 뒤 다시 시도해 주세요.',
+  ],
+  enrollment_changed: [
+    409,
+    'Auto-pay was started a moment ago. Please try again.',
+    '방금 자동 결제가 등록되었습니다. 다시 시도해 주세요.',
+  ],
+  end_too_early: [
+    422,
+    'The last month cannot be before {month}.',
+    '마지막 수강 월은 {month}부터 선택할 수 있습니다.',
+  ],
 } satisfies ProblemTable;

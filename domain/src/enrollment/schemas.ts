@@ -32,3 +32,25 @@ export const enrollmentSchema = z.object({
   createdAt: field.instant,
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;
+
+/** A class, with those of the caller's children who have a seat in it. */
+export const offerSchema = classSchema.extend({
+  enrolledChildIds: z.array(field.id),
+});
+export type Offer = z.infer<typeof offerSchema>;
+
+/** An enrollment with its child and class, and how its tuition stands. */
+export const enrollmentEntrySchema = enrollmentSchema.extend({
+  parentId: field.id,
+  childName: z.string(),
+  classTitle: z.string(),
+  branchName: z.string(),
+  weekday: z.int(),
+  startTime: field.time,
+  monthlyFee: z.int(),
+  lastDay: field.day.nullable(),
+  lastPaidMonth: field.month.nullable(),
+  oldestOwed: z.object({ id: field.id, month: field.month }).nullable(),
+  autopay: z.boolean(),
+});
+export type EnrollmentEntry = z.infer<typeof enrollmentEntrySchema>;

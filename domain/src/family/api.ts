@@ -1,5 +1,9 @@
 import * as z from 'zod';
-import { newPasswordField, signedInSchema } from '../auth/schemas';
+import {
+  newPasswordField,
+  parentSchema,
+  signedInSchema,
+} from '../auth/schemas';
 import { endpoint, listOf, noInput } from '../core/endpoint';
 import * as field from '../core/fields';
 import { branchSchema, childInput, childSchema } from './schemas';
@@ -43,6 +47,22 @@ export const familyApi = {
     input: z.object({ q: field.paragraph(60).optional() }),
     output: listOf(branchSchema),
     offline: true,
+  }),
+  setBranch: endpoint({
+    method: 'PUT',
+    path: '/me/branch',
+    access: 'user',
+    summary: 'Choose the branch whose classes and news are shown',
+    input: z.object({ branchId: field.id }),
+    output: parentSchema,
+  }),
+  districts: endpoint({
+    method: 'GET',
+    path: '/districts',
+    access: 'public',
+    summary: 'The districts of the branches and their Team classes',
+    input: noInput,
+    output: listOf(z.string()),
   }),
   children: endpoint({
     method: 'GET',

@@ -34,6 +34,8 @@ create table enrollments (
   -- The child is on the rosters from first_day to last_day, both included.
   first_day date not null,
   last_day date,
+  -- The family has been told that the unpaid seat is about to go.
+  reminded boolean not null default false,
   created_at timestamptz not null,
   check (status in ('pending', 'active') or last_day is not null)
 );
@@ -41,6 +43,8 @@ create unique index one_seat_per_child on enrollments (class_id, child_id)
   where status in ('pending', 'active');
 create index on enrollments (class_id);
 create index on enrollments (child_id);
+create index on enrollments (created_at) where status = 'pending';
+create index on enrollments (end_month) where status = 'active' and end_month is not null;
 
 -- Services check seats first, to explain a refusal; this makes overselling impossible.
 create function keep_to_capacity() returns trigger language plpgsql as $$

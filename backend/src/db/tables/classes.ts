@@ -12,6 +12,7 @@ export interface ClassTables {
     id: Generated<string>;
     firstDay: string;
     lastDay: string | null;
+    reminded: Generated<boolean>;
     createdAt: Instant;
   };
 }

@@ -65,6 +65,16 @@ export async function lastRosterDay(
   return marked || now >= startOf(session) ? today : shiftDay(today, -1);
 }
 
+/** The last month in which a closed enrollment's class met, or null if it never did. */
+export async function lastMonthMet(trx: Db, enrollmentId: string) {
+  const { rows } = await sql<{ month: string | null }>`
+    select to_char(max(s.date), 'YYYY-MM') as month
+    from enrollments e
+    join sessions s on s.class_id = e.class_id and s.date between e.first_day and e.last_day
+    where e.id = ${enrollmentId} and s.status <> 'cancelled'`.execute(trx);
+  return rows[0]?.month ?? null;
+}
+
 /** Drops a child's shuttle ticks and advance marks at coming sessions where they have lost their place. */
 export async function releaseLostPlaces(trx: Db, childId: string, now: Date) {
   await sql`

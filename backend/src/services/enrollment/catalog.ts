@@ -1,3 +1,4 @@
+import { endOf, found, monthOf, seoulDay, startMonths } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
@@ -50,4 +51,28 @@ export async function listClasses(
       .orderBy('startTime')
       .execute(),
   };
+}
+
+export async function readOffer(
+  { db, caller, clock }: CallerContext,
+  { id }: { id: string },
+) {
+  const now = clock.now();
+  const offer = found(
+    await classesFor(db, caller.id).where('id', '=', id).executeTakeFirst(),
+  );
+  const sessions = await db
+    .selectFrom('sessions')
+    .select(['date', 'startTime', 'durationMin'])
+    .where('classId', '=', id)
+    .where('date', '>=', seoulDay(now))
+    .where('status', '<>', 'cancelled')
+    .execute();
+  const starts = startMonths(seoulDay(now)).map(month => ({
+    month,
+    sessionsLeft: sessions.filter(
+      session => monthOf(session.date) === month && now < endOf(session),
+    ).length,
+  }));
+  return { ...offer, starts };
 }

@@ -14,6 +14,7 @@ import { SIGN_UPS_FROM_ADDRESS } from '../auth/limits';
 import { assertUncommon, hashPassword } from '../auth/passwords';
 import { admit } from '../auth/tokens';
 import { networkOf, spend } from '../throttle';
+import { refuseUnknownBranch } from './branches';
 
 export async function signUp(
   context: RequestContext,
@@ -48,12 +49,7 @@ export async function signUp(
           Problem.at('parent.phone', 'phone_taken'),
         ),
       )
-      .catch(
-        onViolation(
-          'parents_current_branch_id_fkey',
-          Problem.at('branchId', 'invalid'),
-        ),
-      );
+      .catch(refuseUnknownBranch);
     const schoolYear = schoolYearOf(seoulMonth(now));
     await trx
       .insertInto('children')

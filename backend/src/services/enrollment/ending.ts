@@ -1,0 +1,110 @@
+import {
+  earliestEndMonth,
+  type enrollmentApi,
+  type EnrollmentEntry,
+  formats,
+  isSeated,
+  lastDayOf,
+  type Parsed,
+  Problem,
+  seoulDay,
+} from '@hoopbell/domain';
+import type { CallerContext } from '../../context';
+import type { Db } from '../../db/connect';
+import { transaction } from '../../db/transaction';
+import { releaseLostPlaces } from '../attendance/places';
+import { notify } from '../notices/notify';
+import {
+  cancelAutopayFor,
+  stopAutopayPastEnd,
+  voidInvoices,
+} from '../tuition/closing';
+import { readEnrollment } from './history';
+import { assertSettled, lockedEnrollment, releaseSeat } from './release';
+
+async function lockedSeat(trx: Db, enrollmentId: string) {
+  const entry = await lockedEnrollment(trx, enrollmentId);
+  if (!isSeated(entry)) throw new Problem('enrollment_over');
+  await assertSettled(trx, entry);
+  return entry;
+}
+
+/** A family is told of an ending that it did not ask for itself. */
+async function tellFamily(
+  context: CallerContext,
+  trx: Db,
+  { parentId, childName, classTitle }: EnrollmentEntry,
+  endMonth: string | null,
+) {
+  if (parentId === context.caller.id) return;
+  const data = { childName, classTitle, endMonth };
+  await notify(context, trx, [{ parentId, kind: 'ended_by_branch', data }]);
+}
+
+/** Makes `endMonth` the last month of classes and invoices. The caller has checked access. */
+export async function endEnrollmentAt(
+  context: CallerContext,
+  enrollmentId: string,
+  endMonth: string,
+) {
+  const now = context.clock.now();
+  await transaction(context.db, async trx => {
+    const entry = await lockedSeat(trx, enrollmentId);
+    if (entry.status === 'pending') throw new Problem('enrollment_unpaid');
+    const earliest = earliestEndMonth(entry, seoulDay(now));
+    if (endMonth < earliest)
+      throw Problem.at('endMonth', 'end_too_early', {
+        month: formats[context.language].monthYear(earliest),
+      });
+    await trx
+      .updateTable('enrollments')
+      .set({ endMonth, lastDay: lastDayOf(endMonth) })
+      .where('id', '=', enrollmentId)
+      .execute();
+    await voidInvoices(trx, enrollmentId, endMonth);
+    await releaseLostPlaces(trx, entry.childId, now);
+    if (endMonth !== entry.endMonth)
+      await tellFamily(context, trx, entry, endMonth);
+  });
+  await stopAutopayPastEnd(context, enrollmentId);
+}
+
+/** Frees the seat at once. The caller has checked access. */
+export async function cancelEnrollmentNow(
+  context: CallerContext,
+  enrollmentId: string,
+) {
+  const { db, caller, clock } = context;
+  // Checked first as well, so that a refusal leaves auto-pay running.
+  await transaction(db, trx => lockedSeat(trx, enrollmentId));
+  await cancelAutopayFor(context, [enrollmentId]);
+  await transaction(db, async trx => {
+    const entry = await lockedSeat(trx, enrollmentId);
+    const byBranch = entry.status === 'active' && entry.parentId !== caller.id;
+    await releaseSeat(
+      trx,
+      entry,
+      clock.now(),
+      byBranch ? 'ended' : 'cancelled',
+    );
+    await tellFamily(context, trx, entry, null);
+  });
+}
+
+export async function setEndMonth(
+  context: CallerContext,
+  { id, endMonth }: Parsed<typeof enrollmentApi.setEndMonth>,
+) {
+  await readEnrollment(context, { id });
+  await endEnrollmentAt(context, id, endMonth);
+  return readEnrollment(context, { id });
+}
+
+export async function cancelEnrollment(
+  context: CallerContext,
+  { id }: { id: string },
+) {
+  await readEnrollment(context, { id });
+  await cancelEnrollmentNow(context, id);
+  return readEnrollment(context, { id });
+}

@@ -1,0 +1,53 @@
+import { strings } from '.';
+
+export const historyText = strings('enrollmentHistory', {
+  title: ['Enrollment history', '수강 내역'],
+  everyone: ['All', '전체'],
+  none: ['No enrollments yet', '수강 내역이 없습니다'],
+  noneHint: [
+    'Find a class that suits your child, and enroll.',
+    '아이에게 맞는 수업을 찾아 신청해 보세요.',
+  ],
+  findClass: ['Find a class', '수업 보러 가기'],
+  pending: ['Pending', '결제 대기'],
+  active: ['Active', '수강 중'],
+  ended: ['Ended', '종료'],
+  cancelled: ['Cancelled', '취소'],
+  from: ['From {{month}}', '{{month}}부터'],
+  span: ['{{month}} to {{date}}', '{{month}} ~ {{date}}'],
+  madeOn: ['Enrolled on {{date}}', '{{date}} 신청'],
+  heldUntil: ['Seat held until {{time}}', '{{time}}까지 자리 유지'],
+  owed: ['{{month}} is unpaid', '{{month}} 수강료 미납'],
+  paidThrough: ['Paid through {{month}}', '{{month}}까지 납부 완료'],
+  autopayOn: ['Auto-pay is on', '자동 결제 중'],
+  startAutopay: ['Set up auto-pay', '자동 결제 신청'],
+  pay: ['Pay', '결제'],
+  end: ['End', '수강 종료'],
+  changeEnd: ['Change end', '종료 변경'],
+  cancel: ['Cancel', '신청 취소'],
+  endTitle: ['End enrollment', '수강 종료'],
+  cancelTitle: ['Cancel enrollment', '수강 취소'],
+  when: ['When to end', '종료 시점'],
+  later: ['At month end', '월말에 종료'],
+  now: ['Right now', '바로 취소'],
+  lastMonth: ['Last month of classes', '마지막 수강 월'],
+  endEffect: [
+    'Classes go on until {{date}}. After that there are no invoices and no auto-pay.',
+    '{{date}}까지 수강하며, 이후에는 수강료 청구와 자동 결제가 중단됩니다.',
+  ],
+  endAfter: ['End after {{month}}', '{{month}}까지 수강'],
+  cancelEffect: [
+    'The seat is given up now, and invoices and auto-pay stop. Unpaid tuition stays owed for any month in which the class has already met.',
+    '자리가 바로 반납되고 수강료 청구와 자동 결제가 중단됩니다. 이미 수업이 진행된 달의 미납 수강료는 납부해야 합니다.',
+  ],
+  cancelUnpaidEffect: [
+    'The seat is given up and its invoice is withdrawn. Nothing is charged.',
+    '자리가 반납되고 청구서가 취소됩니다. 결제되는 금액은 없습니다.',
+  ],
+  refundWarning: [
+    'Nothing is refunded automatically. Refunds go through the branch.',
+    '자동으로 환불되지 않습니다. 환불은 지점에서 처리합니다.',
+  ],
+  endSaved: ['The end month is set', '종료 월을 저장했습니다'],
+  cancelSaved: ['The enrollment is cancelled', '수강을 취소했습니다'],
+});
