@@ -42,4 +42,17 @@ export const familyAccess = {
   'POST /enrollments/:id/cancel': guarded(({ enrollment }) => ({
     id: enrollment.id,
   })),
+  'POST /children': own(() => newChild),
+  'PUT /children/:id': guarded(({ child }) => ({ ...newChild, id: child.id })),
+  'DELETE /children/:id': guarded(({ child }) => ({ id: child.id })),
+  'GET /home': own(),
+  'PUT /me': own(({ parent }) => ({
+    name: 'Sora',
+    phone: '010-0008-0002',
+    email: 'sora@example.com',
+    birthDate: '1985-03-12',
+    password: parent.password,
+  })),
+  // The right password would end the caller's sign-in.
+  'POST /me/deletion': own(() => ({ password: 'not the password' })),
 };

@@ -22,7 +22,10 @@ export const seatHeldUntil = (enrolledAt: Instant) =>
 export const startMonths = (today: string) =>
   [0, 1, 2].map(ahead => shiftMonth(monthOf(today), ahead));
 
-type Term = Pick<EnrollmentEntry, 'startMonth' | 'lastPaidMonth'>;
+type Term = Pick<
+  EnrollmentEntry,
+  'startMonth' | 'lastPaidMonth' | 'meetsUntil'
+>;
 
 /** An end month cuts off no month that is paid for, or in which classes have begun. */
 export const earliestEndMonth = (term: Term, today: string) =>
@@ -33,9 +36,9 @@ export const earliestEndMonth = (term: Term, today: string) =>
 
 /** The end months that the app offers. */
 export const endMonths = (term: Term, today: string) =>
-  [0, 1, 2, 3, 4, 5].map(ahead =>
-    shiftMonth(earliestEndMonth(term, today), ahead),
-  );
+  [0, 1, 2, 3, 4, 5]
+    .map(ahead => shiftMonth(earliestEndMonth(term, today), ahead))
+    .filter(month => !term.meetsUntil || month <= monthOf(term.meetsUntil));
 
 type Pupil = Pick<Child, 'gender' | 'district' | 'grade' | 'schoolYear'>;
 type Intake = Pick<

@@ -2,10 +2,12 @@ import * as z from 'zod';
 import {
   newPasswordField,
   parentSchema,
+  passwordField,
   signedInSchema,
 } from '../auth/schemas';
-import { endpoint, listOf, noInput } from '../core/endpoint';
+import { byId, endpoint, listOf, noInput, noOutput } from '../core/endpoint';
 import * as field from '../core/fields';
+import { homeSchema } from './home';
 import { branchSchema, childInput, childSchema } from './schemas';
 
 export const MAX_CHILDREN = 30;
@@ -13,6 +15,12 @@ export const MAX_CHILDREN = 30;
 const consent = z
   .boolean()
   .refine(given => given, field.because('consent_required'));
+
+const nameAndContacts = {
+  name: field.line(40),
+  phone: field.mobile,
+  email: field.blankable(field.email),
+};
 
 export const familyApi = {
   signUp: endpoint({
@@ -22,11 +30,9 @@ export const familyApi = {
     summary: 'Register a parent with their children, and sign in',
     input: z.object({
       parent: z.object({
-        name: field.line(40),
-        phone: field.mobile,
+        ...nameAndContacts,
         birthDate: field.typedDay,
         password: newPasswordField,
-        email: field.blankable(field.email),
         termsConsent: consent,
         guardianConsent: consent,
       }),
@@ -72,5 +78,61 @@ export const familyApi = {
     input: noInput,
     output: listOf(childSchema),
     offline: true,
+  }),
+  addChild: endpoint({
+    method: 'POST',
+    path: '/children',
+    access: 'user',
+    summary: 'Add a child, in the grade of the current school year',
+    input: childInput,
+    output: childSchema,
+  }),
+  editChild: endpoint({
+    method: 'PUT',
+    path: '/children/:id',
+    access: 'user',
+    summary: "Correct a child's details; a grade left out stays as it is",
+    input: childInput.partial({ grade: true }).extend(byId.shape),
+    output: childSchema,
+  }),
+  deleteChild: endpoint({
+    method: 'DELETE',
+    path: '/children/:id',
+    access: 'user',
+    summary:
+      'Delete a child who has no active enrollment, and cancel pending ones',
+    input: byId,
+    output: noOutput,
+  }),
+  home: endpoint({
+    method: 'GET',
+    path: '/home',
+    access: 'user',
+    summary:
+      "Each child's next session, everything owed, and the branch's latest pin",
+    input: noInput,
+    output: homeSchema,
+    offline: true,
+  }),
+  editAccount: endpoint({
+    method: 'PUT',
+    path: '/me',
+    access: 'user',
+    summary:
+      "Replace the account's details; a new number or e-mail needs the password",
+    input: z.object({
+      ...nameAndContacts,
+      birthDate: field.blankable(field.typedDay),
+      password: field.blankable(passwordField),
+    }),
+    output: parentSchema,
+  }),
+  deleteAccount: endpoint({
+    method: 'POST',
+    path: '/me/deletion',
+    access: 'user',
+    summary: 'Cancel every plan and enrollment, and erase the account',
+    input: z.object({ password: passwordField }),
+    output: noOutput,
   }),
 };

@@ -1,4 +1,6 @@
 import { ageOn } from '../core/dates';
+import { typedDay } from '../core/fields';
+import type { ProblemCode } from '../problems';
 
 export const ADULT_AGE = 20;
 export const LAST_GRADE = 12;
@@ -8,6 +10,23 @@ export const TERMS_VERSION = '2027-01';
 
 export const isAdult = (birthDate: string, today: string) =>
   ageOn(birthDate, today) >= ADULT_AGE;
+
+type Born = { birthDate: string };
+
+/** The birth dates of a sign-up that today's date rules out, by the path of their field. */
+export function birthDateFaults(
+  { parent, children }: { parent: Born; children: Born[] },
+  today: string,
+) {
+  const faults: Record<string, ProblemCode> = {};
+  if (!isAdult(typedDay.parse(parent.birthDate), today))
+    faults['parent.birthDate'] = 'under_age';
+  children.forEach(({ birthDate }, index) => {
+    if (typedDay.parse(birthDate) > today)
+      faults[`children.${index}.birthDate`] = 'not_born';
+  });
+  return faults;
+}
 
 /** The Korean school year starts on 1 March. */
 export function schoolYearOf(month: string) {

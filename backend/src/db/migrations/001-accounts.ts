@@ -49,7 +49,7 @@ create table children (
   id uuid primary key default gen_random_uuid(),
   parent_id uuid not null references parents,
   name text not null,
-  birth_date date not null,
+  birth_date date check (birth_date is not null or deleted_at is not null),
   gender text not null check (gender in ('M', 'F')),
   school text not null,
   district text not null,

@@ -4,7 +4,7 @@ import {
   type EnrollmentEntry,
   formats,
   isSeated,
-  lastDayOf,
+  monthOf,
   type Parsed,
   Problem,
   seoulDay,
@@ -12,15 +12,15 @@ import {
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { transaction } from '../../db/transaction';
-import { releaseLostPlaces } from '../attendance/places';
 import { notify } from '../notices/notify';
-import {
-  cancelAutopayFor,
-  stopAutopayPastEnd,
-  voidInvoices,
-} from '../tuition/closing';
+import { cancelAutopayFor, stopAutopayPastEnd } from '../tuition/closing';
 import { readEnrollment } from './history';
-import { assertSettled, lockedEnrollment, releaseSeat } from './release';
+import {
+  assertSettled,
+  limitSeat,
+  lockedEnrollment,
+  releaseSeat,
+} from './release';
 
 async function lockedSeat(trx: Db, enrollmentId: string) {
   const entry = await lockedEnrollment(trx, enrollmentId);
@@ -56,13 +56,9 @@ export async function endEnrollmentAt(
       throw Problem.at('endMonth', 'end_too_early', {
         month: formats[context.language].monthYear(earliest),
       });
-    await trx
-      .updateTable('enrollments')
-      .set({ endMonth, lastDay: lastDayOf(endMonth) })
-      .where('id', '=', enrollmentId)
-      .execute();
-    await voidInvoices(trx, enrollmentId, endMonth);
-    await releaseLostPlaces(trx, entry.childId, now);
+    if (entry.meetsUntil && endMonth > monthOf(entry.meetsUntil))
+      throw new Problem('class_retired');
+    await limitSeat(trx, entry, endMonth, now);
     if (endMonth !== entry.endMonth)
       await tellFamily(context, trx, entry, endMonth);
   });

@@ -12,6 +12,7 @@ import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
 import { firstRosterDay, refreshProgress } from '../attendance/places';
 import { childrenOf } from '../family/children';
+import { recheckRooms } from '../news/membership';
 import { classesFor } from './catalog';
 
 export async function enroll(
@@ -79,6 +80,7 @@ export async function enroll(
       .returningAll()
       .executeTakeFirstOrThrow();
     await refreshProgress(trx, classId, now);
+    await recheckRooms(trx, caller.id);
     return { enrollment, invoice };
   });
 }

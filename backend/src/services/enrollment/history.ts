@@ -31,6 +31,7 @@ export const enrollmentEntries = (db: Db) =>
       'c.weekday',
       'c.startTime',
       'c.monthlyFee',
+      'c.meetsUntil',
       'b.name as branchName',
       sql<string | null>`(select max(month) from invoices
         where enrollment_id = e.id and status = 'paid')`.as('lastPaidMonth'),

@@ -1,4 +1,4 @@
-import { type EnrollmentEntry, Problem } from '@hoopbell/domain';
+import { type EnrollmentEntry, lastDayOf, Problem } from '@hoopbell/domain';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import {
@@ -23,6 +23,22 @@ export async function assertSettled(trx: Db, entry: EnrollmentEntry) {
     throw new Problem('enrollment_unsettled', {
       values: { title: entry.classTitle },
     });
+}
+
+/** Takes a child out of a class after `endMonth`. The caller holds the enrollment's lock. */
+export async function limitSeat(
+  trx: Db,
+  { id, childId }: EnrollmentEntry,
+  endMonth: string,
+  now: Date,
+) {
+  await trx
+    .updateTable('enrollments')
+    .set({ endMonth, lastDay: lastDayOf(endMonth) })
+    .where('id', '=', id)
+    .execute();
+  await voidInvoices(trx, id, endMonth);
+  await releaseLostPlaces(trx, childId, now);
 }
 
 /** Takes a child out of a class now. The caller holds the enrollment's lock and has stopped its auto-pay. */

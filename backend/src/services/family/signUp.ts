@@ -1,6 +1,6 @@
 import {
+  birthDateFaults,
   type familyApi,
-  isAdult,
   type Parsed,
   Problem,
   schoolYearOf,
@@ -22,8 +22,9 @@ export async function signUp(
 ) {
   const now = context.clock.now();
   const { name, phone, email, birthDate, password } = parent;
-  if (!isAdult(birthDate, seoulDay(now)))
-    throw Problem.at('parent.birthDate', 'under_age');
+  const fields = birthDateFaults({ parent, children }, seoulDay(now));
+  const [fault] = Object.values(fields);
+  if (fault) throw new Problem(fault, { fields });
   assertUncommon(password, 'parent.password');
   await spend(context, SIGN_UPS_FROM_ADDRESS, networkOf(context.address));
   const passwordHash = await hashPassword(password);

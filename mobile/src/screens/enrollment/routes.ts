@@ -1,4 +1,4 @@
 export type EnrollmentRoutes = {
   Enroll: { classId: string; startMonth: string };
-  Enrollments: undefined;
+  Enrollments: { childId: string } | undefined;
 };

@@ -2,4 +2,5 @@ export type MyPageRoutes = {
   BranchPicker: undefined;
   EditAccount: undefined;
   ChildForm: { childId?: string };
+  DeleteAccount: undefined;
 };

@@ -1,3 +1,4 @@
 export type SignUpRoutes = {
   SignUp: undefined;
+  Legal: { document: 'terms' | 'privacy' };
 };

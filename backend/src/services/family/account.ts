@@ -1,0 +1,72 @@
+import {
+  type familyApi,
+  found,
+  isAdult,
+  type Parsed,
+  Problem,
+  seoulDay,
+} from '@hoopbell/domain';
+import type { CallerContext } from '../../context';
+import type { Db } from '../../db/connect';
+import { lock } from '../../db/locks';
+import { onViolation, transaction } from '../../db/transaction';
+import { readAccount } from '../auth/accounts';
+import { assertOwnPassword } from '../auth/passwords';
+import { alertOwner } from '../notices/notify';
+
+/** Locks an account, so that nothing personal is written to it after its deletion. */
+export async function lockAccount(trx: Db, parentId: string) {
+  await lock(trx, { parents: parentId });
+  found(
+    await trx
+      .selectFrom('parents')
+      .select('id')
+      .where('id', '=', parentId)
+      .where('deletedAt', 'is', null)
+      .executeTakeFirst(),
+  );
+}
+
+export async function editAccount(
+  context: CallerContext,
+  input: Parsed<typeof familyApi.editAccount>,
+) {
+  const { db, caller, clock } = context;
+  const { name, phone, email, birthDate, password } = input;
+  const before = await readAccount(db, caller.id);
+  if (!birthDate && before.birthDate) throw Problem.at('birthDate', 'required');
+  if (birthDate && !isAdult(birthDate, seoulDay(clock.now())))
+    throw Problem.at('birthDate', 'under_age');
+
+  const contacts = {
+    ...(phone !== before.phone && { phone, phoneConfirmed: false }),
+    ...(email !== before.email && { email, emailConfirmed: false }),
+  };
+  const contactChanged = Object.keys(contacts).length > 0;
+  if (contactChanged) {
+    if (!password) throw Problem.at('password', 'password_needed');
+    await assertOwnPassword(context, password);
+  }
+
+  return transaction(db, async trx => {
+    await lockAccount(trx, caller.id);
+    await trx
+      .updateTable('parents')
+      .set({ name, birthDate, ...contacts })
+      .where('id', '=', caller.id)
+      .execute()
+      .catch(
+        onViolation(
+          'one_account_per_phone',
+          Problem.at('phone', 'phone_taken'),
+        ),
+      );
+    if (contactChanged)
+      await alertOwner(context, trx, {
+        parentId: caller.id,
+        kind: 'contact_changed',
+        data: { at: clock.now().toISOString() },
+      });
+    return readAccount(trx, caller.id);
+  });
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+import {
+  Button,
+  Card,
+  Checkbox,
+  FieldError,
+  Row,
+  Text,
+} from '../../components';
+import { useText } from '../../i18n';
+import { authText } from '../../i18n/auth';
+import { legalText } from '../../i18n/legal';
+import { signUpText } from '../../i18n/signUp';
+import { NewPasswordField } from '../auth/NewPasswordField';
+import { ParentFields } from '../family/ParentFields';
+import type { StepForm } from './useSignUp';
+
+export function ParentStep({ form }: { form: StepForm }) {
+  const auth = useText(authText);
+  const legal = useText(legalText);
+  const navigation = useNavigation();
+  return (
+    <>
+      <ParentFields form={form} prefix="parent." />
+      <NewPasswordField
+        control={form.control}
+        name="parent.password"
+        label={auth('password')}
+        enterKeyHint="done"
+      />
+      <Card>
+        <Consent form={form} kind="termsConsent" />
+        <Consent form={form} kind="guardianConsent" />
+        <Row align="stretch">
+          {(['terms', 'privacy'] as const).map(document => (
+            <Button
+              key={document}
+              small
+              kind="secondary"
+              flex={1}
+              label={legal(document)}
+              onPress={() => navigation.navigate('Legal', { document })}
+            />
+          ))}
+        </Row>
+      </Card>
+    </>
+  );
+}
+
+function Consent({
+  form: { control },
+  kind,
+}: {
+  form: StepForm;
+  kind: 'termsConsent' | 'guardianConsent';
+}) {
+  const t = useText(signUpText);
+  const { field, fieldState } = useController({
+    control,
+    name: `parent.${kind}`,
+  });
+  return (
+    <>
+      <Checkbox label={t(kind)} checked={field.value} onChange={field.onChange}>
+        <Text>{t(kind)}</Text>
+      </Checkbox>
+      <FieldError error={fieldState.error?.message} />
+    </>
+  );
+}
