@@ -55,7 +55,8 @@ export async function addAttendance(
 
   await sql`
     insert into makeup_requests (child_id, missed_session_id, target_session_id, note, status, created_at)
-    select ch.id, missed.id, target.id, ${makeupNote}, 'pending', a.marked_at + interval '3 hours'
+    select distinct on (missed.date, ch.name) ch.id, missed.id, target.id,
+      case when missed.date < ${today} - 1 then ${makeupNote} else '' end, 'pending', a.marked_at + interval '3 hours'
     from attendance a
     join sessions missed on missed.id = a.session_id
     join children ch on ch.id = a.child_id,
@@ -65,5 +66,5 @@ export async function addAttendance(
         and c.gender in ('mixed', ch.gender) and ch.grade between c.grade_min and c.grade_max - 1
       order by s.date limit 1) target
     where a.marked_by = ${staffId} and a.status = 'absent' and ch.id <> ${son} and missed.date < ${today}
-    order by missed.date desc limit ${MAKEUPS_WAITING}`.execute(trx);
+    order by missed.date desc, ch.name limit ${MAKEUPS_WAITING}`.execute(trx);
 }

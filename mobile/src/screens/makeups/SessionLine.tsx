@@ -1,13 +1,13 @@
 import type { MakeupSession } from '@hoopbell/domain';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Repeat from 'lucide-react-native/icons/repeat';
-import X from 'lucide-react-native/icons/x';
 import { IconBox, Row, Stack, Text } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { makeupsText } from '../../i18n/makeups';
 import { space } from '../../theme';
 
 const looks = {
-  missed: { icon: X, fill: 'white' },
+  missed: { icon: CalendarX, fill: 'red' },
   makeup: { icon: Repeat, fill: 'blue' },
 } as const;
 
