@@ -11,6 +11,7 @@ import {
   Screen,
   useToast,
 } from '../../components';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useText } from '../../i18n';
 import { attendanceText } from '../../i18n/attendance';
 import { makeupsText } from '../../i18n/makeups';
@@ -28,8 +29,9 @@ export function MakeupRequestScreen({
   const toast = useToast();
   const { offer, slot, ...form } = useMakeupForm(route.params, () => {
     toast(t('sent'));
-    navigation.popTo('Tabs', { screen: 'MyPage' });
+    guard.leave(() => navigation.popTo('Tabs', { screen: 'MyPage' }));
   });
+  const guard = useLeaveGuard(form.noteEdited);
 
   return (
     <Screen
@@ -87,6 +89,7 @@ export function MakeupRequestScreen({
           </>
         )}
       </Loaded>
+      {guard.sheet}
     </Screen>
   );
 }
