@@ -4,6 +4,7 @@ import { forgetExpired } from '../services/auth/devices';
 import { enrollmentDue } from '../services/enrollment/due';
 import { makeupsDue } from '../services/makeups/due';
 import { tuitionDue } from '../services/tuition/due';
+import { forgetDeadJobs } from './deadJobs';
 
 /**
  * Each step asks what is due by the clock. It is safe to repeat and to run on two
@@ -21,6 +22,7 @@ const steps: SweepStep[] = [
   ...enrollmentDue,
   ...makeupsDue,
   forgetExpired,
+  forgetDeadJobs,
 ];
 
 /** Does all the work that is due. A failing step does not hold up the rest. */
