@@ -1,11 +1,14 @@
 import * as z from 'zod';
 import { byId, endpoint, listOf, noOutput } from '../core/endpoint';
 import * as field from '../core/fields';
+import { autopayApi } from './autopayApi';
+import { ledgerApi } from './ledgerApi';
 import {
   billSchema,
   payableSchema,
   paymentSchema,
   receiptSchema,
+  sharedFileSchema,
 } from './schemas';
 
 const paged = z.object({ cursor: field.id.optional() });
@@ -47,6 +50,23 @@ export const tuitionApi = {
     input: byId,
     output: noOutput,
   }),
+  claimTransfer: endpoint({
+    method: 'PUT',
+    path: '/invoices/:id/transfer-claim',
+    access: 'user',
+    summary:
+      'Report a bank transfer, which holds the seat and pauses card retries',
+    input: byId,
+    output: payableSchema,
+  }),
+  withdrawClaim: endpoint({
+    method: 'DELETE',
+    path: '/invoices/:id/transfer-claim',
+    access: 'user',
+    summary: 'Take back the report of a transfer that was not sent',
+    input: byId,
+    output: payableSchema,
+  }),
   payments: endpoint({
     method: 'GET',
     path: '/payments',
@@ -65,4 +85,14 @@ export const tuitionApi = {
     output: receiptSchema,
     offline: true,
   }),
+  receiptPdf: endpoint({
+    method: 'GET',
+    path: '/payments/:id/pdf',
+    access: 'user',
+    summary: 'A receipt as a PDF file',
+    input: byId,
+    output: sharedFileSchema,
+  }),
+  ...autopayApi,
+  ...ledgerApi,
 };

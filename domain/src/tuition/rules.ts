@@ -25,11 +25,3 @@ export const retryDay = (failures: number, failedOn: string) =>
 
 export const refundable = (payment: Pick<Payment, 'amount' | 'refunded'>) =>
   payment.amount - payment.refunded;
-
-/** 30000, 30,000, ₩30,000 or 30,000원. A misplaced comma is refused rather than guessed at. */
-export function readRefundAmount(text: string) {
-  const digits = /^₩?(\d{1,9}|\d{1,3}(?:,\d{3}){1,2})(?:원|won)?$/i.exec(
-    text.normalize('NFKC').replace(/\s/g, ''),
-  )?.[1];
-  return Number(digits?.replaceAll(',', '')) || undefined;
-}

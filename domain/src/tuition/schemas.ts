@@ -119,6 +119,7 @@ export const autopayQuoteSchema = z.object({
   /** Why it cannot start now. */
   bar: z
     .enum([
+      'cards_unavailable',
       'autopay_running',
       'no_months_left',
       'payment_checking',
@@ -131,6 +132,7 @@ export type AutopayQuote = z.infer<typeof autopayQuoteSchema>;
 /** A bill as the branch sees it. */
 export const ledgerRowSchema = billSchema.extend({
   classId: field.id,
+  parentId: field.id,
   parentName: z.string(),
   parentPhone: z.string().nullable(),
   remindedOn: field.day.nullable(),

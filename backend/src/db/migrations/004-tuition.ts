@@ -80,7 +80,9 @@ create table payments (
   check (refunded between 0 and amount),
   unique (invoice_id, idempotency_key)
 );
-create unique index one_attempt_at_a_time on payments (invoice_id) where status = 'pending';
+create index on payments (invoice_id) where status = 'pending';
+create unique index one_attempt_at_a_time on payments (invoice_id)
+  where status = 'pending' and recorded_by is null;
 create unique index one_payment_per_invoice on payments (invoice_id)
   where status = 'succeeded' and not surplus;
 create index on payments (invoice_id) where surplus and refunded < amount;

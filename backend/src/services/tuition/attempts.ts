@@ -7,7 +7,7 @@ import { namedEnrollments } from './bills';
 import { type Attempt, type Audience, recordOutcomes } from './outcomes';
 import { askProvider, batches, UNSEEN_MS, WAVE } from './provider';
 
-/** Sends stored attempts to the provider, each exactly once, and counts those left unanswered. */
+/** Sends stored attempts to the provider, each exactly once, and gives the answers that came. */
 export async function sendAttempts(
   context: Context,
   attempts: (Attempt & { amount: number; card: CardSource })[],
@@ -26,8 +26,7 @@ export async function sendAttempts(
       return result && { ...attempt, ...result };
     }),
   );
-  await recordOutcomes(context, answers, audience);
-  return answers.filter(answer => !answer).length;
+  return recordOutcomes(context, answers, audience);
 }
 
 type Doubt = Attempt & { createdAt: string };

@@ -11,11 +11,20 @@ import {
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
+import { lock } from '../../db/locks';
+import { transaction } from '../../db/transaction';
+
+export type Reader = Pick<CallerContext, 'db' | 'caller'>;
 
 // Conditions on an invoice `i`, written out so that the partial indexes apply.
 export const owed = sql<boolean>`i.status in ('unpaid', 'failed')`;
 export const checking = sql<boolean>`exists (select from payments where invoice_id = i.id and status = 'pending')`;
 export const unresolved = sql<boolean>`(i.claim_open or ${checking})`;
+
+// Conditions on an enrollment `e`.
+export const hasPlan = sql<boolean>`exists (select from subscriptions where enrollment_id = e.id and status <> 'cancelled')`;
+export const autopayOffered = sql<boolean>`(e.status in ('pending', 'active') and not ${hasPlan}
+  and not exists (select from invoices where enrollment_id = e.id and month = e.end_month))`;
 
 /** Enrollments joined to the child, class and branch that they are for. */
 export const namedEnrollments = (db: Db) =>
@@ -82,7 +91,7 @@ export async function listBills(
 }
 
 export async function readBill(
-  { db, caller }: Pick<CallerContext, 'db' | 'caller'>,
+  { db, caller }: Reader,
   { id }: { id: string },
 ): Promise<Payable> {
   return found(
@@ -93,11 +102,7 @@ export async function readBill(
           json_build_object('name', b.bank_name, 'account', b.bank_account, 'holder', b.bank_holder) end`.as(
           'bank',
         ),
-        sql<boolean>`e.status in ('pending', 'active')
-          and not exists (select from invoices where enrollment_id = e.id and month = e.end_month)
-          and not exists (select from subscriptions where enrollment_id = e.id and status <> 'cancelled')`.as(
-          'autopayOffered',
-        ),
+        autopayOffered.as('autopayOffered'),
         eb
           .selectFrom('payments')
           .select('declineReason')
@@ -110,3 +115,17 @@ export async function readBill(
       .executeTakeFirst(),
   );
 }
+
+/** Changes an invoice or plan that `read` lets the caller see, under its enrollment's lock, and reads it again. */
+export const changeLocked = <T extends { enrollmentId: string }>(
+  { db, caller }: Reader,
+  id: string,
+  read: (reader: Reader, input: { id: string }) => Promise<T>,
+  change: (trx: Db, record: T) => Promise<unknown>,
+) =>
+  transaction(db, async trx => {
+    const current = () => read({ db: trx, caller }, { id });
+    await lock(trx, { enrollments: (await current()).enrollmentId });
+    await change(trx, await current());
+    return current();
+  });

@@ -155,7 +155,7 @@ export async function recordOutcomes(
   audience: Audience,
 ) {
   const outcomes = answers.filter(answer => answer !== undefined);
-  if (outcomes.length === 0) return;
+  if (outcomes.length === 0) return outcomes;
   await transaction(context.db, async trx => {
     await lock(trx, { enrollments: outcomes.map(each => each.enrollmentId) });
     const successes = outcomes.filter(each => each.status === 'succeeded');
@@ -164,4 +164,5 @@ export async function recordOutcomes(
       if (outcome.status === 'failed')
         await fail(context, trx, outcome, audience);
   });
+  return outcomes;
 }

@@ -45,7 +45,7 @@ export async function realignPlans(trx: Db, enrollmentIds: string[]) {
   for (const { id, finished } of rows) if (finished) await closePlan(trx, id);
 }
 
-/** False when the enrollment has a plan already. */
+/** Begins a plan, unless the enrollment has one already. */
 export async function beginPlan(trx: Db, plan: NewPlan, now: Date) {
   const begun = await trx
     .insertInto('subscriptions')
@@ -55,7 +55,6 @@ export async function beginPlan(trx: Db, plan: NewPlan, now: Date) {
     .executeTakeFirst();
   if (begun) await realignPlans(trx, [plan.enrollmentId]);
   else await discardCard(trx, plan);
-  return Boolean(begun);
 }
 
 /** Counts a failed charge. Gives the retry day, null if this ends the plan, or undefined if it had ended. */

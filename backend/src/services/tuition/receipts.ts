@@ -9,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
-import { namedInvoices } from './bills';
+import { namedInvoices, type Reader } from './bills';
 
 export const namedPayments = (db: Db) =>
   namedInvoices(db)
@@ -48,7 +48,7 @@ export async function listPayments(
 }
 
 export async function readReceipt(
-  { db, caller }: Pick<CallerContext, 'db' | 'caller'>,
+  { db, caller }: Reader,
   { id }: { id: string },
 ): Promise<Receipt> {
   const payment = found(
