@@ -4,6 +4,7 @@ import { Button, Card, Row, Stack, Text } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { tuitionText } from '../../i18n/tuition';
 import { space } from '../../theme';
+import { namesOf } from './names';
 
 /** Something owed, with the way to pay it. */
 export function BillCard({ bill }: { bill: Bill }) {
@@ -25,9 +26,7 @@ export function BillCard({ bill }: { bill: Bill }) {
       <Row gap={space.gap}>
         <Stack grow gap={0}>
           <Text variant="figure">{f.won(bill.amount)}</Text>
-          <Text variant="secondary">
-            {`${bill.childName} · ${bill.classTitle} · ${f.month(bill.month)}`}
-          </Text>
+          <Text variant="secondary">{namesOf(bill, f.month(bill.month))}</Text>
           {Boolean(note) && (
             <Text variant="secondary" bold color={waiting ? 'blue' : tone}>
               {note}
@@ -37,7 +36,9 @@ export function BillCard({ bill }: { bill: Bill }) {
         <Button
           kind={waiting ? 'secondary' : 'primary'}
           label={t(waiting ? 'view' : 'pay')}
-          onPress={() => navigation.navigate('Pay', { invoiceId: bill.id })}
+          onPress={() =>
+            navigation.navigate('Pay', { invoiceId: bill.id, listed: bill })
+          }
         />
       </Row>
     </Card>

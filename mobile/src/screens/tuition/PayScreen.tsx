@@ -1,58 +1,96 @@
-import { tuitionApi } from '@hoopbell/domain';
-import { useState } from 'react';
-import { useRuntime } from '../../api/runtime';
+import { isOwed, type Payable, tuitionApi } from '@hoopbell/domain';
+import { useEffect, useRef } from 'react';
 import { useRead } from '../../api/useRead';
 import { useWrite } from '../../api/useWrite';
-import {
-  Button,
-  ErrorCallout,
-  HeroCard,
-  Loaded,
-  Screen,
-} from '../../components';
-import { useFormats, useText } from '../../i18n';
+import { Button, ErrorCallout, Footer, Loaded, Screen } from '../../components';
+import { useText } from '../../i18n';
 import { tuitionText } from '../../i18n/tuition';
 import type { ScreenProps } from '../../navigation/routes';
+import { BillDetails } from './BillDetails';
+import { useCheckout, useTakesCards } from './useCheckout';
+
+const UNREAD = {
+  bank: null,
+  branchPhone: null,
+  autopayOffered: false,
+  declineReason: null,
+};
 
 export function PayScreen({ navigation, route }: ScreenProps<'Pay'>) {
   const t = useText(tuitionText);
-  const f = useFormats();
-  const { CardCheckout } = useRuntime().ports;
-  const bill = useRead(tuitionApi.bill, { id: route.params.invoiceId });
-  const [checkingOut, setCheckingOut] = useState(false);
+  const { invoiceId: id, listed } = route.params;
+  const read = useRead(tuitionApi.bill, { id });
+  const bill: Payable | undefined =
+    read.data ??
+    (listed && read.error?.code === 'offline'
+      ? { ...listed, ...UNREAD }
+      : undefined);
+
+  const takesCards = useTakesCards();
+  // The button stays busy until the bill has been read again, whatever the answer was.
   const pay = useWrite(tuitionApi.pay, {
     onSuccess: ({ payment }) =>
       navigation.replace('Receipt', { paymentId: payment.id, justPaid: true }),
+    onError: () => read.refetch(),
   });
+  const checkout = useCheckout(bill?.amount ?? 0, cardToken =>
+    pay.run({ id, cardToken }),
+  );
+
+  // A payment whose answer was lost ends on its receipt too, once it turns out to have been made.
+  const inDoubt = useRef(false);
+  useEffect(() => {
+    inDoubt.current ||= Boolean(bill?.checking || pay.error?.inDoubt);
+    if (
+      inDoubt.current &&
+      bill?.paymentId &&
+      !pay.pending &&
+      !pay.succeeded &&
+      navigation.isFocused()
+    )
+      navigation.replace('Receipt', {
+        paymentId: bill.paymentId,
+        justPaid: true,
+      });
+  });
+
+  const byCard =
+    takesCards && bill && isOwed(bill) && !bill.checking && !bill.claimOpen;
+  // By the time the buttons are back, "still checking" is no longer true.
+  const failure = pay.error?.code === 'payment_checking' ? null : pay.error;
   return (
-    <Screen title={t('pay')} read={bill}>
-      <Loaded read={bill}>
-        {({ id, amount, month, childName, classTitle }) => (
-          <>
-            <HeroCard
-              label={f.monthYear(month)}
-              title={f.won(amount)}
-              detail={`${childName} · ${classTitle}`}
-            />
-            <ErrorCallout error={pay.error} />
-            {CardCheckout && (
+    <Screen
+      title={t('pay')}
+      read={read}
+      footer={
+        byCard && (
+          <Footer>
+            <ErrorCallout error={checkout.error ?? failure} />
+            {bill.autopayOffered && !pay.pending && (
               <Button
-                label={t('payOnce')}
-                busy={pay.pending}
-                onPress={() => setCheckingOut(true)}
+                kind="secondary"
+                label={t('setUpAutopay')}
+                onPress={() =>
+                  navigation.navigate('StartAutopay', {
+                    enrollmentId: bill.enrollmentId,
+                  })
+                }
               />
             )}
-            {CardCheckout && checkingOut && (
-              <CardCheckout
-                amount={amount}
-                onCancel={() => setCheckingOut(false)}
-                onToken={cardToken => {
-                  setCheckingOut(false);
-                  pay.run({ id, cardToken });
-                }}
-              />
-            )}
-          </>
+            <Button
+              main
+              label={t('payOnce')}
+              busy={checkout.pending || pay.pending}
+              onPress={checkout.open}
+            />
+            {checkout.sheet}
+          </Footer>
+        )
+      }
+    >
+      <Loaded read={{ ...read, data: bill }} skeleton={[110, 240]}>
+        {shown => (
+          <BillDetails bill={shown} quiet={pay.pending || Boolean(failure)} />
         )}
       </Loaded>
     </Screen>

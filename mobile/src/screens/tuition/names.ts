@@ -1,0 +1,5 @@
+/** "Minjun · Tigers · January" */
+export const namesOf = (
+  { childName, classTitle }: { childName: string; classTitle: string },
+  ...more: string[]
+) => [childName, classTitle, ...more].join(' · ');
