@@ -13,7 +13,13 @@ export function openChat(context: CallerContext, hub: Hub, socket: WebSocket) {
   let lastJoined: string | undefined;
 
   async function recheck() {
-    hearing = await hearingOf(context.db, context.caller.id);
+    try {
+      hearing = await hearingOf(context.db, context.caller.id);
+    } catch (error) {
+      // Left open, it would hear too much or nothing. The client reconnects and joins again.
+      socket.close();
+      throw error;
+    }
   }
 
   async function follow(branchId: string) {

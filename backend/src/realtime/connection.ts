@@ -41,14 +41,11 @@ export function serveSocket(
   const deadline = setTimeout(drop, SIGN_IN_WITHIN_MS);
   const countFrame = createAllowance(drop);
 
-  function inTurn(
-    work: () => Promise<void>,
-    onError: (error: unknown) => void,
-  ) {
+  function inTurn(work: () => Promise<void>, frame?: unknown) {
     waiting++;
     queue = queue
       .then(work)
-      .catch(onError)
+      .catch(error => refuse(frame, error))
       .finally(() => waiting--);
   }
 
@@ -57,8 +54,8 @@ export function serveSocket(
     hub.follow(socket, topic.device(deviceId));
     hub.follow(socket, topic.user(id), event => {
       if (event.type !== 'rooms') return true;
-      // The client is told once the change holds. If it cannot be checked, nothing more is heard.
-      inTurn(async () => chat?.recheck().then(() => send(event)), drop);
+      // The client is told once the change holds.
+      inTurn(async () => chat?.recheck().then(() => send(event)));
       return false;
     });
     // Read again, in case a sign-out was broadcast before the topics were followed.
@@ -94,11 +91,7 @@ export function serveSocket(
       if (socket.readyState !== socket.OPEN) return;
       const frame = readFrame(data);
       if (refusal) refuse(frame, refusal);
-      else
-        inTurn(
-          () => handle(frame),
-          error => refuse(frame, error),
-        );
+      else inTurn(() => handle(frame), frame);
     })
     .on('ping', () => countFrame(waiting))
     .on('pong', () => countFrame(waiting))

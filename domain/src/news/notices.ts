@@ -1,27 +1,27 @@
 import { noticeKind } from '../core/notice';
 
-interface InRoom {
+interface Pinned {
   branchId: string;
   branchName: string;
+  messageId: string;
+  excerpt: string;
 }
 
-const link = ({ branchId }: InRoom) => ({ to: 'news', branchId }) as const;
-
 export const newsNotices = {
-  news_pinned: noticeKind<InRoom & { messageId: string; excerpt: string }>({
+  news_pinned: noticeKind<Pinned>({
     en: data => [`Pinned news from ${data.branchName}`, data.excerpt],
     ko: data => [`${data.branchName} 지점 새 공지`, data.excerpt],
-    link,
+    link: ({ branchId }) => ({ to: 'news', branchId }),
   }),
-  message_reported: noticeKind<InRoom>({
+  message_reported: noticeKind<{ branchName: string }>({
     en: data => [
       'A message was reported',
-      `Review it under Reports in the ${data.branchName} room.`,
+      `A parent asks you to review it in the ${data.branchName} room.`,
     ],
     ko: data => [
       '메시지 신고가 접수되었습니다',
-      `${data.branchName} 지점 소식방의 신고 관리에서 확인해 주세요.`,
+      `${data.branchName} 지점 소식방의 메시지를 확인해 주세요.`,
     ],
-    link,
+    link: () => ({ to: 'reports' }),
   }),
 };

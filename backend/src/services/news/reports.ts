@@ -68,7 +68,7 @@ export async function reportMessage(
       .select('id as parentId')
       .where('adminBranchId', '=', branchId)
       .execute();
-    const data = { branchId, branchName: room.name };
+    const data = { branchName: room.name };
     await notify(
       context,
       trx,

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon, Row, Text, Touch } from '../../components';
 import { colors, type Fill, outline, textOn } from '../../theme';
@@ -15,8 +14,8 @@ interface Props {
 export function Bubble({ body, fill, note, icon, onPress }: Props) {
   const look = [styles.bubble, { backgroundColor: colors[fill] }];
   const faint = fill === 'white' ? 'muted' : textOn(fill);
-  const content: ReactNode = (
-    <Row wrap gap={0} align="flex-end" style={styles.flow}>
+  const content = (
+    <View style={styles.flow}>
       <Text color={textOn(fill)} style={styles.body}>
         {body}
       </Text>
@@ -26,7 +25,7 @@ export function Bubble({ body, fill, note, icon, onPress }: Props) {
           {note}
         </Text>
       </Row>
-    </Row>
+    </View>
   );
   return onPress ? (
     <Touch onPress={onPress} onLongPress={onPress} style={look}>
@@ -45,7 +44,12 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   // The note shares the line of a short message, and drops below a longer one.
-  flow: { columnGap: 10 },
+  flow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: 10,
+  },
   body: { maxWidth: '100%' },
   note: { marginLeft: 'auto' },
 });

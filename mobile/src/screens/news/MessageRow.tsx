@@ -58,7 +58,7 @@ export const MessageRow = memo(
         ) : (
           <Row
             align="flex-start"
-            style={cx(styles, 'row', { opensRun, theirs: !mine })}
+            style={cx(styles, 'row', mine ? 'mine' : 'theirs', { opensRun })}
           >
             <View style={styles.avatar}>
               {introduced && <AuthorAvatar message={message} size={AVATAR} />}
@@ -83,6 +83,7 @@ export const MessageRow = memo(
 const styles = StyleSheet.create({
   row: { marginTop: 4 },
   opensRun: { marginTop: space.gap },
+  mine: { paddingLeft: space.wideGutter },
   theirs: { paddingRight: space.gutter },
   avatar: { width: AVATAR },
   separator: { marginTop: space.gutter },

@@ -47,6 +47,6 @@ export function OutgoingRow({
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: space.gap, paddingLeft: 40 },
+  row: { marginTop: space.gap, paddingLeft: 64 },
   reason: { maxWidth: '100%' },
 });

@@ -1,4 +1,5 @@
 import { newsApi } from '@hoopbell/domain';
+import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useRuntime } from '../../api/runtime';
 import { readKey } from '../../api/useRead';
@@ -6,7 +7,6 @@ import { useAppSelector } from '../../store';
 import { heard, historyDropped } from '../../store/timelines';
 import { useRooms } from './useRooms';
 import { TIMELINE_KEY } from './useTimeline';
-import type { QueryClient } from '@tanstack/react-query';
 
 function catchUp(queries: QueryClient) {
   for (const queryKey of [TIMELINE_KEY, readKey(newsApi.rooms, {})]) {
