@@ -35,10 +35,6 @@ import { useReading } from './useReading';
 const RUN_MS = 5 * MINUTE;
 /** Within this distance of the newest message, the list follows the conversation. */
 const NEAR_NEWEST = 120;
-const HOLD_PLACE = {
-  minIndexForVisible: 0,
-  autoscrollToTopThreshold: NEAR_NEWEST,
-};
 
 type Item = ChatMessage | Outgoing;
 const keyOf = (item: Item) => ('id' in item ? item.id : item.clientId);
@@ -67,7 +63,12 @@ export function MessageList({
   const t = useText(newsText);
   const account = useAccount();
   const list = useRef<FlatList<Item>>(null);
-  const [atNewest, setAtNewest] = useState(true);
+  // While the reader looks back, newer messages wait, so that nothing moves under their eyes.
+  const [heldAt, setHeldAt] = useState<number>();
+  const atNewest = heldAt === undefined;
+  const shown = atNewest
+    ? messages
+    : messages.filter(({ seq }) => seq <= heldAt);
   const firstNew = useReading(room, messages, atNewest);
   const sending = outgoing.find(each => each.state === 'sending')?.clientId;
   const showNewest = () =>
@@ -79,7 +80,7 @@ export function MessageList({
 
   function renderItem({ item, index }: ListRenderItemInfo<Item>) {
     if (!('id' in item)) return <OutgoingRow message={item} />;
-    const before = messages[index - outgoing.length + 1];
+    const before = shown[index - outgoing.length + 1];
     const opensDay =
       !before || seoulDay(before.createdAt) !== seoulDay(item.createdAt);
     return (
@@ -120,16 +121,21 @@ export function MessageList({
         ref={list}
         role="log"
         aria-label={t('messages')}
-        data={[...outgoing, ...messages]}
+        data={[...outgoing, ...shown]}
         keyExtractor={keyOf}
         renderItem={renderItem}
         initialNumToRender={14}
         windowSize={7}
-        maintainVisibleContentPosition={HOLD_PLACE}
+        maxToRenderPerBatch={4}
+        updateCellsBatchingPeriod={16}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setAtNewest(nativeEvent.contentOffset.y < NEAR_NEWEST)
+          setHeldAt(
+            nativeEvent.contentOffset.y < NEAR_NEWEST
+              ? undefined
+              : shown[0]?.seq,
+          )
         }
         onEndReachedThreshold={1}
         onEndReached={() => older?.error ?? older?.run()}
