@@ -89,7 +89,7 @@ test('a phone that misses more than a page and a pin change gets all of it once,
     admin.send({ type: 'pin', id: newPin.id });
     await phone.page.waitForResponse(/\/changes/);
     await expect(phone.button('Go to the newest message')).toHaveText('1');
-    expect(await first.boundingBox()).toBe(before);
+    expect(await first.boundingBox()).toEqual(before);
     await phone.tap('Go to the newest message');
     await expect(phone.text('Latest')).toBeInViewport();
     expect(pages).toEqual([]);
