@@ -1,24 +1,9 @@
+import { newChild, newParent } from '../support/signUp';
 import { guarded, open, own } from './world';
-
-const newChild = {
-  name: 'Jiho',
-  birthDate: '2016-05-14',
-  gender: 'M',
-  school: 'Daechi',
-  district: 'Gangnam-gu',
-  grade: 4,
-};
 
 export const familyAccess = {
   'POST /auth/signup': open(({ branch }) => ({
-    parent: {
-      name: 'Sora',
-      phone: '010-0008-0001',
-      birthDate: '1985-03-12',
-      password: 'a long enough phrase',
-      termsConsent: true,
-      guardianConsent: true,
-    },
+    parent: newParent,
     children: [newChild],
     branchId: branch.id,
   })),

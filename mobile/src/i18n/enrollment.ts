@@ -73,7 +73,7 @@ export const enrollmentText = strings('enrollment', {
   ],
   wrong_gender: ['{{gender}} only', '{{gender}} 전용 수업입니다'],
   wrong_district: [
-    'For the {{district}} district',
+    'For children of {{district}}',
     '{{district}} 학군 전용입니다',
   ],
   opensIn: [

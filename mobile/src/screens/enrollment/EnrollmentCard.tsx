@@ -6,29 +6,11 @@ import {
   seoulDay,
 } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
-import Flag from 'lucide-react-native/icons/flag';
-import X from 'lucide-react-native/icons/x';
-import {
-  Badge,
-  Button,
-  Card,
-  Divider,
-  Row,
-  Stack,
-  Text,
-} from '../../components';
+import { Button, Card, Divider, Row, Stack, Text } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { enrollmentText } from '../../i18n/enrollment';
 import { historyText } from '../../i18n/enrollmentHistory';
-
-const LOOKS = {
-  pending: { icon: Clock, fill: 'yellow' },
-  active: { icon: Check, fill: 'green' },
-  ended: { icon: Flag, fill: 'white' },
-  cancelled: { icon: X, fill: 'white' },
-} as const;
+import { EnrollmentBadge } from './EnrollmentBadge';
 
 interface Props {
   entry: EnrollmentEntry;
@@ -66,7 +48,7 @@ export function EnrollmentCard(props: Props) {
             </Text>
             <Text variant="title">{entry.classTitle}</Text>
           </Stack>
-          <Badge label={t(entry.status)} {...LOOKS[entry.status]} />
+          <EnrollmentBadge status={entry.status} />
         </Row>
         <Text variant="secondary">
           {f.longWeekday(entry.weekday)} {entry.startTime} · {entry.branchName}

@@ -1,0 +1,179 @@
+import { after, HOUR, MINUTE } from '@hoopbell/domain';
+import { expect, test } from 'vitest';
+import { addFamily } from '../support/family';
+import { mark, ride, save, storedMarks } from '../support/roster';
+import { sharedAcademy } from '../support/sharedAcademy';
+
+const academy = await sharedAcademy();
+const cancel = (caller, { id }) => caller.post(`/enrollments/${id}/cancel`);
+const endAt = (caller, { id }, endMonth) =>
+  caller.put(`/enrollments/${id}/end-month`, { endMonth });
+const titlesTo = async parent =>
+  (await academy.sentTo(parent.id)).map(text => text.split('\n')[0]);
+
+test('an unpaid seat gets one reminder the day before, and goes after 168 hours', async () => {
+  const { parent, enroll, reach, standing } = await addFamily(academy, {
+    offer: { capacity: 1 },
+  });
+  const { enrollment } = (await enroll()).body;
+  const wait = ms => reach(after(enrollment.createdAt, ms));
+
+  await wait(144 * HOUR - MINUTE);
+  expect(await titlesTo(parent)).toEqual([]);
+  await wait(144 * HOUR);
+  await wait(168 * HOUR - MINUTE);
+  expect(await titlesTo(parent)).toEqual(['Pay to keep the seat']);
+  expect((await standing(enrollment)).status).toBe('pending');
+
+  await wait(168 * HOUR);
+  expect(await standing(enrollment)).toMatchObject({
+    status: 'cancelled',
+    invoices: ['2027-01 void'],
+  });
+  expect(await titlesTo(parent)).toEqual([
+    'Pay to keep the seat',
+    'An unpaid seat was released',
+  ]);
+  expect((await enroll()).status).toBe(201);
+});
+
+test('nothing takes a seat away while its payment is unresolved', async () => {
+  const { parent, child, enroll, reach, standing } = await addFamily(academy);
+  const { enrollment, invoice } = (await enroll()).body;
+  const late = after(enrollment.createdAt, 170 * HOUR);
+  await academy.sql`update invoices set claim_open = true, claimed_at = ${after(late, -4 * HOUR)} where id = ${invoice.id}`;
+  await reach(late);
+  for (const { body } of [
+    await cancel(parent, enrollment),
+    await parent.delete(`/children/${child.id}`),
+    await parent.post('/me/deletion', { password: parent.password }),
+  ])
+    expect(body.message).toContain(
+      'A payment for Tigers is still being confirmed',
+    );
+  expect(await standing(enrollment)).toMatchObject({
+    status: 'pending',
+    invoices: ['2027-01 unpaid'],
+  });
+});
+
+test('cancelling while paying never voids an invoice that was charged', async () => {
+  for (let round = 0; round < 8; round++) {
+    const { parent, enroll, standing } = await addFamily(academy);
+    const { enrollment, invoice } = (await enroll()).body;
+    await Promise.all([
+      cancel(parent, enrollment),
+      new Promise(resolve => setTimeout(resolve, round * 2)).then(() =>
+        parent.post(`/invoices/${invoice.id}/pay`, { cardToken: 'test_ok' }),
+      ),
+    ]);
+    const charged = (await academy.charges()).some(
+      ({ invoiceId }) => invoiceId === invoice.id,
+    );
+    expect((await standing(enrollment)).invoices).toEqual([
+      charged ? '2027-01 paid' : '2027-01 void',
+    ]);
+  }
+});
+
+test('an end month is billed and attended in full, and nothing follows it', async () => {
+  const { parent, child, join, reach, standing } = await addFamily(academy);
+  const enrollment = await join();
+  const sessionsIn = async month =>
+    (await parent.get(`/children/${child.id}/attendance?month=${month}`)).body
+      .items.length;
+  expect((await endAt(parent, enrollment, '2027-02')).body).toMatchObject({
+    endMonth: '2027-02',
+    lastDay: '2027-02-28',
+  });
+
+  await reach('2027-02-28T23:59:00+09:00');
+  expect((await standing(enrollment)).status).toBe('active');
+  await reach('2027-03-01T00:00:00+09:00');
+  expect(await standing(enrollment)).toEqual({
+    status: 'ended',
+    invoices: ['2027-01 paid', '2027-02 paid'],
+    plan: 'cancelled',
+  });
+  expect([await sessionsIn('2027-02'), await sessionsIn('2027-03')]).toEqual([
+    4, 0,
+  ]);
+  expect((await endAt(parent, enrollment, '2027-04')).body.code).toBe(
+    'enrollment_over',
+  );
+});
+
+test('an end month is refused before the last month paid, past a retired class, and for an unpaid seat', async () => {
+  const { branch, parent, offer, enroll, join } = await addFamily(academy);
+  const paid = await join('2027-03');
+  expect((await endAt(parent, paid, '2027-02')).body.fields).toEqual({
+    endMonth: 'The last month cannot be before March 2027.',
+  });
+  await academy.sql`update classes set active = false, meets_until = '2027-03-31' where id = ${offer.id}`;
+  expect((await endAt(parent, paid, '2027-04')).body.code).toBe(
+    'class_retired',
+  );
+  const { enrollment } = (
+    await enroll('2027-01', await academy.addClass(branch))
+  ).body;
+  expect((await endAt(parent, enrollment, '2027-02')).body.code).toBe(
+    'enrollment_unpaid',
+  );
+});
+
+test('cancelling stops auto-pay and frees coming shuttle places, and leaves the past alone', async () => {
+  const { branch, parent, child, offer, join, reach, standing } =
+    await addFamily(academy);
+  const coach = await academy.addAdmin(branch);
+  const enrollment = await join();
+  const today = await academy.sessionOf(offer, '2027-01-21');
+  const coming = await academy.sessionOf(offer, '2027-01-28');
+  await save(coach, today, [mark(child, 'present')]);
+  await save(coach, coming, [ride(child)]);
+
+  expect((await cancel(parent, enrollment)).body.status).toBe('cancelled');
+  expect(await storedMarks(coach, today)).toEqual({ Minjun: 'present' });
+  expect(await storedMarks(coach, coming)).toEqual({});
+  expect(
+    await academy.sql`select id from attendance where session_id = ${coming.id}`,
+  ).toEqual([]);
+  await reach('2027-02-01T12:00:00+09:00');
+  expect(await standing(enrollment)).toEqual({
+    status: 'cancelled',
+    invoices: ['2027-01 paid'],
+    plan: 'cancelled',
+  });
+});
+
+test.each([
+  ['2027-02-04T15:59:00+09:00', '2027-02 void'],
+  ['2027-02-04T16:00:00+09:00', '2027-02 unpaid'],
+])(
+  "cancelled at %s, around the month's first session, leaves %s",
+  async (now, invoice) => {
+    const { parent, enroll, reach, standing } = await addFamily(academy);
+    const { body } = await enroll();
+    await parent.post(`/invoices/${body.invoice.id}/pay`, {
+      cardToken: 'test_ok',
+    });
+    await reach(now);
+    await cancel(parent, body.enrollment);
+    expect((await standing(body.enrollment)).invoices).toEqual([
+      '2027-01 paid',
+      invoice,
+    ]);
+  },
+);
+
+test("the branch's administrator ends an enrollment, and the family is told", async () => {
+  const { branch, parent, join, standing } = await addFamily(academy);
+  const enrollment = await join();
+  await cancel(await academy.addAdmin(branch), enrollment);
+  expect(await standing(enrollment)).toMatchObject({
+    status: 'ended',
+    plan: 'cancelled',
+  });
+  expect(await titlesTo(parent)).toContain(
+    'Your branch is ending an enrollment',
+  );
+});
