@@ -103,6 +103,19 @@ test('an end month is billed and attended in full, and nothing follows it', asyn
   );
 });
 
+test('an end month can be taken back', async () => {
+  const { parent, join, reach, standing } = await addFamily(academy);
+  const enrollment = await join();
+  await endAt(parent, enrollment, '2027-01');
+  await endAt(parent, enrollment, null);
+  await reach('2027-02-01T12:00:00+09:00');
+  expect(await standing(enrollment)).toEqual({
+    status: 'active',
+    invoices: ['2027-01 paid', '2027-02 unpaid'],
+    plan: 'cancelled',
+  });
+});
+
 test('an end month is refused before the last month paid, past a retired class, and for an unpaid seat', async () => {
   const { branch, parent, offer, enroll, join } = await addFamily(academy);
   const paid = await join('2027-03');
@@ -110,9 +123,8 @@ test('an end month is refused before the last month paid, past a retired class, 
     endMonth: 'The last month cannot be before March 2027.',
   });
   await academy.sql`update classes set active = false, meets_until = '2027-03-31' where id = ${offer.id}`;
-  expect((await endAt(parent, paid, '2027-04')).body.code).toBe(
-    'class_retired',
-  );
+  for (const later of ['2027-04', null])
+    expect((await endAt(parent, paid, later)).body.code).toBe('class_retired');
   const { enrollment } = (
     await enroll('2027-01', await academy.addClass(branch))
   ).body;

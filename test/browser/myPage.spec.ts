@@ -43,6 +43,8 @@ test('a parent changes branch, adds and edits a child, and deletes one after can
   await phone.tap('End after March');
   await expect(phone.text('January 2027 to 31 March 2027')).toBeVisible();
   await phone.tap('Change end');
+  await phone.tap('Stay enrolled after all');
+  await phone.tap('End');
   await phone.choose('Right now');
   await expect(phone.text('Refunds go through the branch')).toBeVisible();
   await phone.tap('Cancel enrollment');

@@ -67,8 +67,8 @@ export const enrollmentApi = {
     method: 'PUT',
     path: '/enrollments/:id/end-month',
     access: 'user',
-    summary: "Set an active enrollment's last month",
-    input: byId.extend({ endMonth: field.month }),
+    summary: "Set an active enrollment's last month; null lets it go on",
+    input: byId.extend({ endMonth: field.month.nullable() }),
     output: enrollmentEntrySchema,
   }),
   cancel: endpoint({

@@ -51,7 +51,6 @@ export function mismatch(child: Pupil, intake: Intake, month: string) {
   const grade = gradeIn(child, month);
   if (grade > LAST_GRADE) return 'graduated';
   if (intake.type === 'private') return null;
-  if (grade < intake.gradeMin || grade > intake.gradeMax) return 'wrong_grade';
   if (intake.gender !== 'mixed' && intake.gender !== child.gender)
     return 'wrong_gender';
   if (
@@ -59,6 +58,7 @@ export function mismatch(child: Pupil, intake: Intake, month: string) {
     fold(intake.district ?? '') !== fold(child.district)
   )
     return 'wrong_district';
+  if (grade < intake.gradeMin || grade > intake.gradeMax) return 'wrong_grade';
   return null;
 }
 

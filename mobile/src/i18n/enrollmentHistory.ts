@@ -48,6 +48,8 @@ export const historyText = strings('enrollmentHistory', {
     'Nothing is refunded automatically. Refunds go through the branch.',
     '자동으로 환불되지 않습니다. 환불은 지점에서 처리합니다.',
   ],
+  keep: ['Stay enrolled after all', '종료하지 않고 계속 수강'],
+  kept: ['The enrollment goes on', '종료 예약을 취소했습니다'],
   endSaved: ['The end month is set', '종료 월을 저장했습니다'],
   cancelSaved: ['The enrollment is cancelled', '수강을 취소했습니다'],
 });

@@ -12,11 +12,11 @@ export const familyText = strings('family', {
   email: ['E-mail (optional)', '이메일 (선택)'],
   birthDate: ['Birth date', '생년월일'],
   adultHint: [
-    'Like 19850312. You must be 20 or older.',
+    'Year first: 19850312. You must be 20 or older.',
     '예: 19850312 · 만 20세 이상',
   ],
   childName: ["Child's name", '자녀 이름'],
-  childBirthHint: ['Like 20160514.', '예: 20160514'],
+  childBirthHint: ['Year first: 20160514.', '예: 20160514'],
   gender: ['Gender', '성별'],
   M: ['Boy', '남'],
   F: ['Girl', '여'],

@@ -65,6 +65,17 @@ export async function endEnrollmentAt(
   await stopAutopayPastEnd(context, enrollmentId);
 }
 
+const carryOn = ({ db }: CallerContext, enrollmentId: string) =>
+  transaction(db, async trx => {
+    const { meetsUntil } = await lockedSeat(trx, enrollmentId);
+    if (meetsUntil) throw new Problem('class_retired');
+    await trx
+      .updateTable('enrollments')
+      .set({ endMonth: null, lastDay: null })
+      .where('id', '=', enrollmentId)
+      .execute();
+  });
+
 /** Frees the seat at once. The caller has checked access. */
 export async function cancelEnrollmentNow(
   context: CallerContext,
@@ -92,7 +103,9 @@ export async function setEndMonth(
   { id, endMonth }: Parsed<typeof enrollmentApi.setEndMonth>,
 ) {
   await readEnrollment(context, { id });
-  await endEnrollmentAt(context, id, endMonth);
+  await (endMonth
+    ? endEnrollmentAt(context, id, endMonth)
+    : carryOn(context, id));
   return readEnrollment(context, { id });
 }
 

@@ -65,6 +65,7 @@ function Choices({
     },
   });
   const end = useWrite(enrollmentApi.setEndMonth, acknowledge(t('endSaved')));
+  const keep = useWrite(enrollmentApi.setEndMonth, acknowledge(t('kept')));
   const cancel = useWrite(enrollmentApi.cancel, acknowledge(t('cancelSaved')));
 
   return (
@@ -95,13 +96,21 @@ function Choices({
           <Text color="muted">
             {t('endEffect', { date: f.fullDate(lastDayOf(endMonth)) })}
           </Text>
-          <ErrorCallout error={end.error} />
+          <ErrorCallout error={end.error ?? keep.error} />
           <Button
             main
             label={t('endAfter', { month: f.month(endMonth) })}
             busy={end.pending}
             onPress={() => end.run({ id, endMonth })}
           />
+          {entry.endMonth !== null && entry.meetsUntil === null && (
+            <Button
+              kind="secondary"
+              label={t('keep')}
+              busy={keep.pending}
+              onPress={() => keep.run({ id, endMonth: null })}
+            />
+          )}
         </>
       ) : (
         <>

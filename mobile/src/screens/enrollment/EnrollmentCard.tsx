@@ -1,16 +1,14 @@
 import {
   type EnrollmentEntry,
   isSeated,
-  monthOf,
   seatHeldUntil,
-  seoulDay,
 } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Button, Card, Divider, Row, Stack, Text } from '../../components';
+import { Button, Divider, Row, Stack, Text } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { enrollmentText } from '../../i18n/enrollment';
 import { historyText } from '../../i18n/enrollmentHistory';
-import { EnrollmentBadge } from './EnrollmentBadge';
+import { EnrollmentFrame } from './EnrollmentFrame';
 
 interface Props {
   entry: EnrollmentEntry;
@@ -19,42 +17,9 @@ interface Props {
 }
 
 export function EnrollmentCard(props: Props) {
-  const t = useText(historyText);
-  const f = useFormats();
   const { entry } = props;
-
-  function term() {
-    const { startMonth, lastDay, createdAt } = entry;
-    const month = f.monthYear(startMonth);
-    if (!lastDay) return t('from', { month });
-    const neverBegan =
-      monthOf(lastDay) < startMonth || lastDay < seoulDay(createdAt);
-    return neverBegan
-      ? t('madeOn', { date: f.fullDate(seoulDay(createdAt)) })
-      : t('span', { month, date: f.fullDate(lastDay) });
-  }
-
   return (
-    <Card
-      role="group"
-      aria-label={`${entry.childName}, ${entry.classTitle}`}
-      tone={isSeated(entry) ? undefined : 'neutral'}
-    >
-      <Stack gap={2}>
-        <Row spread align="flex-start">
-          <Stack grow gap={0}>
-            <Text variant="label" color="muted">
-              {entry.childName}
-            </Text>
-            <Text variant="title">{entry.classTitle}</Text>
-          </Stack>
-          <EnrollmentBadge status={entry.status} />
-        </Row>
-        <Text variant="secondary">
-          {f.longWeekday(entry.weekday)} {entry.startTime} · {entry.branchName}
-        </Text>
-        <Text variant="secondary">{term()}</Text>
-      </Stack>
+    <EnrollmentFrame entry={entry}>
       {isSeated(entry) && (
         <>
           <Divider />
@@ -62,7 +27,7 @@ export function EnrollmentCard(props: Props) {
           <Actions {...props} />
         </>
       )}
-    </Card>
+    </EnrollmentFrame>
   );
 }
 

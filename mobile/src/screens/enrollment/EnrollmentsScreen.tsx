@@ -27,7 +27,7 @@ export function EnrollmentsScreen({
 
   return (
     <Screen title={t('title')} read={enrollments}>
-      {children.length > 0 && (
+      {(children.length > 1 || childId !== null) && (
         <Chips
           label={common('children')}
           options={[

@@ -37,6 +37,7 @@ import { myPageText } from '../../i18n/myPage';
 import { securityText } from '../../i18n/security';
 import { space } from '../../theme';
 import { useCurrentBranch } from '../family/useCurrentBranch';
+import { OpenMakeups } from '../makeups/OpenMakeups';
 import { SignOutSheet } from '../security/SignOutSheet';
 import { ChildrenMenu } from './ChildrenMenu';
 
@@ -86,6 +87,7 @@ export function MyPageScreen() {
           </Stack>
         </Row>
       </Card>
+      <OpenMakeups />
       <Section title={common('children')}>
         <Loaded read={children} skeleton={[120]}>
           {({ items }) => <ChildrenMenu family={items} />}
