@@ -1,4 +1,3 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { time } from '../core/fields';
 import { fold } from '../core/text';
 
@@ -47,19 +46,23 @@ export function readWon(typed: string) {
 
 /** 12, 12명, 60분 or 60 min. */
 export function readCount(typed: string) {
-  const digits = /^(\d+)(명|분|min(ute)?s?)?$/.exec(squeezed(typed))?.[1];
+  const digits = /^(\d{1,4})(명|분|min(ute)?s?)?$/.exec(squeezed(typed))?.[1];
   return digits ? Number(digits) : undefined;
 }
 
+/** A number, or part of one, as it is dialled within Korea. */
+export const dialledDigits = (typed: string) =>
+  squeezed(typed)
+    .replace(/[\p{Pd}().]/gu, '')
+    .replace(/^\+820?/, '0');
+
 /** Any Korean number: 02-555-0134, 1588-0134 or a mobile. */
 export function readPhone(typed: string) {
-  const number = parsePhoneNumberFromString(squeezed(typed), {
-    defaultCountry: 'KR',
-    extract: false,
-  });
-  return number?.country === 'KR' && number.isValid() && !number.ext
-    ? number.formatNational()
-    : undefined;
+  const digits = dialledDigits(typed);
+  const parts =
+    /^0?(1[5-8]\d\d)(\d{4})$/.exec(digits) ??
+    /^(02|050\d|0[13-8]\d)(\d{3,4})(\d{4})$/.exec(digits);
+  return parts?.slice(1).join('-');
 }
 
 /** Each bank groups its digits in its own way, so the groups are kept. */

@@ -24,7 +24,12 @@ export async function extendSchedule(trx: Db, classIds: string[], now: Date) {
     left join closures closed on closed.branch_id = c.branch_id
       and day between closed.first_day and closed.last_day
     where extract(dow from day) = weekday
-    on conflict do nothing`.execute(trx);
+      -- A week whose session stayed on the old timetable gets no second one.
+      and not exists (
+        select from sessions s, date_trunc('week', day) monday
+        where s.class_id = c.id and s.date between monday::date and monday::date + 6)`.execute(
+    trx,
+  );
 }
 
 /** Keeps every active class scheduled to the horizon. */
