@@ -1,19 +1,20 @@
 import { assertNotSample } from './db/sampleMark';
-import { systemClock } from './ports/clock';
-import { smtpMailer } from './ports/mail';
 import { runUntilStopped } from './process';
+import { providers } from './providers';
 import { startServer } from './server';
 import { readSettings } from './settings';
 
-await runUntilStopped(() => {
+await runUntilStopped(async () => {
   const settings = readSettings(process.env);
-  const { SMTP_URL, MAIL_FROM } = settings;
-  return startServer({
+  const server = await startServer({
     settings,
-    ports: {
-      clock: systemClock,
-      mail: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : undefined,
-    },
+    ports: providers(settings),
     checkDatabase: assertNotSample,
   });
+  // Node's own report prints the whole error, which can quote a family's data.
+  process.on('uncaughtException', err => {
+    server.context.log.fatal({ err }, 'crashed');
+    process.exit(1);
+  });
+  return server;
 });

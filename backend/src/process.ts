@@ -1,10 +1,21 @@
 import { StartupError } from './settings';
 
-/** Runs a long-lived program: plain sentences for start-up faults, and a clean stop on a signal. */
-export async function runUntilStopped(
-  start: () => Promise<{ stop(): Promise<void> }>,
-) {
+/** Runs a program whose refusals end it with a plain sentence and status 1. */
+export async function runPlainly(program: () => Promise<void>) {
   try {
+    await program();
+  } catch (error) {
+    if (!(error instanceof StartupError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}
+
+/** Runs a long-lived program, and stops it cleanly on a signal. */
+export const runUntilStopped = (
+  start: () => Promise<{ stop(): Promise<void> }>,
+) =>
+  runPlainly(async () => {
     const running = await start();
     let stopping: Promise<never> | undefined;
     for (const signal of ['SIGINT', 'SIGTERM']) {
@@ -12,9 +23,4 @@ export async function runUntilStopped(
         stopping ??= running.stop().then(() => process.exit(0));
       });
     }
-  } catch (error) {
-    if (!(error instanceof StartupError)) throw error;
-    console.error(error.message);
-    process.exit(1);
-  }
-}
+  });

@@ -3,14 +3,36 @@ import { type Migration, Migrator, sql } from 'kysely';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { workerLogger } from '../jobs/logger';
+import { reasonOf, StartupError } from '../settings';
 import type { Db } from './connect';
 import { migrations } from './migrations';
 
 /** An arbitrary number, the same on every server. */
 const MIGRATION_LOCK = 7_203_114;
 
+/** In any other encoding, Hangul is refused or has its length counted in bytes. */
+async function assertUnicode(pool: pg.Pool) {
+  const { rows } = await pool.query('show server_encoding');
+  if (rows[0].server_encoding !== 'UTF8') {
+    throw new StartupError(
+      'The database is not in UTF-8: create one with `createdb -E UTF8 -T template0`.',
+    );
+  }
+}
+
+function refusal(cause: unknown) {
+  const reason = reasonOf(cause);
+  return new StartupError(
+    /previously executed migration .* is missing/.test(reason)
+      ? 'A newer HoopBell has upgraded this database: run that version, or restore a backup from before the upgrade.'
+      : `The database could not be brought up to date (${reason}).`,
+    { cause },
+  );
+}
+
 /** Brings the schema up to date. Servers that start together take turns. */
 export async function migrate(db: Db, pool: pg.Pool, log: Logger) {
+  await assertUnicode(pool);
   const steps = Object.entries(migrations).map(
     ([name, statements]): [string, Migration] => [
       name,
@@ -28,9 +50,13 @@ export async function migrate(db: Db, pool: pg.Pool, log: Logger) {
   const turn = await pool.connect();
   try {
     await turn.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    const { error } = await migrator.migrateToLatest();
+    const { error, results = [] } = await migrator.migrateToLatest();
     if (error) throw error;
+    for (const { migrationName } of results)
+      log.info({ migration: migrationName }, 'migrated');
     await runMigrations({ pgPool: pool, logger: workerLogger(log) });
+  } catch (cause) {
+    throw refusal(cause);
   } finally {
     // Closing the connection gives up the lock.
     turn.release(true);

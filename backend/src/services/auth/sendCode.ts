@@ -34,11 +34,14 @@ const advice: Record<Language, string> = {
   ko: `${MINUTES}분 안에 입력해 주세요. 다른 사람에게 알려 주지 마세요.`,
 };
 
+export const randomCode = () =>
+  String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+
 export async function sendCode(
   context: Context,
   { requestId }: Payloads['sendCode'],
 ) {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const code = randomCode();
   const request = await context.db
     .updateTable('codes')
     .from('parents')

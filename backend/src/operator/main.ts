@@ -1,0 +1,37 @@
+import { createSecretKey } from 'node:crypto';
+import { connect } from '../db/connect';
+import { migrate } from '../db/migrate';
+import { assertNotSample } from '../db/sampleMark';
+import { createLog } from '../log';
+import { runPlainly } from '../process';
+import { providers } from '../providers';
+import { readSettings, StartupError } from '../settings';
+import { helpFor } from './command';
+import { commands } from './commands';
+
+await runPlainly(async () => {
+  const [name = 'help', ...args] = process.argv.slice(2);
+  const chosen = commands.get(name);
+  if (name === 'help' || process.argv.some(arg => /^(-h|--help)$/.test(arg)))
+    return console.log(helpFor(chosen ? [[name, chosen]] : commands));
+  if (!chosen) {
+    throw new StartupError(
+      `There is no command "${name}"; choose one of ${[...commands.keys()].join(', ')}.`,
+    );
+  }
+  const run = chosen.parse(args);
+
+  const settings = readSettings(process.env);
+  const log = createLog('silent');
+  const { db, pool } = await connect(settings, log);
+  try {
+    await assertNotSample(db);
+    await migrate(db, pool, log);
+    const secret = createSecretKey(settings.JWT_SECRET, 'utf8');
+    console.log(
+      await run({ ...providers(settings), db, log, secret, command: name }),
+    );
+  } finally {
+    await db.destroy();
+  }
+});
