@@ -49,7 +49,10 @@ export async function migrate(db: Db, pool: pg.Pool, log: Logger) {
   });
   const turn = await pool.connect();
   try {
-    await turn.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    // Held by a transaction, since a pooler can keep a session and its locks alive.
+    await turn.query(`begin;
+      set local idle_in_transaction_session_timeout = 0;
+      select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
     const { error, results = [] } = await migrator.migrateToLatest();
     if (error) throw error;
     for (const { migrationName } of results)
