@@ -27,8 +27,11 @@ export function CameraScanner({ onCode, onFault }: ScannerProps) {
   );
 
   useEffect(() => {
-    if (canRequestPermission) void requestPermission();
-    else if (!hasPermission) onFault('refused');
+    if (hasPermission) return;
+    const refused = () => onFault('refused');
+    if (!canRequestPermission) return refused();
+    // After a first "no", Android's status is still "may ask", so only the answer tells.
+    requestPermission().then(granted => granted || refused(), refused);
   }, [canRequestPermission, hasPermission, requestPermission, onFault]);
 
   useEffect(() => {

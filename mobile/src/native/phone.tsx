@@ -1,12 +1,13 @@
 import { languageOf } from '@hoopbell/domain';
 import notifee from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getLocales } from 'react-native-localize';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { serverAt } from '../api/server';
 import { App } from '../App';
 import type { Ports } from '../ports';
+import { colors } from '../theme';
 import { startBugsnag } from './bugsnag';
 import { CameraScanner } from './CameraScanner';
 import { keychain } from './keychain';
@@ -15,11 +16,10 @@ import type { BuildSettings } from './settings';
 import { shareSheet } from './shareSheet';
 import { deviceStorage } from './storage';
 
-function deviceName() {
-  if (Platform.OS === 'android')
-    return `${Platform.constants.Brand} ${Platform.constants.Model}`;
-  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
-}
+const deviceName =
+  Platform.OS === 'android'
+    ? `${Platform.constants.Brand} ${Platform.constants.Model}`
+    : 'iPhone';
 
 export const phonePorts = ({
   serverUrl,
@@ -32,7 +32,7 @@ export const phonePorts = ({
   Scanner: CameraScanner,
   sharing: shareSheet,
   setIconBadge: count => notifee.setBadgeCount(count),
-  deviceName: deviceName(),
+  deviceName,
   deviceLanguage: languageOf(getLocales()[0]?.languageTag),
   crashes: bugsnagKey ? startBugsnag() : undefined,
 });
@@ -40,8 +40,13 @@ export const phonePorts = ({
 export const phoneApp = (ports: Ports) =>
   function PhoneApp() {
     return (
-      <GestureHandlerRootView>
+      <GestureHandlerRootView style={styles.root}>
         <App ports={ports} initialMetrics={initialWindowMetrics} />
       </GestureHandlerRootView>
     );
   };
+
+const styles = StyleSheet.create({
+  // Covers the native launch screen, which would otherwise show between screens.
+  root: { flex: 1, backgroundColor: colors.white },
+});
