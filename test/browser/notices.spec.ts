@@ -1,3 +1,4 @@
+import { NOW } from '../support/academy';
 import { expect, test } from '../support/browser';
 import { mark, ride, save } from '../support/roster';
 
@@ -73,4 +74,50 @@ test('with permission refused, the badge alone tells of a notice', async ({
   await parent.tap(/^Aram: present.*New$/);
   await expect(parent.button('Thu 21 Jan: Present, Shuttle')).toBeVisible();
   expect(await system(parent)).toEqual({ prompts: 1, alerts: [] });
+});
+
+test('every kind of link opens its screen', async ({ academy, open }) => {
+  const { branch, coach, offer } = await academy.addRoster([]);
+  const child = await academy.addChild(coach);
+  const { invoice } = (
+    await coach.post('/enrollments', {
+      childId: child.id,
+      classId: offer.id,
+      startMonth: '2027-01',
+    })
+  ).body;
+  const { payment } = (
+    await coach.post(`/invoices/${invoice.id}/pay`, { cardToken: 'test_ok' })
+  ).body;
+  const data = JSON.stringify({
+    ...invoice,
+    invoiceId: invoice.id,
+    paymentId: payment.id,
+    branchId: branch.id,
+    at: NOW,
+  });
+  const links = [
+    ['invoice_issued', /^Tuition is due/, 'Pay'],
+    ['refund_recorded', /^Refund recorded/, 'Receipt'],
+    ['fee_consent_needed', /^Auto-pay needs/, 'Auto-pay'],
+    ['transfer_reported', /^A transfer/, 'Payment status'],
+    ['seat_released', /^An unpaid seat/, 'Enrollment history'],
+    ['password_changed', /^Your password/, /security/i],
+    ['news_pinned', /^Pinned news/, 'News'],
+  ];
+  for (const [kind] of links)
+    await academy.insert('notices', {
+      parentId: coach.id,
+      kind,
+      data,
+      createdAt: NOW,
+    });
+
+  const phone = await open(coach);
+  await phone.tap(/^Notices/);
+  for (const [, notice, heading] of links) {
+    await phone.tap(notice);
+    await expect(phone.role('heading', heading).first()).toBeVisible();
+    if (heading !== 'News') await phone.tap('Back');
+  }
 });

@@ -1,17 +1,23 @@
 import { adminText } from '../../mobile/src/i18n/admin';
 import { attendanceText } from '../../mobile/src/i18n/attendance';
 import { commonText } from '../../mobile/src/i18n/common';
+import { homeText } from '../../mobile/src/i18n/home';
 import { inboxText } from '../../mobile/src/i18n/inbox';
 import { makeupsText } from '../../mobile/src/i18n/makeups';
 import { tab, tap } from './stage';
 
-const bell = tap(inboxText, 'notices');
+const bell = ({ phone, say }) =>
+  phone.tap(new RegExp(`^${say(inboxText, 'notices')}`));
+const home = ({ phone, say }) =>
+  phone.button(say(homeText, 'Makeups')).waitFor();
 const makeups = tap(adminText, 'makeups');
 
 /** One request in each state that has a look of its own, for the login's classes of two to four weeks ago. */
 const addRequests = ({ academy, account, language }) => academy.sql`
   insert into makeup_requests (child_id, missed_session_id, target_session_id, status, slot_lost, decline_reason, note, created_at)
-  select child_id, session_id, (select id from sessions where date = target order by start_time desc offset 1 limit 1),
+  select child_id, session_id,
+    (select s.id from sessions s join classes c on c.id = s.class_id
+     where branch_id = ${account.currentBranchId} and s.date = target and s.start_time = '17:30'),
     status, slot_lost, reason, '', date
   from places
   join children on children.id = child_id and parent_id = ${account.id}
@@ -23,7 +29,7 @@ const addRequests = ({ academy, account, language }) => academy.sql`
   on conflict do nothing`;
 
 export const makeupsScenes = [
-  { name: 'inbox', as: 'parent', steps: [bell], reads: true },
+  { name: 'inbox', as: 'parent', steps: [home, bell], reads: true },
   { name: 'inbox-empty', as: 'newcomer', steps: [bell] },
   {
     name: 'makeup-request',
@@ -39,7 +45,7 @@ export const makeupsScenes = [
     name: 'makeups',
     as: 'parent',
     arrange: addRequests,
-    steps: [makeups],
+    steps: [home, makeups],
     reads: true,
   },
   { name: 'makeups-empty', as: 'newcomer', steps: [makeups] },

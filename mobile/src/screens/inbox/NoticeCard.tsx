@@ -4,7 +4,7 @@ import {
   seoulDay,
   seoulTime,
 } from '@hoopbell/domain';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -31,7 +31,7 @@ import { type Fill, space } from '../../theme';
 import { useOpenLink } from './useOpenLink';
 
 const looks: Record<NoticeLink['to'], { icon: Glyph; fill: Fill }> = {
-  attendance: { icon: CalendarCheck, fill: 'blue' },
+  attendance: { icon: CalendarDays, fill: 'blue' },
   enrollments: { icon: LayoutGrid, fill: 'blue' },
   invoice: { icon: Wallet, fill: 'orange' },
   paymentStatus: { icon: Wallet, fill: 'orange' },
@@ -64,7 +64,7 @@ export function NoticeCard({
             <Text>{body}</Text>
             <Row wrap>
               <Text variant="secondary">
-                {dayName(seoulDay(createdAt))} {seoulTime(createdAt)}
+                {dayName(seoulDay(createdAt))} · {seoulTime(createdAt)}
               </Text>
               {isNew && <Badge fill="orange" label={t('new')} />}
             </Row>
