@@ -145,11 +145,16 @@ export function recordsFor(academy) {
           name: `Parent of ${name}`,
         });
         const child = await records.addChild(parent, { name });
-        children.push({
-          ...child,
-          parent,
-          enrollment: await records.addEnrollment(child, offer),
+        const enrollment = await records.addEnrollment(child, offer);
+        // Waived, so that nothing is owed and the monthly run has nothing to say.
+        await insert('invoices', {
+          enrollmentId: enrollment.id,
+          month: enrollment.startMonth,
+          amount: offer.monthlyFee,
+          status: 'void',
+          createdAt: now(),
         });
+        children.push({ ...child, parent, enrollment });
       }
       return {
         branch,
