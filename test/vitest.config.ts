@@ -7,6 +7,8 @@ export default defineConfig({
     // Far from Seoul, so that any use of the local zone shows.
     env: { TZ: 'America/Los_Angeles' },
     maxWorkers: 2,
+    // Each file has its own database, and loading the server again for each would take most of the time.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -100,13 +100,13 @@ export async function play(
     beforeLoad,
   });
 
+  await phone.page.getByRole('heading').first().waitFor();
   for (const step of steps) {
     await settled(phone);
     if (breaks && step === steps.at(-1))
       await breakReads(phone, academy, state, language);
     await step({ phone, say, academy, account, language, arranged });
   }
-  await phone.page.getByRole('heading').first().waitFor();
   if (state !== 'loading') await settled(phone);
   await phone.page.evaluate(() => document.fonts.ready);
   if (state === 'offline') {
