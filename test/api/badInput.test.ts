@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { accessTable } from '../access';
 import { buildWorld, callAs } from '../access/world';
 import { spoiled } from '../support/badValues';
+import { socketFor } from '../support/http';
 import { sharedAcademy } from '../support/sharedAcademy';
 
 const academy = await sharedAcademy();
@@ -55,4 +56,36 @@ test('a path that cannot be decoded is a 400', async () => {
   expect((await academy.anyone.get('/sessions/%E0%A4%A/roster')).status).toBe(
     400,
   );
+});
+
+test('every socket event answers bad input with an error event, and the socket lives on', async () => {
+  const { branch, coach } = await buildWorld(academy);
+  const message = await academy.insert('chatMessages', {
+    branchId: branch.id,
+    authorId: coach.id,
+    body: 'Hello',
+    createdAt: new Date(),
+  });
+  const frames = [
+    { type: 'auth', token: coach.accessToken },
+    { type: 'join', branchId: branch.id },
+    { type: 'message', body: 'Hello', branchId: branch.id, clientId: 'first' },
+    { type: 'pin', id: message.id },
+    { type: 'unpin', id: message.id },
+  ].flatMap(frame => [...spoiled(frame)]);
+
+  const codes = new Set();
+  // A socket each, because one that is flooded is refused before its frames are read.
+  for (const frame of [...frames, null, [], 'join']) {
+    const socket = await socketFor(academy.url, coach.accessToken);
+    socket.send(frame);
+    socket.send({ type: 'ping' });
+    await expect
+      .poll(() => socket.events, { interval: 2, timeout: 5000 })
+      .toContainEqual({ type: 'pong' });
+    socket.events.forEach(event => codes.add(event.code));
+    socket.close();
+  }
+  expect(codes).toContain('invalid_input');
+  expect(codes).not.toContain('server_fault');
 });

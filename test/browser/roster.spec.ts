@@ -164,3 +164,28 @@ test("after a lost answer and another tap, Retry keeps a colleague's correction"
     Bora: 'present',
   });
 });
+
+test('an open roster follows saves again after the database drops and the server restarts', async ({
+  academy,
+  open,
+}) => {
+  const {
+    coach,
+    session,
+    children: [a, b],
+  } = await academy.addRoster(['Aram', 'Bora']);
+  const phone = await open(coach);
+  await phone.tap('Take attendance');
+  for (const [fault, child] of [
+    [academy.cutConnections, a],
+    [academy.restart, b],
+  ]) {
+    await fault();
+    await expect
+      .poll(async () => (await save(coach, session, [ride(child)])).status)
+      .toBe(200);
+    await expect(
+      phone.role('checkbox', `${child.name}: Shuttle`),
+    ).toBeChecked();
+  }
+});

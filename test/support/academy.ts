@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { seedOnce } from '../../dev/seed';
+import { runStatement } from '../../dev/server/database';
 import { startDevServer } from '../../dev/server/start';
 import { createDatabase } from './database';
 import { clientFor } from './http';
@@ -67,6 +68,11 @@ export async function openAcademy({
       (await academy.sentTo(to))
         .findLast(text => /\d{6}/.test(text))
         ?.match(/\d{6}/)[0],
+    cutConnections: () =>
+      runStatement(
+        database.url,
+        'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and usename = current_user and pid <> pg_backend_pid()',
+      ),
     async restart() {
       await server.stop();
       server = await start(new URL(url).port);

@@ -40,6 +40,6 @@ export async function socketFor(url, token) {
   socket.on('message', frame => events.push(JSON.parse(String(frame))));
   await once(socket, 'open');
   send({ type: 'auth', token });
-  await once(socket, 'message');
+  await Promise.race([once(socket, 'message'), closed]);
   return { raw: socket, events, send, closed, close: () => socket.close() };
 }
