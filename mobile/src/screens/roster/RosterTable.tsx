@@ -13,6 +13,7 @@ import { useText } from '../../i18n';
 import { adminText } from '../../i18n/admin';
 import { attendanceText } from '../../i18n/attendance';
 import { colors, size, space } from '../../theme';
+import { CancelSession } from '../management/CancelSession';
 import { ChildRow, ROW_END, SHUTTLE_COLUMN } from './ChildRow';
 import { ChildSheet } from './ChildSheet';
 import { MethodPicker } from './MethodPicker';
@@ -62,13 +63,21 @@ export function RosterTable({ roster }: { roster: Roster }) {
     if (cancelled) update(() => EMPTY_DRAFT);
   }, [cancelled, update]);
 
+  const cancelling = items.every(row => row.status !== 'present') && (
+    <View style={styles.below}>
+      <CancelSession session={session} />
+    </View>
+  );
   if (items.length === 0)
     return (
-      <EmptyState
-        icon={Users}
-        title={t('noChildren')}
-        hint={t('noChildrenHint')}
-      />
+      <ScrollView>
+        <EmptyState
+          icon={Users}
+          title={t('noChildren')}
+          hint={t('noChildrenHint')}
+        />
+        {cancelling}
+      </ScrollView>
     );
   return (
     <ScrollView stickyHeaderIndices={[1]}>
@@ -110,6 +119,7 @@ export function RosterTable({ roster }: { roster: Roster }) {
           {t('noMatch')}
         </Text>
       )}
+      {cancelling}
       {opened && (
         <ChildSheet row={opened} onClose={() => setOpened(undefined)} />
       )}
@@ -119,6 +129,8 @@ export function RosterTable({ roster }: { roster: Roster }) {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: space.gutter, paddingVertical: space.gap },
+  // Clear of the home bar when no save bar stands under the list.
+  below: { padding: space.gutter, paddingBottom: size.control },
   heads: {
     backgroundColor: colors.ink,
     minHeight: 28,
