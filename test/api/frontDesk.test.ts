@@ -95,6 +95,19 @@ describe('money for an invoice that is not owed', () => {
     expect((await family.latestBill()).status).toBe(standing);
   });
 
+  test('pays the invoice when the first payment is refunded instead', async () => {
+    const card = (await family.pay()).body.payment;
+    const transfer = (await family.record('bank_transfer')).body.payment;
+    await refund(card, 160_000);
+    expect(await family.latestBill()).toMatchObject({
+      status: 'paid',
+      paymentId: transfer.id,
+    });
+    expect((await status()).classes).toMatchObject([
+      { collected: 160_000, open: [] },
+    ]);
+  });
+
   test('is not made up by a double tap or by two administrators', async () => {
     await Promise.all(
       [1, 2].map(() => family.record('bank_transfer', { key: 'a' })),

@@ -1,4 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { LOGINS } from '../../dev/logins';
+import { openAcademy } from '../support/academy';
 import { clientFor } from '../support/http';
 import { spawnServer } from '../support/serverProcess';
 import { sharedAcademy } from '../support/sharedAcademy';
@@ -151,4 +153,22 @@ test('exactly one charge each when two servers run the job together', async () =
   expect(
     (await outcomes()).map(plan => `${plan.status} ${plan.charges}`),
   ).toEqual(Array(400).fill('paid 1'));
+});
+
+test("each seeded parent's plan renews on the 1st", async () => {
+  const seeded = await openAcademy({ seed: true });
+  try {
+    await seeded.setClock('2027-02-01T09:00:00+09:00');
+    await seeded.runJobs();
+    const renewed = await seeded.sql`
+      select phone from invoices i join payments p on p.id = i.payment_id join parents on parents.id = p.parent_id
+      where i.month = '2027-02' and p.method = 'autopay' order by phone`;
+    expect(renewed).toEqual(
+      LOGINS.filter(login => login.role === 'parent').map(({ phone }) => ({
+        phone,
+      })),
+    );
+  } finally {
+    await seeded.close();
+  }
 });

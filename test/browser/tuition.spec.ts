@@ -40,6 +40,8 @@ test('a parent starts auto-pay later, replaces a failing card and agrees to a hi
   await payByCard(phone, cardNumber('test_decline_renewal'));
   await expect(phone.text('•••• 0341')).toBeVisible();
 
+  await family.liveTo('2027-02-01');
+  await expect(phone.text('1 March 2027')).toBeVisible();
   await family.liveTo('2027-03-01');
   await expect(phone.text('₩160,000 could not be charged')).toBeVisible();
   await phone.tap('Change card');

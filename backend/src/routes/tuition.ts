@@ -6,11 +6,7 @@ import {
   rejectClaim,
   withdrawClaim,
 } from '../services/tuition/claims';
-import {
-  recordPayment,
-  recordRefund,
-  remind,
-} from '../services/tuition/frontDesk';
+import { recordPayment, remind } from '../services/tuition/frontDesk';
 import {
   listClassLedger,
   readInvoiceLedger,
@@ -27,6 +23,7 @@ import {
 } from '../services/tuition/plans';
 import { exportReceipt } from '../services/tuition/receiptPdf';
 import { listPayments, readReceipt } from '../services/tuition/receipts';
+import { recordRefund } from '../services/tuition/refunds';
 import { quoteAutopay, startAutopay } from '../services/tuition/startAutopay';
 import { route } from './route';
 

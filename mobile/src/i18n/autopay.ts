@@ -19,6 +19,10 @@ export const autopayText = strings('autopay', {
     '언제든 해지할 수 있습니다. 인상된 수강료는 동의 없이 결제되지 않습니다.',
   ],
   agreeAndStart: ['Agree and add a card', '동의하고 카드 등록'],
+  notStarted: [
+    'Auto-pay has not started. Check what is left to pay and try again.',
+    '자동 결제가 신청되지 않았습니다. 남은 금액을 확인하고 다시 시도해 주세요.',
+  ],
   started: [
     'Auto-pay is on. Next charge: {{date}}',
     '자동 결제를 신청했습니다. 다음 결제일은 {{date}}입니다',

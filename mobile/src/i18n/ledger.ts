@@ -3,7 +3,7 @@ import { strings } from '.';
 export const ledgerText = strings('ledger', {
   paymentStatus: ['Payment status', '수납 현황'],
   exportCsv: ['Export as CSV', 'CSV로 내보내기'],
-  ofBilled: ['of {{billed}} billed', '청구액 {{billed}} 중'],
+  ofBilled: ['of {{billed}} billed', '전체 청구액 {{billed}}'],
   takings: ['{{collected}} of {{billed}}', '{{billed}} 중 {{collected}}'],
   refundedPart: ['{{amount}} refunded', '환불 {{amount}}'],
   unpaidPart: ['{{amount}} unpaid', '미납 {{amount}}'],

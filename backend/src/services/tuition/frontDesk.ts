@@ -1,22 +1,20 @@
 import {
-  formats,
   isOwed,
   type Parsed,
   Problem,
-  refundable,
   seoulDay,
   type tuitionApi,
 } from '@hoopbell/domain';
 import { randomUUID } from 'node:crypto';
 import type { CallerContext } from '../../context';
-import { announceInvoices, announcePayments } from './announce';
+import { announceInvoices } from './announce';
 import { settleAttemptsOf } from './attempts';
 import { changeLocked } from './bills';
 import { readLedgerRow } from './ledger';
 import { credit } from './outcomes';
 import { paymentMadeBefore } from './payOnce';
 import { readReceipt } from './receipts';
-import { madeBefore, markOf } from './repeats';
+import { markOf } from './repeats';
 
 // What an administrator does about an invoice.
 
@@ -68,58 +66,6 @@ export async function recordPayment(
     },
   );
   return { invoice, payment: await readReceipt(context, { id: paymentId }) };
-}
-
-export async function recordRefund(
-  context: CallerContext,
-  input: Parsed<typeof tuitionApi.refund>,
-) {
-  const { caller, clock, language } = context;
-  const { id, amount, reason } = input;
-  const mark = markOf(context, input);
-  const { invoiceId } = await readReceipt(context, { id });
-
-  await changeLocked(context, invoiceId, readLedgerRow, async trx => {
-    const refunds = trx
-      .selectFrom('refunds')
-      .selectAll()
-      .where('paymentId', '=', id);
-    if (
-      await madeBefore(mark, key => refunds.where('idempotencyKey', '=', key))
-    )
-      return;
-    const left = refundable(await readReceipt({ db: trx, caller }, { id }));
-    if (amount > left)
-      throw Problem.at('amount', 'refund_too_large', {
-        amount: formats[language].won(left),
-      });
-
-    await trx
-      .insertInto('refunds')
-      .values({
-        ...mark,
-        paymentId: id,
-        amount,
-        reason,
-        recordedBy: caller.id,
-        createdAt: clock.now(),
-      })
-      .execute();
-    await trx
-      .updateTable('payments')
-      .set(eb => ({ refunded: eb('refunded', '+', amount) }))
-      .where('id', '=', id)
-      .execute();
-    if (amount === left)
-      await trx
-        .updateTable('invoices')
-        .set({ status: 'refunded' })
-        .where('id', '=', invoiceId)
-        .where('paymentId', '=', id)
-        .execute();
-    await announcePayments(context, trx, 'refund_recorded', [id], { amount });
-  });
-  return readReceipt(context, { id });
 }
 
 export const remind = (context: CallerContext, { id }: { id: string }) =>

@@ -30,9 +30,23 @@ const MEASURE = WIDTH - 2 * MARGIN;
 const GAP = 10;
 const LEADING = 1.4;
 
-/** `#assets` is mapped in package.json, so it resolves from src/ and dist/ alike. */
-const readAsset = (name: string) =>
-  readFile(createRequire(import.meta.url).resolve(`#assets/${name}`));
+/** Parsing a Korean font is most of the work of a PDF, so it is done once, on first use. */
+async function loadFonts() {
+  const { create } = await import('fontkit');
+  // `#assets` is mapped in package.json, so it resolves from src/ and dist/ alike.
+  const read = (weight: string) =>
+    readFile(
+      createRequire(import.meta.url).resolve(
+        `#assets/Pretendard-${weight}.otf`,
+      ),
+    );
+  const files = { regular: await read('Regular'), bold: await read('Bold') };
+  const parsed = new Map<Uint8Array, ReturnType<typeof create>>(
+    Object.values(files).map(file => [file, create(file)]),
+  );
+  return { files, create: (file: Uint8Array) => parsed.get(file) ?? null };
+}
+let loadedFonts: ReturnType<typeof loadFonts> | undefined;
 
 const widthOf = (text: string, { font, size }: Pen) =>
   font.widthOfTextAtSize(text, size);
@@ -55,16 +69,17 @@ export async function drawSlip({ title, groups, total, footer }: Slip) {
   // Loaded on first use, as most of a server's life passes without a PDF.
   const { PDFDocument, rgb } = await import('@cantoo/pdf-lib');
   const pdf = await PDFDocument.create();
-  pdf.registerFontkit(await import('fontkit'));
+  const fonts = await (loadedFonts ??= loadFonts());
+  pdf.registerFontkit(fonts);
   pdf.setTitle(`HoopBell ${title}`);
-  const embed = async (weight: string) =>
-    pdf.embedFont(await readAsset(`Pretendard-${weight}.otf`), {
+  const embed = (file: Uint8Array) =>
+    pdf.embedFont(file, {
       subset: true,
       // Pretendard's contextual hyphens and colons would be copied out as private-use characters.
       features: { calt: false },
     });
-  const regular = await embed('Regular');
-  const bold = await embed('Bold');
+  const regular = await embed(fonts.files.regular);
+  const bold = await embed(fonts.files.bold);
   const ink = rgb(0.04, 0.04, 0.04);
   const quiet = { font: regular, size: 11, color: rgb(0.29, 0.33, 0.39) };
   const strong = { font: bold, size: 11, color: ink };

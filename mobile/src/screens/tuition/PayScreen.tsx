@@ -1,30 +1,29 @@
-import { isOwed, type Payable, tuitionApi } from '@hoopbell/domain';
+import { isOwed, tuitionApi } from '@hoopbell/domain';
 import { useEffect, useRef } from 'react';
 import { useRead } from '../../api/useRead';
 import { useWrite } from '../../api/useWrite';
-import { Button, ErrorCallout, Footer, Loaded, Screen } from '../../components';
-import { useText } from '../../i18n';
+import {
+  Button,
+  ErrorCallout,
+  Footer,
+  HeroCard,
+  Loaded,
+  Screen,
+} from '../../components';
+import { useFormats, useText } from '../../i18n';
 import { tuitionText } from '../../i18n/tuition';
 import type { ScreenProps } from '../../navigation/routes';
-import { BillDetails } from './BillDetails';
+import { BillStanding } from './BillStanding';
+import { namesOf } from './names';
 import { useCheckout, useTakesCards } from './useCheckout';
-
-const UNREAD = {
-  bank: null,
-  branchPhone: null,
-  autopayOffered: false,
-  declineReason: null,
-};
 
 export function PayScreen({ navigation, route }: ScreenProps<'Pay'>) {
   const t = useText(tuitionText);
+  const f = useFormats();
   const { invoiceId: id, listed } = route.params;
   const read = useRead(tuitionApi.bill, { id });
-  const bill: Payable | undefined =
-    read.data ??
-    (listed && read.error?.code === 'offline'
-      ? { ...listed, ...UNREAD }
-      : undefined);
+  const bill =
+    read.data ?? (read.error?.code === 'offline' ? listed : undefined);
 
   const takesCards = useTakesCards();
   // The button stays busy until the bill has been read again, whatever the answer was.
@@ -66,7 +65,7 @@ export function PayScreen({ navigation, route }: ScreenProps<'Pay'>) {
         byCard && (
           <Footer>
             <ErrorCallout error={checkout.error ?? failure} />
-            {bill.autopayOffered && !pay.pending && (
+            {read.data?.autopayOffered && !pay.pending && (
               <Button
                 kind="secondary"
                 label={t('setUpAutopay')}
@@ -90,7 +89,19 @@ export function PayScreen({ navigation, route }: ScreenProps<'Pay'>) {
     >
       <Loaded read={{ ...read, data: bill }} skeleton={[110, 240]}>
         {shown => (
-          <BillDetails bill={shown} quiet={pay.pending || Boolean(failure)} />
+          <>
+            <HeroCard
+              label={t('tuitionFor', { month: f.monthYear(shown.month) })}
+              title={f.won(shown.amount)}
+              detail={namesOf(shown, shown.branchName)}
+            />
+            {read.data && (
+              <BillStanding
+                bill={read.data}
+                quiet={pay.pending || Boolean(failure)}
+              />
+            )}
+          </>
         )}
       </Loaded>
     </Screen>

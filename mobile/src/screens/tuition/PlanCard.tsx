@@ -10,6 +10,7 @@ import {
   Detail,
   Divider,
   ErrorCallout,
+  IconBox,
   Row,
   Stack,
   Text,
@@ -18,6 +19,7 @@ import { useFormats, useText } from '../../i18n';
 import { autopayText } from '../../i18n/autopay';
 import { useTuitionWords } from '../../i18n/tuition';
 import { namesOf } from './names';
+import { methodLooks } from './PaymentCard';
 import { CancelPlanSheet, FeeConsentSheet, useChargeToast } from './PlanSheets';
 import { useCheckout, useTakesCards } from './useCheckout';
 
@@ -39,7 +41,8 @@ export function PlanCard({ plan }: { plan: Subscription }) {
 
   return (
     <Card>
-      <Row align="flex-start">
+      <Row gap={10}>
+        <IconBox {...methodLooks.autopay} size={40} />
         <Stack grow gap={2}>
           <Text variant="title">{namesOf(plan)}</Text>
           <Text variant="secondary">{plan.branchName}</Text>

@@ -96,6 +96,7 @@ export function StartAutopayScreen({
   const checkout = useCheckout(total, cardToken =>
     start.run({ id, cardToken, shown: { total, monthlyFee } }),
   );
+  const failure = checkout.error ?? start.error;
 
   return (
     <Screen
@@ -105,7 +106,11 @@ export function StartAutopayScreen({
         takesCards &&
         bar === null && (
           <Footer>
-            <ErrorCallout error={checkout.error ?? start.error} />
+            {failure?.code === 'payment_checking' ? (
+              <Callout tone="danger" text={t('notStarted')} />
+            ) : (
+              <ErrorCallout error={failure} />
+            )}
             <Button
               main
               label={t('agreeAndStart')}

@@ -3,11 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import { Button, Callout, HeroCard, Outcome } from '../../components';
+import { Button, Callout, Outcome } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { tuitionText, useTuitionWords } from '../../i18n/tuition';
 import { Checking } from './Checking';
-import { namesOf } from './names';
 import { Transfer } from './Transfer';
 
 interface Props {
@@ -16,7 +15,8 @@ interface Props {
   quiet: boolean;
 }
 
-function Standing({ bill, quiet }: Props) {
+/** Where a bill stands: settled, being checked, or open to a transfer. */
+export function BillStanding({ bill, quiet }: Props) {
   const t = useText(tuitionText);
   const word = useTuitionWords();
   const f = useFormats();
@@ -57,21 +57,6 @@ function Standing({ bill, quiet }: Props) {
         />
       )}
       <Transfer bill={bill} />
-    </>
-  );
-}
-
-export function BillDetails({ bill, quiet }: Props) {
-  const t = useText(tuitionText);
-  const f = useFormats();
-  return (
-    <>
-      <HeroCard
-        label={t('tuitionFor', { month: f.monthYear(bill.month) })}
-        title={f.won(bill.amount)}
-        detail={namesOf(bill, bill.branchName)}
-      />
-      <Standing bill={bill} quiet={quiet} />
     </>
   );
 }
