@@ -37,6 +37,8 @@ export async function startWorker(
     crontab: sweeps ? '* * * * * sweep ?max=1' : '#',
     concurrency: CONCURRENCY,
     noHandleSignals: true,
+    // Unbatched, a job's result is written with no retry, and a failure there ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: workerLogger(context.log),
   });
   if (sweeps) await enqueue(context.db, 'sweep', {});
