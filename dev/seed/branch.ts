@@ -130,7 +130,7 @@ export function addBranch(
     status: 'pending',
     startMonth: monthOf(today),
     firstDay: today,
-    createdAt: seoulInstant(today),
+    createdAt: after(seoulInstant(today, '20:30'), -DAY),
   });
 
   const families: string[] = [];
@@ -147,7 +147,7 @@ export function addBranch(
       families[family] ??= addAccount({
         role: 'parent',
         name: place.fullName(
-          nth(place.surnames, family * 3),
+          nth(place.surnames, family * 3 + Math.floor(family / 16)),
           nth(place.adults, family),
         ),
         phone: `010-000${placeIndex + 1}-${String(family).padStart(4, '0')}`,

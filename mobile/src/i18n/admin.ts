@@ -40,8 +40,8 @@ export const adminText = strings('admin', {
   ],
   noSessions: ['No sessions on this day', '이 날은 수업이 없습니다'],
   noSessionsHint: [
-    'Use the arrows to see another day.',
-    '화살표를 눌러 다른 날짜를 확인하세요.',
+    'Step to another day, or add a class under Manage branch.',
+    '다른 날짜를 보거나 지점 관리에서 수업을 추가하세요.',
   ],
   done: ['Done', '완료'],
   later: ['Later', '예정'],

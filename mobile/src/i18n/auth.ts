@@ -60,6 +60,10 @@ export const authText = strings('auth', {
   ],
   sendCode: ['Send code', '인증번호 받기'],
   haveCode: ['I already have a code', '이미 인증번호를 받았어요'],
+  typeNewest: [
+    'Enter the newest code that you were sent.',
+    '가장 최근에 받은 인증번호를 입력해 주세요.',
+  ],
   enterCode: ['Enter your code', '인증번호 입력'],
   code: ['Six-digit code', '인증번호 6자리'],
   resend: ['Send a new code', '인증번호 다시 받기'],

@@ -23,7 +23,10 @@ export function NewPasswordScreen({ route }: ScreenProps<'NewPassword'>) {
       session.begin(answer, identifier).then(() => toast(t('passwordChanged'))),
   );
   return (
-    <CourtPage title={t('chooseNew')} hint={sentTo(identifier)}>
+    <CourtPage
+      title={t('chooseNew')}
+      hint={resendAt ? sentTo(identifier) : t('typeNewest')}
+    >
       <CodeField
         control={control}
         name="code"

@@ -36,7 +36,7 @@ export function RequestCodeScreen({
       navigation.navigate(next, { identifier, resendAt: resendTime(answer) }),
   );
   const enterCode = form.handleSubmit(({ identifier }) =>
-    navigation.navigate(next, { identifier, resendAt: 0 }),
+    navigation.navigate(next, { identifier }),
   );
 
   return (

@@ -17,7 +17,7 @@ export function Resend({
   firstAt,
   request,
 }: {
-  firstAt: number;
+  firstAt: number | undefined;
   request(): Promise<CodeSent>;
 }) {
   const t = useText(authText);

@@ -20,7 +20,10 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
     answer => session.begin(answer, identifier),
   );
   return (
-    <CourtPage title={t('enterCode')} hint={sentTo(identifier)}>
+    <CourtPage
+      title={t('enterCode')}
+      hint={resendAt ? sentTo(identifier) : t('typeNewest')}
+    >
       <CodeField
         control={control}
         name="code"
