@@ -14,13 +14,14 @@ const families = async ({ coach, branch }, query) =>
   ).body;
 const namesOf = async (it, query) =>
   (await families(it, query)).items.map(family => family.name);
-const bill = (enrollment, month) =>
-  academy.insert('invoices', {
-    enrollmentId: enrollment.id,
-    month,
-    amount: 160_000,
-    createdAt: academy.context.clock.now(),
-  });
+async function bill(enrollment) {
+  const [invoice] = await academy.sql`
+    insert into invoices (enrollment_id, month, amount, created_at)
+    values (${enrollment.id}, '2027-01', 160000, ${academy.context.clock.now()})
+    on conflict (enrollment_id, month) do update set status = 'unpaid'
+    returning id`;
+  return invoice;
+}
 
 test('a family is found by child, parent or number, and only at its branch', async () => {
   const it = await managedBranch(academy);
@@ -72,8 +73,8 @@ test("a family's page has its marks and debts here, and nothing from another bra
   const it = await managedBranch(academy);
   const { coach, aram } = it;
   const elsewhere = await managedBranch(academy);
-  await bill(await academy.addEnrollment(aram, elsewhere.offer), '2027-01');
-  const invoice = await bill(aram.enrollment, '2027-01');
+  await bill(await academy.addEnrollment(aram, elsewhere.offer));
+  const invoice = await bill(aram.enrollment);
   await save(coach, await it.on('2027-01-14'), [mark(aram, 'absent')]);
   await save(coach, it.session, [mark(aram, 'present')]);
   await save(elsewhere.coach, elsewhere.session, [mark(aram, 'excused')]);
@@ -122,7 +123,7 @@ test('branch details are taken as typed, and reach the family that pays', async 
   ]);
   expect((await coach.get(path)).body).toEqual(saved.body);
 
-  const invoice = await bill(aram.enrollment, '2027-01');
+  const invoice = await bill(aram.enrollment);
   const { body } = await aram.parent.get(`/invoices/${invoice.id}`);
   expect(JSON.stringify(body)).toContain('110-123-456789');
 });

@@ -54,3 +54,17 @@ test.each([
   expect(body.fields).toEqual({ [name]: expect.stringMatching(why) });
   expect((await coach.get(path)).body.items).toEqual([]);
 });
+
+test('an empty Team form is told all that it lacks at once', async () => {
+  const { branch, coach } = await academy.addRoster([]);
+  const { body } = await coach.post(
+    `/branches/${branch.id}/classes`,
+    classFields({ type: 'team', startTime: '', monthlyFee: '' }),
+  );
+  expect(Object.keys(body.fields).sort()).toEqual([
+    'district',
+    'gender',
+    'monthlyFee',
+    'startTime',
+  ]);
+});

@@ -31,6 +31,9 @@ const at = (name: string, code: ProblemCode) => ({
   ...field.because(code),
 });
 
+/** Checked even while other fields are refused, so that a form shows all that it lacks at once. */
+const always = { when: () => true };
+
 /** `id` is the branch of a new class, or the class being edited. */
 export const classInput = byId
   .extend({
@@ -50,14 +53,14 @@ export const classInput = byId
     ({ gradeMin, gradeMax }) => gradeMin <= gradeMax,
     at('gradeMax', 'grades_reversed'),
   )
-  .refine(
-    ({ type, gender }) => type !== 'team' || gender !== 'mixed',
-    at('gender', 'team_needs_gender'),
-  )
-  .refine(
-    ({ type, district }) => type !== 'team' || district,
-    at('district', 'team_needs_district'),
-  )
+  .refine(({ type, gender }) => type !== 'team' || gender !== 'mixed', {
+    ...at('gender', 'team_needs_gender'),
+    ...always,
+  })
+  .refine(({ type, district }) => type !== 'team' || district, {
+    ...at('district', 'team_needs_district'),
+    ...always,
+  })
   .refine(
     ({ type, capacity }) =>
       type !== 'private' || capacity <= MAX_PRIVATE_CAPACITY,

@@ -1,7 +1,6 @@
 import {
   CLASS_TYPES,
   type Input,
-  LAST_GRADE,
   type managementApi,
   readCount,
   readTime,
@@ -18,12 +17,13 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { useFormats, useLanguage, useText } from '../../i18n';
+import { useFormats, useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { timetableText } from '../../i18n/timetable';
 import { space } from '../../theme';
 import { DistrictField } from '../family/DistrictField';
 import { Cell } from './Cell';
+import { GradeGrid } from './GradeGrid';
 import { useRange } from './useRange';
 
 export type ClassValues = Input<typeof managementApi.editClass>;
@@ -31,9 +31,6 @@ export type ClassValues = Input<typeof managementApi.editClass>;
 interface Props {
   control: Control<ClassValues>;
 }
-
-const GRADES = Array.from({ length: LAST_GRADE }, (_, index) => index + 1);
-const SCHOOLS = [GRADES.slice(0, 6), GRADES.slice(6)];
 
 export function ClassFields({
   control,
@@ -149,22 +146,10 @@ function When({ control }: Props) {
 function Grades({ control }: Props) {
   const t = useText(timetableText);
   const f = useFormats();
-  const korean = useLanguage() === 'ko';
   const range = useRange(control, 'gradeMin', 'gradeMax');
   return (
     <Labelled label={t('grades')}>
-      {SCHOOLS.map(grades => (
-        <Row key={grades[0]} gap={6}>
-          {grades.map(grade => (
-            <Cell
-              key={grade}
-              label={korean ? f.grade(grade) : String(grade)}
-              name={f.grade(grade)}
-              {...range.cell(grade)}
-            />
-          ))}
-        </Row>
-      ))}
+      <GradeGrid several label={t('grades')} cell={range.cell} />
       <Text variant="secondary">
         {t('gradesHint', { grades: f.grades(range.first, range.last) })}
       </Text>
