@@ -48,7 +48,9 @@ test('a parent starts auto-pay later, replaces a failing card and agrees to a hi
   await payByCard(phone);
   await expect(phone.text('1 April 2027')).toBeVisible();
 
+  await family.skipTo('2027-03-15');
   await changeFee(academy, family.offer, 175_000);
+  await expect(phone.text('The fee is now ₩175,000')).toBeVisible();
   await family.liveTo('2027-04-01');
   await phone.tap('Review the new fee');
   await expect(phone.text('Charged now')).toBeVisible();
