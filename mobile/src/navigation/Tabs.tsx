@@ -18,7 +18,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function Tabs() {
-  const { role } = useAccount();
+  const { role, currentBranchId } = useAccount();
   const unread = useNewsFeed();
   useLanguageSync();
   return (
@@ -32,6 +32,7 @@ export function Tabs() {
       <Tab.Screen name="Attendance" component={CalendarScreen} />
       <Tab.Screen
         name="News"
+        navigationKey={currentBranchId}
         component={NewsScreen}
         options={{ tabBarBadge: unread }}
       />

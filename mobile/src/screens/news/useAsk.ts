@@ -30,7 +30,7 @@ export function useAsk() {
   return async (request: Request) => {
     await assertOnline();
     const ref = referenceOf(request);
-    const problem = await new Promise<Problem | void>(resolve => {
+    const problem = await new Promise<Problem | undefined>(resolve => {
       const timer = setTimeout(
         () => end(new Problem('timeout')),
         ANSWER_WITHIN_MS,
@@ -57,6 +57,9 @@ export function useAsk() {
           end();
       }
     });
+    // Silence means a dead socket, and Retry should not have to wait for the heartbeat to find out.
+    if (problem?.code === 'timeout' && store.getState().connection.live)
+      live.connect();
     if (problem) throw new ApiError(problem.status, problem.body(language));
   };
 }
