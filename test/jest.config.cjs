@@ -12,6 +12,8 @@ module.exports = {
   testMatch: ['**/*.test.tsx'],
   testTimeout: 60_000,
   maxWorkers: 2,
+  // The app's timers then run only while a test waits, however slow the machine.
+  fakeTimers: { enableGlobally: true },
   transform: { '\\.(m?js|tsx?)$': babel, '^.+\\.(js|ts|tsx)$': babel },
   // These ship only ES modules to React Native.
   transformIgnorePatterns: [
