@@ -57,7 +57,7 @@ function signUp(state, input) {
   return admit(state, parent);
 }
 
-function signIn(state, { identifier, password }) {
+function withPassword(state, { identifier, password }) {
   const parent = accountOf(state, identifier);
   if (parent?.password !== password) throw new Problem('wrong_credentials');
   return admit(state, parent);
@@ -82,7 +82,7 @@ export const accountRoutes = [
   [serverApi.health, () => ({ status: 'ok' })],
   [serverApi.capabilities, () => ({ sms: true, email: true, cards: true })],
   [familyApi.signUp, signUp],
-  [authApi.signIn, signIn],
+  [authApi.signIn, withPassword],
   [authApi.requestResetCode, requestResetCode],
   [authApi.completeReset, completeReset],
   [

@@ -81,7 +81,7 @@ export function setPin(state, id, pinned) {
   announce(state, pinned ? 'pinned' : 'unpinned', message);
 }
 
-function rooms(state) {
+function listRooms(state) {
   const { caller } = state;
   const items = sortedBy(state.branches, branch => branch.name)
     .filter(branch => isMember(state, caller, branch.id))
@@ -124,7 +124,7 @@ function markRead({ caller }, { id, seq }) {
 }
 
 export const newsRoutes = [
-  [newsApi.rooms, rooms],
+  [newsApi.rooms, listRooms],
   [newsApi.history, history],
   [newsApi.changes, changes],
   [newsApi.markRead, markRead],

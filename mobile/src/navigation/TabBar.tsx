@@ -44,7 +44,6 @@ export function TabBar({
           <Touch
             key={route.key}
             role="tab"
-            aria-label={t(name)}
             accessibilityHint={count ? news('newCount', { count }) : undefined}
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
