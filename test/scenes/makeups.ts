@@ -10,7 +10,8 @@ const bell = ({ phone, say }) =>
   phone.tap(new RegExp(`^${say(inboxText, 'notices')}`));
 const home = ({ phone, say }) =>
   phone.button(say(homeText, 'Makeups')).waitFor();
-const makeups = tap(adminText, 'makeups');
+const makeups = tap(homeText, 'Makeups');
+const approvals = tap(adminText, 'makeups');
 
 /** One request in each state that has a look of its own, for the login's classes of two to four weeks ago. */
 const addRequests = ({ academy, account, language }) => academy.sql`
@@ -48,12 +49,21 @@ export const makeupsScenes = [
     steps: [home, makeups],
     reads: true,
   },
+  {
+    name: 'makeups-on-my-page',
+    as: 'parent',
+    arrange: addRequests,
+    steps: [
+      tab(commonText, 'MyPage'),
+      ({ phone, say }) => phone.text(say(makeupsText, 'needsSlot')).waitFor(),
+    ],
+  },
   { name: 'makeups-empty', as: 'newcomer', steps: [makeups] },
-  { name: 'approvals', as: 'admin', steps: [makeups], reads: true },
+  { name: 'approvals', as: 'admin', steps: [approvals], reads: true },
   {
     name: 'approvals-decline',
     as: 'admin',
-    steps: [makeups, tap(makeupsText, 'decline')],
+    steps: [approvals, tap(makeupsText, 'decline')],
   },
-  { name: 'approvals-empty', as: 'newAdmin', steps: [makeups] },
+  { name: 'approvals-empty', as: 'newAdmin', steps: [approvals] },
 ];

@@ -6,7 +6,7 @@ export const makeupsText = strings('makeups', {
   approved: ['Approved', '승인'],
   declined: ['Declined', '반려'],
   withdrawn: ['Withdrawn', '철회'],
-  needsSlot: ['Needs a slot', '시간 재선택'],
+  needsSlot: ['No slot', '시간 재선택'],
   missed: ['Missed', '결석'],
   makeup: ['Makeup', '보강'],
   makeupOf: ["{{name}}'s makeup", '{{name}} 보강'],
@@ -28,7 +28,7 @@ export const makeupsText = strings('makeups', {
   pickSlotFirst: ['Pick a slot first', '보강 시간을 선택해 주세요'],
   laterSlots: ['Show later slots', '다른 날짜 더 보기'],
   seatsLeft: [
-    { one: '1 seat left', other: '{{count}} seats left' },
+    { one: '1\u00a0seat\u00a0left', other: '{{count}}\u00a0seats\u00a0left' },
     '{{count}}자리 남음',
   ],
   noSlots: ['No slot is free right now', '지금은 가능한 보강 시간이 없습니다'],

@@ -1,5 +1,6 @@
 import { type Makeup, problemText, seoulDay } from '@hoopbell/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Callout,
@@ -50,15 +51,18 @@ export function MakeupCard({ makeup, forStaff, corner, children }: Props) {
     <Card>
       <Row gap={space.gap}>
         <Avatar name={childName} size={36} />
-        <Stack grow gap={0}>
-          <Text variant="title">{childName}</Text>
-          <Text variant="secondary">
-            {forStaff
-              ? `${makeup.parentName} · ${date}`
-              : t('requestedOn', { date })}
-          </Text>
-        </Stack>
-        {corner ?? <MakeupBadge makeup={makeup} />}
+        <Row grow wrap spread gap={4}>
+          <Stack gap={0} style={styles.names}>
+            <Text variant="title">{childName}</Text>
+            <Text variant="secondary">
+              {forStaff
+                ? `${makeup.parentName} · ${date}`
+                : t('requestedOn', { date })}
+            </Text>
+          </Stack>
+          {!corner && <MakeupBadge makeup={makeup} />}
+        </Row>
+        {corner}
       </Row>
       <Divider />
       <SessionLine kind="missed" session={missed} />
@@ -75,3 +79,5 @@ export function MakeupCard({ makeup, forStaff, corner, children }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ names: { maxWidth: '100%' } });
