@@ -1,8 +1,5 @@
 import { transaction } from '@hoopbell/backend/db/transaction';
-import {
-  releaseMakeupsAt,
-  withdrawMakeupsOf,
-} from '@hoopbell/backend/services/makeups/release';
+import { withdrawMakeupsOf } from '@hoopbell/backend/services/makeups/release';
 import { expect, test } from 'vitest';
 import { addAbsences, approve, askMakeup, choice } from '../support/makeups';
 import { numberedNames } from '../support/records';
@@ -37,18 +34,11 @@ async function requested(status) {
   };
 }
 
-const cancel = session =>
-  transaction(academy.db, async trx => {
-    await trx
-      .updateTable('sessions')
-      .set({ status: 'cancelled' })
-      .where('id', '=', session.id)
-      .execute();
-    await releaseMakeupsAt(academy.context, trx, [session.id]);
-  });
+const cancel = (coach, session) =>
+  coach.post(`/sessions/${session.id}/cancel`, { reason: 'Snow' });
 
 const mishaps = {
-  slot_cancelled: ({ slot }) => cancel(slot),
+  slot_cancelled: ({ coach, slot }) => cancel(coach, slot),
   slot_passed: ({ travelTo }) => travelTo('16:00'),
   slot_full: ({ b, host }) => academy.addEnrollment(b, host),
   slot_joined: ({ a, host }) => academy.addEnrollment(a, host),
@@ -136,8 +126,8 @@ test.each([
 });
 
 test('cancelling the missed session withdraws its makeup', async () => {
-  const { missed, latest } = await requested('approved');
-  await cancel(missed);
+  const { coach, missed, latest } = await requested('approved');
+  await cancel(coach, missed);
   expect((await latest()).status).toBe('withdrawn');
 });
 

@@ -103,6 +103,7 @@ test('every kind of link opens its screen', async ({ academy, open }) => {
     ['transfer_reported', /^A transfer/, 'Payment status'],
     ['seat_released', /^An unpaid seat/, 'Enrollment history'],
     ['password_changed', /^Your password/, /security/i],
+    ['message_reported', /^A message was/, /Reports/],
     ['news_pinned', /^Pinned news/, 'News'],
   ];
   for (const [kind] of links)

@@ -25,6 +25,8 @@ test('9. Makeup request', async ({ academy, open }) => {
   await expect(parent.button('Pick a slot first')).toBeDisabled();
   await parent.choose(/^Mon 25 Jan/);
   await parent.fill(/^Note/, 'He had a cold');
+  await parent.tap('Back');
+  await parent.tap('Not now');
   await parent.tap('Send request');
   await expect(parent.role('heading', 'My page')).toBeVisible();
   await expect(parent.button(/^Aram's makeup.*Pending/)).toBeInViewport();

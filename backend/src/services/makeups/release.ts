@@ -52,10 +52,9 @@ export async function withdrawCorrected(
   trx: Db,
   sessionIds: string[],
 ) {
-  const corrected = sql`m.missed_session_id = any(${sessionIds}) and m.status <> 'withdrawn'
-    and ${untaken(context.clock.now())}
-    and (s.status = 'cancelled' or not exists (
-      select from attendance where session_id = s.id and child_id = m.child_id and status = 'absent'))`;
+  const corrected = sql`m.missed_session_id = any(${sessionIds}) and ${untaken(context.clock.now())}
+    and not exists (
+      select from attendance where session_id = s.id and child_id = m.child_id and status = 'absent')`;
   for (const makeup of await lockedWhere(trx, corrected)) {
     await changeMakeup(context, trx, makeup, { status: 'withdrawn' });
     await notify(context, trx, [
@@ -68,14 +67,12 @@ export async function withdrawCorrected(
   }
 }
 
-/** For sessions that have just been cancelled or moved, or are about to be deleted. */
+/** For locked sessions that are being cancelled, moved or deleted. */
 export async function releaseMakeupsAt(
   context: Context,
   trx: Db,
   sessionIds: string[],
 ) {
-  await lock(trx, { sessions: sessionIds });
-  await withdrawCorrected(context, trx, sessionIds);
   const booked = sql`m.target_session_id = any(${sessionIds}) and m.status in ('pending', 'approved')`;
   for (const makeup of await makeupsWhere(trx, booked))
     await takeSlotAway(context, trx, makeup, 'slot_cancelled');
