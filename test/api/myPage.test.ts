@@ -226,6 +226,10 @@ test('a deleted account leaves payments without names, and its number starts afr
     body: 'Secret message',
     createdAt: academy.context.clock.now(),
   });
+  await academy.sql`insert into operator_actions (command, parent_id, reason, done_by, done_at)
+    values ('recover', ${parent.id}, 'Secret call', 'operator', now())`;
+  await academy.sql`insert into refunds (payment_id, amount, reason, recorded_by, created_at)
+    select id, 1, 'Secret move', ${coach.id}, now() from payments where parent_id = ${parent.id}`;
   expect(await tablesHolding(personal)).toEqual(
     expect.arrayContaining([
       'parents',
@@ -233,6 +237,8 @@ test('a deleted account leaves payments without names, and its number starts afr
       'notices',
       'makeup_requests',
       'chat_messages',
+      'operator_actions',
+      'refunds',
     ]),
   );
 

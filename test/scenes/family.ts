@@ -24,6 +24,10 @@ const signUp = [
       say,
     ),
 ];
+const branches = [
+  ({ phone, say }) => phone.text(say(homeText, 'toPay')).waitFor(),
+  tap(homeText, 'change'),
+];
 const myPage = tab(commonText, 'MyPage');
 const type =
   (key, text) =>
@@ -47,13 +51,13 @@ export const familyScenes = [
   {
     name: 'branches',
     as: 'parent',
-    steps: [tap(homeText, 'change')],
+    steps: branches,
     reads: true,
   },
   {
     name: 'branches-no-match',
     as: 'parent',
-    steps: [tap(homeText, 'change'), type('searchBranches', 'ㅎㅇㄷ')],
+    steps: [...branches, type('searchBranches', 'ㅎㅇㄷ')],
   },
   { name: 'my-page', as: 'parent', steps: [myPage], reads: true },
   {

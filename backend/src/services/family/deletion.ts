@@ -75,10 +75,16 @@ async function erasePersonalData(context: Context, trx: Db, parentId: string) {
     delete from notices where data->>'childId' in (select id::text from erased)`.execute(
     trx,
   );
+  // So may the reasons that staff and operators typed.
   await sql`update refunds set reason = ''
     where payment_id in (select id from payments where parent_id = ${parentId})`.execute(
     trx,
   );
+  await trx
+    .updateTable('operatorActions')
+    .set({ reason: null })
+    .where('parentId', '=', parentId)
+    .execute();
   for (const table of ['notices', 'codes', 'consents', 'devices'] as const)
     await trx.deleteFrom(table).where('parentId', '=', parentId).execute();
   await trx
