@@ -24,7 +24,7 @@ export const ledgerText = strings('ledger', {
   ],
   invoice: ['Invoice', '청구서'],
   formerMember: ['Former member', '탈퇴 회원'],
-  saysSent: ['Transfer reported {{time}}', '{{time}} 입금 확인 요청'],
+  saysSent: ['Transfer reported {{date}}', '{{date}} 입금 확인 요청'],
   cardChecking: ['Card payment being checked', '카드 결제 확인 중'],
   received: ['Money received', '수납 내역'],
 

@@ -1,4 +1,4 @@
-import { isOwed, type LedgerRow } from '@hoopbell/domain';
+import { isOwed, type LedgerRow, seoulDay } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -36,7 +36,10 @@ export function useStanding(): (
       return [`${word('refundOwed')} ${f.won(row.refundOwed)}`, 'refundOwed'];
     if (row.checking) return [t('cardChecking'), 'waiting'];
     if (row.claimOpen && row.claimedAt)
-      return [t('saysSent', { time: f.moment(row.claimedAt) }), 'waiting'];
+      return [
+        t('saysSent', { date: f.shortDate(seoulDay(row.claimedAt)) }),
+        'waiting',
+      ];
     return [word(row.status), row.status];
   };
 }

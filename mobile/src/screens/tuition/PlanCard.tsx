@@ -96,7 +96,7 @@ export function PlanCard({ plan }: { plan: Subscription }) {
           <Button
             small
             kind="secondary"
-            flex={1}
+            flex={4}
             label={t('changeCard')}
             busy={checkout.pending || change.pending}
             onPress={checkout.open}
@@ -105,7 +105,7 @@ export function PlanCard({ plan }: { plan: Subscription }) {
         <Button
           small
           kind="secondary"
-          flex={1}
+          flex={5}
           label={t('cancelAutopay')}
           onPress={() => setSheet('cancel')}
         />
