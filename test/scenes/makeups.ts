@@ -8,8 +8,6 @@ import { tab, tap } from './stage';
 
 const bell = ({ phone, say }) =>
   phone.tap(new RegExp(`^${say(inboxText, 'notices')}`));
-const home = ({ phone, say }) =>
-  phone.button(say(homeText, 'Makeups')).waitFor();
 const makeups = tap(homeText, 'Makeups');
 const approvals = tap(adminText, 'makeups');
 
@@ -30,7 +28,7 @@ const addRequests = ({ academy, account, language }) => academy.sql`
   on conflict do nothing`;
 
 export const makeupsScenes = [
-  { name: 'inbox', as: 'parent', steps: [home, bell], reads: true },
+  { name: 'inbox', as: 'parent', steps: [bell], reads: true },
   { name: 'inbox-empty', as: 'newcomer', steps: [bell] },
   {
     name: 'makeup-request',
@@ -46,7 +44,7 @@ export const makeupsScenes = [
     name: 'makeups',
     as: 'parent',
     arrange: addRequests,
-    steps: [home, makeups],
+    steps: [makeups],
     reads: true,
   },
   {
