@@ -29,7 +29,7 @@ test('a parent changes branch, adds and edits a child, and deletes one after can
   await phone.tap('Save');
   await phone.tap(/^Jiho/);
   await expect(phone.field('School district')).toHaveValue('마포구');
-  await phone.choose('7');
+  await phone.choose('Grade 7');
   await phone.tap('Save');
   await expect(phone.button(/^Jiho/)).toContainText('Grade 7');
 

@@ -42,7 +42,7 @@ export async function fillChild(phone, overrides = {}, say = english) {
     await phone.field(say(familyText, key)).last().fill(text);
   await phone.role('radio', say(familyText, gender)).last().click();
   await phone
-    .role('radio', new RegExp(`^초?${grade}$`))
+    .role('radio', new RegExp(`^(Grade |초)${grade}$`))
     .last()
     .click();
 }

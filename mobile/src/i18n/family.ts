@@ -28,9 +28,6 @@ export const familyText = strings('family', {
   ],
   districtsInUse: ['Districts in use', '운영 중인 학군'],
   grade: ['Grade', '학년'],
-  shortGrade: ['{{number}}', '{{name}}'],
-  elementary: ['Elementary school grade', '초등학교 학년'],
-  secondary: ['Middle or high school grade', '중·고등학교 학년'],
   gradeHint: [
     "Today's grade. It moves up by itself on 1 March.",
     '현재 학년을 선택하세요. 3월 1일에 자동으로 올라갑니다.',

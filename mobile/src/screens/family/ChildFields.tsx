@@ -7,21 +7,16 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { useFormats, useText } from '../../i18n';
+import { useText } from '../../i18n';
 import { familyText } from '../../i18n/family';
+import { GradeGrid } from '../management/GradeGrid';
 import { DistrictField } from './DistrictField';
 import { type FieldGroup, fieldsAt } from './fieldsAt';
 
 export const blankChild = { name: '', birthDate: '', school: '', district: '' };
 
-const GRADE_ROWS = [
-  ['elementary', [1, 2, 3, 4, 5, 6]],
-  ['secondary', [7, 8, 9, 10, 11, 12]],
-] as const;
-
 export function ChildFields<V extends FieldValues>(group: FieldGroup<V>) {
   const t = useText(familyText);
-  const f = useFormats();
   const bind = fieldsAt(group);
   const gender = useController(bind('gender'));
   const grade = useController(bind('grade'));
@@ -61,18 +56,13 @@ export function ChildFields<V extends FieldValues>(group: FieldGroup<V>) {
       <DistrictField {...bind('district')} hint={t('districtHint')} />
       <Stack gap={6}>
         <Text variant="label">{t('grade')}</Text>
-        {GRADE_ROWS.map(([level, grades]) => (
-          <Segmented
-            key={level}
-            label={t(level)}
-            options={grades.map(number => ({
-              value: String(number),
-              label: t('shortGrade', { number, name: f.grade(number) }),
-            }))}
-            value={String(grade.field.value)}
-            onChange={value => grade.field.onChange(Number(value))}
-          />
-        ))}
+        <GradeGrid
+          label={t('grade')}
+          cell={value => ({
+            chosen: value === grade.field.value,
+            onPress: () => grade.field.onChange(value),
+          })}
+        />
         <FieldError error={grade.fieldState.error?.message} />
         <Text variant="secondary">{t('gradeHint')}</Text>
       </Stack>
