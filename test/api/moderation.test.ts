@@ -91,6 +91,9 @@ test('a block hides an author from history, the socket and the badge, until it i
   await reader.hears('rooms');
   author.send({ type: 'message', body: 'More' });
   await admin.hears('message');
+  expect((await mina.get('/rooms')).body.items).toMatchObject([
+    { unread: 0, lastSeq: 0 },
+  ]);
   admin.send({ type: 'message', body: 'Calm down' });
 
   const staffs = await reader.hears('message');

@@ -10,9 +10,10 @@ import { readPins } from './pins';
 const UNREAD_HORIZON = 200;
 
 export async function listRooms({ db, caller }: CallerContext) {
+  const shown = sql`author_id <> all(${hiddenAuthors(caller.id, sql`room.branch_id`)})`;
   const items = await selectRooms(db, caller.id)
-    .select(eb => [
-      sql<number>`(select coalesce(max(seq), 0) from chat_messages where branch_id = room.branch_id)`.as(
+    .select([
+      sql<number>`(select coalesce(max(seq), 0) from chat_messages where branch_id = room.branch_id and ${shown})`.as(
         'lastSeq',
       ),
       sql<number>`(
@@ -21,8 +22,7 @@ export async function listRooms({ db, caller }: CallerContext) {
           where branch_id = room.branch_id and seq > coalesce(
             (select seq from chat_reads where parent_id = ${caller.id} and branch_id = room.branch_id), 0)
           order by seq desc limit ${sql.lit(UNREAD_HORIZON)}) recent
-        where removed_at is null and author_id <> ${caller.id}
-          and author_id <> all(${hiddenAuthors(caller.id, eb.ref('room.branchId'))})
+        where removed_at is null and author_id <> ${caller.id} and ${shown}
           and created_at >= (select created_at from parents where id = ${caller.id}))`.as(
         'unread',
       ),

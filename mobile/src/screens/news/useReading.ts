@@ -27,8 +27,8 @@ export function useReading(
 ) {
   const { call, store } = useRuntime();
   const { id: readerId } = useAccount();
-  const { branchId, unread } = room;
-  const seq = Math.max(room.lastSeq, messages[0]?.seq ?? 0);
+  const { branchId, unread, lastSeq } = room;
+  const seq = messages[0]?.seq ?? 0;
   const inFront = useSyncExternalStore(
     watchForeground,
     () => AppState.currentState !== 'background',
@@ -37,7 +37,7 @@ export function useReading(
 
   const [arrival, setArrival] = useState<{ seq: number; unread: number }>();
   if (looking !== Boolean(arrival))
-    setArrival(looking ? { seq, unread } : undefined);
+    setArrival(looking ? { seq: Math.max(seq, lastSeq), unread } : undefined);
 
   useEffect(() => {
     if (!looking || !atNewest || unread === 0) return;
