@@ -6,10 +6,16 @@ import {
   type Page,
 } from '@hoopbell/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  queryOptions,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import type * as z from 'zod';
 import type { ApiError } from './ApiError';
-import { useRuntime } from './runtime';
+import { type Runtime, useRuntime } from './runtime';
 
 /** What the UI kit needs to know of a read. */
 export interface Read<T = unknown> {
@@ -30,21 +36,42 @@ export const readKey = <E extends Endpoint>(
   input: Input<E> | null,
 ) => [endpointName(endpoint), input];
 
+export const readQuery = <E extends Endpoint>(
+  call: Runtime['call'],
+  endpoint: E,
+  input: Input<E> | null,
+) =>
+  queryOptions<Output<E>>({
+    queryKey: readKey(endpoint, input),
+    queryFn: input === null ? skipToken : () => call(endpoint, input),
+  });
+
 /** Reads an endpoint while its screen is in view. A null input waits. */
 export function useRead<E extends Endpoint>(
   endpoint: E,
   input: Input<E> | null,
 ): Read<Output<E>> {
   const { call } = useRuntime();
-  return useQuery<Output<E>>({
-    queryKey: readKey(endpoint, input),
-    queryFn: input === null ? skipToken : () => call(endpoint, input),
+  return useQuery({
+    ...readQuery(call, endpoint, input),
     subscribed: useIsFocused(),
   });
 }
 
 const allItems = <T>({ pages }: { pages: Page<T>[] }) =>
   pages.flatMap(page => page.items);
+
+export const pagedQuery = <I extends z.ZodType<object, object>, T>(
+  call: Runtime['call'],
+  endpoint: Endpoint<I, z.ZodType<Page<T>>>,
+  input: z.input<I>,
+) =>
+  infiniteQueryOptions({
+    queryKey: [...readKey(endpoint, input), 'pages'],
+    queryFn: ({ pageParam }) => call(endpoint, { ...input, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+  });
 
 /** Reads a list that has a `cursor`, a page at a time. */
 export function usePagedRead<I extends z.ZodType<object, object>, T>(
@@ -53,10 +80,7 @@ export function usePagedRead<I extends z.ZodType<object, object>, T>(
 ): PagedRead<T> {
   const { call } = useRuntime();
   return useInfiniteQuery({
-    queryKey: [...readKey(endpoint, input), 'pages'],
-    queryFn: ({ pageParam }) => call(endpoint, { ...input, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
+    ...pagedQuery(call, endpoint, input),
     select: allItems<T>,
     subscribed: useIsFocused(),
   });

@@ -6,7 +6,7 @@ import {
 } from '@hoopbell/domain';
 import { useEffect, useRef } from 'react';
 import { useRuntime } from '../../api/runtime';
-import { readKey } from '../../api/useRead';
+import { readQuery } from '../../api/useRead';
 
 /**
  * Fetches today's rosters and shuttle list ahead, and again when they change,
@@ -23,10 +23,7 @@ export function useKeptForOffline(
   useEffect(() => {
     if (!sessions) return;
     const keep = <E extends Endpoint>(endpoint: E, input: Input<E>) =>
-      queries.prefetchQuery({
-        queryKey: readKey(endpoint, input),
-        queryFn: () => call(endpoint, input),
-      });
+      queries.prefetchQuery(readQuery(call, endpoint, input));
 
     function refresh(changed: SessionSummary[]) {
       if (changed.length > 0)

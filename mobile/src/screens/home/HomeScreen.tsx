@@ -2,6 +2,7 @@ import { familyApi } from '@hoopbell/domain';
 import { useRead } from '../../api/useRead';
 import { Loaded, NoChildren, Screen, Section } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import { useRecordsKeptForOffline } from '../../hooks/useRecordsKeptForOffline';
 import { useText } from '../../i18n';
 import { homeText } from '../../i18n/home';
 import { Bell } from '../inbox/Bell';
@@ -16,6 +17,7 @@ export function HomeScreen() {
   const t = useText(homeText);
   const { name } = useAccount();
   const home = useRead(familyApi.home, {});
+  useRecordsKeptForOffline();
   return (
     <Screen
       title={t('hello', { name })}

@@ -2,15 +2,12 @@ import { inboxApi } from '@hoopbell/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRuntime } from '../../api/runtime';
-import { readKey } from '../../api/useRead';
+import { readQuery } from '../../api/useRead';
 
 /** The number of unread notices. The app's icon shows it too, so it is read whichever screen is in view. */
 export function useUnreadCount() {
   const { call, ports } = useRuntime();
-  const { data } = useQuery({
-    queryKey: readKey(inboxApi.unread, {}),
-    queryFn: () => call(inboxApi.unread, {}),
-  });
+  const { data } = useQuery(readQuery(call, inboxApi.unread, {}));
   const count = data?.count ?? 0;
 
   useEffect(() => {
