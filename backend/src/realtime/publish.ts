@@ -20,8 +20,8 @@ export interface Broadcast {
 /** Keeps a broadcast under the 8,000 bytes that NOTIFY carries. */
 const TOPICS_PER_BROADCAST = 60;
 
-/** Sends an event to the topics' sockets, on every server, when the transaction commits. */
-export async function publish(trx: Db, topics: string[], event: ServerEvent) {
+/** The query behind `publish`, for a statement that has other work to do in the same trip. */
+export function broadcasts(topics: string[], event: ServerEvent) {
   const payloads: string[] = [];
   for (let start = 0; start < topics.length; start += TOPICS_PER_BROADCAST) {
     const broadcast: Broadcast = {
@@ -30,7 +30,10 @@ export async function publish(trx: Db, topics: string[], event: ServerEvent) {
     };
     payloads.push(JSON.stringify(broadcast));
   }
-  await sql`select pg_notify(${LIVE_CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(
-    trx,
-  );
+  return sql`select count(pg_notify(${LIVE_CHANNEL}, payload)) from unnest(${payloads}::text[]) payload`;
+}
+
+/** Sends an event to the topics' sockets, on every server, when the transaction commits. */
+export async function publish(trx: Db, topics: string[], event: ServerEvent) {
+  await broadcasts(topics, event).execute(trx);
 }

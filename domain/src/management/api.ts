@@ -34,6 +34,7 @@ export const managementApi = {
     summary: 'Open a class, with its sessions from today on',
     input: classInput.safeExtend({ active: z.boolean().optional() }),
     output: classSchema,
+    idempotent: true,
   }),
   editClass: endpoint({
     method: 'PUT',

@@ -18,11 +18,13 @@ create table classes (
   active boolean not null default true,
   -- Sessions have been generated up to and including this day.
   scheduled_through date not null,
+  idempotency_key text,
+  request_hash text,
   check (1 <= grade_min and grade_min <= grade_max and grade_max <= 12),
   check (type <> 'team' or (district is not null and gender <> 'mixed')),
   check (type <> 'private' or capacity <= 4)
 );
-create index on classes (branch_id);
+create unique index on classes (branch_id, idempotency_key);
 
 create table enrollments (
   id uuid primary key default gen_random_uuid(),

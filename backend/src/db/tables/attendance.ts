@@ -6,7 +6,7 @@ import type {
   Session,
 } from '@hoopbell/domain';
 import type { Generated } from 'kysely';
-import type { Instant, Json } from './columns';
+import type { Instant, Json, RequestMark } from './columns';
 
 export interface AttendanceTables {
   sessions: {
@@ -31,14 +31,12 @@ export interface AttendanceTables {
     markedAt: Instant | null;
     scannedAt: Instant | null;
   };
-  rosterEvents: {
+  rosterEvents: RequestMark & {
     id: Generated<number>;
     sessionId: string;
     actorId: string;
     method: AttendanceMethod;
     changes: Json<RosterChange[]>;
-    idempotencyKey: string | null;
-    requestHash: string | null;
     createdAt: Instant;
   };
   makeupRequests: {

@@ -5,13 +5,7 @@ import type {
   Subscription,
 } from '@hoopbell/domain';
 import type { Generated } from 'kysely';
-import type { Instant, Json } from './columns';
-
-/** Recognises the request that made a row, should it be sent again. */
-export interface RequestMark {
-  idempotencyKey: string | null;
-  requestHash: string | null;
-}
+import type { Instant, Json, RequestMark } from './columns';
 
 export interface NewPlan extends RequestMark {
   id: string;

@@ -1,6 +1,7 @@
 import {
   type AttendanceMethod,
   byChild,
+  found,
   progressOf,
   type Roster,
   type RosterChange,
@@ -10,64 +11,57 @@ import {
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
-import { publish, topic } from '../../realtime/publish';
+import type { RequestMark } from '../../db/tables/columns';
+import { broadcasts, topic } from '../../realtime/publish';
 import { withdrawCorrected } from '../makeups/release';
-import { notify } from '../notices/notify';
+import { type NewNotice, notify } from '../notices/notify';
 
-interface Entry {
+interface Entry extends Partial<RequestMark> {
   method: AttendanceMethod;
   changes: RosterChange[];
-  idempotencyKey?: string;
-  requestHash?: string;
 }
 
-/**
- * Writes a save or a scan to a locked roster, with its history, the session's
- * progress and the parents' notices, and returns the roster as it now stands.
- */
-export async function record(
-  context: CallerContext,
+interface ChangedChild {
+  childId: string;
+  childName: string;
+  parentId: string;
+}
+
+/** Stores the changed rows, the history and the session's progress in one statement, and tells the staff. */
+async function store(
+  { caller, clock }: CallerContext,
   trx: Db,
   { session, items }: Roster,
-  entry: Entry,
-): Promise<Roster> {
-  const { caller, clock } = context;
+  { method, changes, idempotencyKey, requestHash }: Entry,
+) {
   const now = clock.now();
-  await trx
-    .insertInto('rosterEvents')
-    .values({
-      ...entry,
-      changes: JSON.stringify(entry.changes),
-      sessionId: session.id,
-      actorId: caller.id,
-      createdAt: now,
-    })
-    .execute();
-  if (entry.changes.length === 0) return { session, items };
-
-  const changes = byChild(entry.changes);
-  const updated = withChanges(items, entry.changes);
-  const written = updated
-    .filter(row => changes.has(row.childId))
+  const changed = byChild(changes);
+  const written = items
+    .filter(row => changed.has(row.childId))
     .map(({ childId, status, shuttle }) => ({
       childId,
       status,
       shuttle,
-      marked: Boolean(changes.get(childId)?.status),
+      marked: Boolean(changed.get(childId)?.status),
     }));
+  const staffTold = broadcasts([topic.staff(session.branchId)], {
+    type: 'roster',
+    sessionId: session.id,
+  });
 
-  const { rows: children } = await sql<{
-    childId: string;
-    childName: string;
-    parentId: string;
-  }>`
-    with stored as (
+  const { rows } = await sql<{ children: ChangedChild[] | null }>`
+    with history as (
+      insert into roster_events (session_id, actor_id, method, changes, idempotency_key, request_hash, created_at)
+      values (${session.id}, ${caller.id}, ${method}, ${JSON.stringify(changes)}, ${idempotencyKey}, ${requestHash}, ${now})),
+    progress as (
+      update sessions set status = ${session.status} where id = ${session.id} and status <> ${session.status}),
+    stored as (
       insert into attendance as a (session_id, child_id, status, shuttle, method, marked_by, marked_at, scanned_at)
       select ${session.id}, "childId", status, shuttle,
-        case when marked then ${entry.method} end,
+        case when marked then ${method} end,
         case when marked then ${caller.id}::uuid end,
         case when marked then ${now}::timestamptz end,
-        ${entry.method === 'qr' ? now : null}
+        ${method === 'qr' ? now : null}
       from json_to_recordset(${JSON.stringify(written)})
         as written("childId" uuid, status text, shuttle boolean, marked boolean)
       on conflict (session_id, child_id) do update set
@@ -78,47 +72,56 @@ export async function record(
         marked_at = coalesce(excluded.marked_at, a.marked_at),
         scanned_at = coalesce(excluded.scanned_at, a.scanned_at)
       returning child_id)
-    select id as child_id, name as child_name, parent_id
-    from children where id = any(array(select child_id from stored))`.execute(
+    select json_agg(child) as children, (${staffTold}) from (
+      select id as "childId", name as "childName", parent_id as "parentId"
+      from children where id = any(array(select child_id from stored))) child`.execute(
     trx,
   );
+  return found(rows[0]).children ?? [];
+}
 
-  const progress = progressOf(updated, session.date, seoulDay(now));
-  if (progress !== session.status) {
-    await trx
-      .updateTable('sessions')
-      .set({ status: progress })
-      .where('id', '=', session.id)
-      .execute();
-  }
+function noticesOf(
+  { title, date }: Roster['session'],
+  changes: RosterChange[],
+  children: ChangedChild[],
+) {
+  const changed = byChild(changes);
+  return children.flatMap(({ parentId, childId, childName }): NewNotice[] => {
+    const change = changed.get(childId);
+    // A scan of a child already marked present changes nothing worth telling.
+    const status =
+      change?.status?.to === change?.status?.from
+        ? undefined
+        : change?.status?.to;
+    const shuttle = change?.shuttle?.to;
+    if (status === undefined && shuttle === undefined) return [];
+    return [
+      {
+        parentId,
+        kind: 'attendance_changed',
+        data: { childId, childName, title, date, status, shuttle },
+      },
+    ];
+  });
+}
 
-  await notify(
-    context,
-    trx,
-    children.flatMap(({ parentId, ...child }) => {
-      const change = changes.get(child.childId);
-      // A scan of a child already marked present changes nothing worth telling.
-      const status =
-        change?.status?.to === change?.status?.from
-          ? undefined
-          : change?.status?.to;
-      const shuttle = change?.shuttle?.to;
-      if (status === undefined && shuttle === undefined) return [];
-      const data = {
-        ...child,
-        title: session.title,
-        date: session.date,
-        status,
-        shuttle,
-      };
-      return [{ parentId, kind: 'attendance_changed' as const, data }];
-    }),
-  );
+/** Writes a save or a scan to a locked roster, with all that follows from it, and returns the roster as it now stands. */
+export async function record(
+  context: CallerContext,
+  trx: Db,
+  before: Roster,
+  entry: Entry,
+): Promise<Roster> {
+  const items = withChanges(before.items, entry.changes);
+  const today = seoulDay(context.clock.now());
+  const session = {
+    ...before.session,
+    status: progressOf(items, before.session.date, today),
+  } as const;
+
+  const children = await store(context, trx, { session, items }, entry);
+  await notify(context, trx, noticesOf(session, entry.changes, children));
   if (entry.changes.some(change => change.status?.from === 'absent'))
     await withdrawCorrected(context, trx, [session.id]);
-  await publish(trx, [topic.staff(session.branchId)], {
-    type: 'roster',
-    sessionId: session.id,
-  });
-  return { session: { ...session, status: progress }, items: updated };
+  return { session, items };
 }

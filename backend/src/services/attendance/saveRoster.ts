@@ -12,28 +12,9 @@ import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
-import { plainHash } from '../auth/hashes';
+import { madeBefore, markOf } from '../repeats';
 import { record } from './record';
 import { readRoster } from './roster';
-
-async function isRepeat(
-  { caller, idempotencyKey }: CallerContext,
-  trx: Db,
-  sessionId: string,
-  requestHash: string,
-) {
-  if (!idempotencyKey) return false;
-  const earlier = await trx
-    .selectFrom('rosterEvents')
-    .select('requestHash')
-    .where('sessionId', '=', sessionId)
-    .where('actorId', '=', caller.id)
-    .where('idempotencyKey', '=', idempotencyKey)
-    .executeTakeFirst();
-  if (earlier && earlier.requestHash !== requestHash)
-    throw new Problem('key_reused');
-  return Boolean(earlier);
-}
 
 async function explain(
   trx: Db,
@@ -65,13 +46,21 @@ export const saveRoster = (
   { id, changes }: Parsed<typeof attendanceApi.saveRoster>,
 ) =>
   transaction(context.db, async trx => {
-    const { caller, clock, idempotencyKey } = context;
+    const { caller, clock } = context;
     await lock(trx, { sessions: id });
     const roster = await readRoster({ db: trx, caller }, { id });
 
     // A repeat writes nothing, so it cannot undo what a colleague has corrected since.
-    const requestHash = plainHash(JSON.stringify(changes));
-    if (await isRepeat(context, trx, id, requestHash)) return roster;
+    const mark = markOf(context, changes);
+    const earlier = await madeBefore(mark, key =>
+      trx
+        .selectFrom('rosterEvents')
+        .select(['idempotencyKey', 'requestHash'])
+        .where('sessionId', '=', id)
+        .where('actorId', '=', caller.id)
+        .where('idempotencyKey', '=', key),
+    );
+    if (earlier) return roster;
 
     const { effective, clashes } = mergeSave(
       roster.session,
@@ -86,7 +75,6 @@ export const saveRoster = (
     return record(context, trx, roster, {
       method: 'manual',
       changes: effective,
-      idempotencyKey,
-      requestHash,
+      ...mark,
     });
   });

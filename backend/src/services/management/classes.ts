@@ -19,6 +19,7 @@ import { extendSchedule } from '../attendance/schedule';
 import { classesWithSeats } from '../enrollment/catalog';
 import { enrollmentEntries } from '../enrollment/history';
 import { notify } from '../notices/notify';
+import { madeBefore, markOf } from '../repeats';
 import { recordFeeChange } from '../tuition/fees';
 import { moveSessions } from './move';
 
@@ -61,16 +62,27 @@ export async function readTimetable(
 }
 
 export const createClass = (
-  { db, caller, clock }: CallerContext,
+  context: CallerContext,
   { id: branchId, ...offer }: Parsed<typeof managementApi.createClass>,
 ) =>
-  transaction(db, async trx => {
+  transaction(context.db, async trx => {
+    const { caller, clock } = context;
     assertAdminOf(caller, branchId);
     const now = clock.now();
     await lock(trx, { branches: branchId });
+    const mark = markOf(context, offer);
+    const earlier = await madeBefore(mark, key =>
+      trx
+        .selectFrom('classes')
+        .selectAll()
+        .where('branchId', '=', branchId)
+        .where('idempotencyKey', '=', key),
+    );
+    if (earlier) return ownClass(trx, caller, earlier.id);
     const { id } = await trx
       .insertInto('classes')
       .values({
+        ...mark,
         ...offer,
         branchId,
         scheduledThrough: shiftDay(seoulDay(now), -1),

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { enqueue } from '../../jobs/enqueue';
-import { publish, topic } from '../../realtime/publish';
+import { broadcasts, topic } from '../../realtime/publish';
 
 export type NewNotice = NoticeContent & { parentId: string };
 
@@ -14,16 +14,20 @@ export async function notify(
   notices: NewNotice[],
 ) {
   if (notices.length === 0) return [];
-  const { rows } = await sql<{ id: number; parentId: string }>`
-    insert into notices (parent_id, kind, data, created_at)
-    select "parentId", kind, data, ${clock.now()}
-    from json_to_recordset(${JSON.stringify(notices)}) as notice("parentId" uuid, kind text, data jsonb)
-    where (select deleted_at is null from parents where id = "parentId")
-    returning id, parent_id`.execute(trx);
-  const noticeIds = rows.map(row => row.id);
-  await publish(trx, [...new Set(rows.map(row => topic.user(row.parentId)))], {
-    type: 'notice',
-  });
+  const readers = [
+    ...new Set(notices.map(({ parentId }) => topic.user(parentId))),
+  ];
+  const { rows } = await sql<{ ids: number[] | null }>`
+    with stored as (
+      insert into notices (parent_id, kind, data, created_at)
+      select "parentId", kind, data, ${clock.now()}
+      from jsonb_to_recordset(${JSON.stringify(notices)}) as notice("parentId" uuid, kind text, data jsonb)
+      where (select deleted_at is null from parents where id = "parentId")
+      returning id)
+    select json_agg(id) as ids, (${broadcasts(readers, { type: 'notice' })}) from stored`.execute(
+    trx,
+  );
+  const noticeIds = rows[0]?.ids ?? [];
   if (push) await enqueue(trx, 'pushNotices', { noticeIds });
   return noticeIds;
 }

@@ -14,7 +14,7 @@ import { readLedgerRow } from './ledger';
 import { credit } from './outcomes';
 import { paymentMadeBefore } from './payOnce';
 import { readReceipt } from './receipts';
-import { markOf } from './repeats';
+import { markOf } from '../repeats';
 
 // What an administrator does about an invoice.
 

@@ -8,13 +8,14 @@ import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
-import type { NewPlan, RequestMark } from '../../db/tables/tuition';
+import type { RequestMark } from '../../db/tables/columns';
+import type { NewPlan } from '../../db/tables/tuition';
 import type { CardSource } from '../../ports/billing';
 import { sendAttempts, settleAttemptsOf } from './attempts';
 import { readBill } from './bills';
 import { assertCards, declined } from './provider';
 import { readReceipt } from './receipts';
-import { madeBefore, markOf } from './repeats';
+import { madeBefore, markOf } from '../repeats';
 
 export const paymentMadeBefore = (
   trx: Db,

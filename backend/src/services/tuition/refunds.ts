@@ -11,7 +11,7 @@ import { announcePayments } from './announce';
 import { changeLocked } from './bills';
 import { readLedgerRow } from './ledger';
 import { readReceipt } from './receipts';
-import { madeBefore, markOf } from './repeats';
+import { madeBefore, markOf } from '../repeats';
 
 /** An invoice's payment has gone back in full. If it was paid twice, the other payment now pays it. */
 async function undoPayment(trx: Db, invoiceId: string, paymentId: string) {

@@ -13,7 +13,8 @@ import { randomUUID } from 'node:crypto';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
-import type { NewPlan, RequestMark } from '../../db/tables/tuition';
+import type { RequestMark } from '../../db/tables/columns';
+import type { NewPlan } from '../../db/tables/tuition';
 import { transaction } from '../../db/transaction';
 import { checkPayment, settleAttemptsOf } from './attempts';
 import { bills, hasPlan, namedEnrollments } from './bills';
@@ -21,7 +22,7 @@ import { issueFor, unbilledMonths } from './issue';
 import { assertCharged, chargeCard } from './payOnce';
 import { readPlan } from './plans';
 import { beginPlan } from './planState';
-import { madeBefore, markOf } from './repeats';
+import { madeBefore, markOf } from '../repeats';
 import { discardCard, saveCard } from './savedCards';
 
 export const quoteAutopay = (

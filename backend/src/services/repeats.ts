@@ -1,7 +1,7 @@
 import { Problem } from '@hoopbell/domain';
-import type { RequestContext } from '../../context';
-import type { RequestMark } from '../../db/tables/tuition';
-import { plainHash } from '../auth/hashes';
+import type { RequestContext } from '../context';
+import type { RequestMark } from '../db/tables/columns';
+import { plainHash } from './auth/hashes';
 
 export const markOf = (
   { idempotencyKey }: RequestContext,
