@@ -275,3 +275,20 @@ test('a deleted account leaves payments without names, and its number starts afr
     plan: 'cancelled',
   });
 });
+
+test('the number and e-mail that were replaced are told so', async () => {
+  const { name, phone, email, birthDate, password, put } = (
+    await addFamily(academy)
+  ).parent;
+  await put('/me', {
+    name,
+    birthDate,
+    password,
+    phone: '010-0008-0042',
+    email: 'elsewhere@example.com',
+  });
+  for (const old of [phone, email])
+    await expect
+      .poll(() => academy.sentTo(old), { timeout: 10_000 })
+      .toEqual([expect.stringContaining('was changed')]);
+});

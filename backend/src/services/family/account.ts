@@ -5,13 +5,16 @@ import {
   type Parsed,
   Problem,
   seoulDay,
+  wordNotice,
 } from '@hoopbell/domain';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import { onViolation, transaction } from '../../db/transaction';
 import { readAccount } from '../auth/accounts';
+import { confirmedDestinationsOf } from '../auth/channels';
 import { assertOwnPassword } from '../auth/passwords';
+import { sendWorded } from '../notices/deliver';
 import { alertOwner } from '../notices/notify';
 
 /** Locks an account, so that nothing personal is written to it after its deletion. */
@@ -48,7 +51,11 @@ export async function editAccount(
     await assertOwnPassword(context, password);
   }
 
-  return transaction(db, async trx => {
+  const alert = {
+    kind: 'contact_changed',
+    data: { at: clock.now().toISOString() },
+  } as const;
+  const account = await transaction(db, async trx => {
     await lockAccount(trx, caller.id);
     await trx
       .updateTable('parents')
@@ -64,9 +71,17 @@ export async function editAccount(
     if (contactChanged)
       await alertOwner(context, trx, {
         parentId: caller.id,
-        kind: 'contact_changed',
-        data: { at: clock.now().toISOString() },
+        ...alert,
       });
     return readAccount(trx, caller.id);
   });
+
+  // A replaced address is no longer stored, so it cannot wait in the queue and gets one try.
+  for (const old of confirmedDestinationsOf(context, before)) {
+    if (old.sentTo === phone || old.sentTo === email) continue;
+    sendWorded(context, old, wordNotice(alert, before.language)).catch(
+      (err: unknown) => context.log.warn({ err }, 'old contact not told'),
+    );
+  }
+  return account;
 }

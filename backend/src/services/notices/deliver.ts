@@ -1,7 +1,11 @@
 import { type NoticeContent, wordNotice } from '@hoopbell/domain';
 import type { Context } from '../../context';
 import { enqueue, type Payloads } from '../../jobs/enqueue';
-import { confirmedDestinationsOf, sendTo } from '../auth/channels';
+import {
+  confirmedDestinationsOf,
+  type Destination,
+  sendTo,
+} from '../auth/channels';
 
 async function wordedNotices({ db }: Context, ids: number[]) {
   const rows = await db
@@ -55,7 +59,11 @@ export async function sendNotice(
     confirmedDestinationsOf(context, notice).find(
       each => each.channel === channel,
     );
-  if (!destination) return;
-  const { title, body } = notice.message;
-  await sendTo(context, destination, title, `${title}\n${body}`);
+  if (destination) await sendWorded(context, destination, notice.message);
 }
+
+export const sendWorded = (
+  context: Context,
+  destination: Destination,
+  { title, body }: { title: string; body: string },
+) => sendTo(context, destination, title, `${title}\n${body}`);
