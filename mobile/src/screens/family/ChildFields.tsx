@@ -3,13 +3,13 @@ import { type FieldValues, useController } from 'react-hook-form';
 import {
   FieldError,
   FormField,
+  GradeGrid,
   Segmented,
   Stack,
   Text,
 } from '../../components';
 import { useText } from '../../i18n';
 import { familyText } from '../../i18n/family';
-import { GradeGrid } from '../management/GradeGrid';
 import { DistrictField } from './DistrictField';
 import { type FieldGroup, fieldsAt } from './fieldsAt';
 

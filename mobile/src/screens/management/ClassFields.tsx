@@ -10,8 +10,10 @@ import {
 import type { ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import {
+  Cell,
   FieldError,
   FormField,
+  GradeGrid,
   Row,
   Segmented,
   Stack,
@@ -22,8 +24,6 @@ import { commonText } from '../../i18n/common';
 import { timetableText } from '../../i18n/timetable';
 import { space } from '../../theme';
 import { DistrictField } from '../family/DistrictField';
-import { Cell } from './Cell';
-import { GradeGrid } from './GradeGrid';
 import { useRange } from './useRange';
 
 export type ClassValues = Input<typeof managementApi.editClass>;

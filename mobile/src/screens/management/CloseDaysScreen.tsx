@@ -10,6 +10,7 @@ import { useRead } from '../../api/useRead';
 import {
   Callout,
   Card,
+  Cell,
   FieldError,
   FormField,
   MonthGrid,
@@ -20,7 +21,6 @@ import { useAdminBranchId } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useNow';
 import { useFormats, useText } from '../../i18n';
 import { closuresText } from '../../i18n/closures';
-import { Cell } from './Cell';
 import { EditScreen } from './EditScreen';
 import { useEditForm } from './useEditForm';
 import { useRange } from './useRange';

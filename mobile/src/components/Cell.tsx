@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Text, Touch } from '../../components';
-import { colors, cx, outline } from '../../theme';
+import { colors, cx, outline } from '../theme';
+import { Text } from './Text';
+import { Touch } from './Touch';
 
 interface Props {
   label: string;

@@ -1,6 +1,6 @@
-import { Row, Stack } from '../../components';
-import { useFormats, useLanguage } from '../../i18n';
+import { useFormats, useLanguage } from '../i18n';
 import { Cell } from './Cell';
+import { Row, Stack } from './layout';
 
 const SCHOOLS = [
   [1, 2, 3, 4, 5, 6],
