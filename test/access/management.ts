@@ -1,4 +1,4 @@
-import { classFields } from '../support/management';
+import { classFields } from '../support/records';
 import { guarded } from './world';
 
 const ofBranch = (input = {}) =>

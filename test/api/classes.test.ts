@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { classFields } from '../support/management';
+import { classFields } from '../support/records';
 import { sharedAcademy } from '../support/sharedAcademy';
 
 const academy = await sharedAcademy();
@@ -67,4 +67,15 @@ test('an empty Team form is told all that it lacks at once', async () => {
     'monthlyFee',
     'startTime',
   ]);
+});
+
+test('opening a class is safe to repeat', async () => {
+  const { branch, coach } = await academy.addRoster([]);
+  const open = () =>
+    coach.post(`/branches/${branch.id}/classes`, classFields(), {
+      'idempotency-key': 'once',
+    });
+  const [first, second] = await Promise.all([open(), open()]);
+  expect(first.status).toBe(201);
+  expect(second.body).toEqual(first.body);
 });

@@ -1,10 +1,7 @@
 import { scheduleSessions } from '@hoopbell/backend/services/attendance/schedule';
 import { expect, test } from 'vitest';
-import {
-  classFields,
-  managedBranch,
-  NEEDS_A_SLOT,
-} from '../support/management';
+import { managedBranch, NEEDS_A_SLOT } from '../support/management';
+import { classFields } from '../support/records';
 import { mark, ride, save, storedMarks } from '../support/roster';
 import { sharedAcademy } from '../support/sharedAcademy';
 

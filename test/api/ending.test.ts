@@ -189,3 +189,22 @@ test("the branch's administrator ends an enrollment, and the family is told", as
     'Your branch is ending an enrollment',
   );
 });
+
+test('a parent can bring forward an end that the branch has set, but only the branch can put it off', async () => {
+  const {
+    coach,
+    children: [{ parent, enrollment }],
+  } = await academy.addRoster(['A']);
+  await endAt(coach, enrollment, '2027-02');
+  for (const later of ['2027-03', null])
+    expect((await endAt(parent, enrollment, later)).body.code).toBe(
+      'end_set_by_branch',
+    );
+  expect((await endAt(parent, enrollment, '2027-01')).body.endMonth).toBe(
+    '2027-01',
+  );
+  await endAt(coach, enrollment, null);
+  expect((await endAt(parent, enrollment, '2027-03')).body.endMonth).toBe(
+    '2027-03',
+  );
+});

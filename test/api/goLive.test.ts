@@ -7,7 +7,7 @@ import { afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { LOGINS, PASSWORD } from '../../dev/logins';
 import { runStatement } from '../../dev/server/database';
 import { clientFor } from '../support/http';
-import { classFields } from '../support/management';
+import { classFields } from '../support/records';
 import { openSite } from '../support/production';
 import { ROOT } from '../support/serverProcess';
 

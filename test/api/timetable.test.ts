@@ -1,9 +1,6 @@
 import { expect, test } from 'vitest';
-import {
-  classFields,
-  managedBranch,
-  NEEDS_A_SLOT,
-} from '../support/management';
+import { managedBranch, NEEDS_A_SLOT } from '../support/management';
+import { classFields } from '../support/records';
 import { mark, ride, save } from '../support/roster';
 import { sharedAcademy } from '../support/sharedAcademy';
 

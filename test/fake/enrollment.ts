@@ -71,7 +71,7 @@ function entryOf(state, enrollment) {
     ...enrollment.offer,
     ...enrollment,
     ...namesOf(enrollment),
-    meetsUntil: null,
+    latestEndMonth: null,
     lastPaidMonth:
       invoices.findLast(({ status }) => status === 'paid')?.month ?? null,
     oldestOwed: invoices.find(isOwed) ?? null,

@@ -1,21 +1,6 @@
 import { wordNotice } from '@hoopbell/domain';
+import { classFields } from './records';
 import { mark, save } from './roster';
-
-/** A valid class, as the API takes it. It matches the one that `addClass` makes. */
-export const classFields = (overrides = {}) => ({
-  type: 'open',
-  title: 'Tigers',
-  weekday: 4,
-  startTime: '16:00',
-  durationMin: 60,
-  gradeMin: 1,
-  gradeMax: 12,
-  gender: 'mixed',
-  district: null,
-  capacity: 40,
-  monthlyFee: 160_000,
-  ...overrides,
-});
 
 /** A branch whose Thursday class holds Aram and Bora, with the ways to manage and watch it. */
 export async function managedBranch(academy) {

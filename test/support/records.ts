@@ -14,6 +14,22 @@ import { clientFor } from './http';
 let passwordHash;
 let accounts = 0;
 
+/** A valid class, as the API takes it. */
+export const classFields = (overrides = {}) => ({
+  type: 'open',
+  title: 'Tigers',
+  weekday: 4,
+  startTime: '16:00',
+  durationMin: 60,
+  gradeMin: 1,
+  gradeMax: 12,
+  gender: 'mixed',
+  district: null,
+  capacity: 40,
+  monthlyFee: 160_000,
+  ...overrides,
+});
+
 /** Puts records straight into an academy's database. Each takes overrides for its columns. */
 export function recordsFor(academy) {
   const now = () => academy.context.clock.now();
@@ -93,16 +109,7 @@ export function recordsFor(academy) {
     async addClass(branch, overrides = {}) {
       const added = await insert('classes', {
         branchId: branch.id,
-        type: 'open',
-        title: 'Tigers',
-        weekday: 4,
-        startTime: '16:00',
-        durationMin: 60,
-        gradeMin: 1,
-        gradeMax: 12,
-        gender: 'mixed',
-        capacity: 40,
-        monthlyFee: 160_000,
+        ...classFields(),
         scheduledThrough: firstDayOf(shiftMonth(seoulMonth(now()), -2)),
         ...overrides,
       });

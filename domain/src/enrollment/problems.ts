@@ -57,4 +57,9 @@ export const enrollmentProblems = {
     'The last month cannot be before {month}.',
     '마지막 수강 월은 {month}부터 선택할 수 있습니다.',
   ],
+  end_set_by_branch: [
+    409,
+    'The branch has set the last month. Ask them if you would like to stay longer.',
+    '지점에서 정한 종료 월입니다. 연장은 지점에 문의해 주세요.',
+  ],
 } satisfies ProblemTable;

@@ -24,7 +24,7 @@ export const startMonths = (today: string) =>
 
 type Term = Pick<
   EnrollmentEntry,
-  'startMonth' | 'lastPaidMonth' | 'meetsUntil'
+  'startMonth' | 'lastPaidMonth' | 'latestEndMonth'
 >;
 
 /** An end month cuts off no month that is paid for, or in which classes have begun. */
@@ -38,7 +38,7 @@ export const earliestEndMonth = (term: Term, today: string) =>
 export const endMonths = (term: Term, today: string) =>
   [0, 1, 2, 3, 4, 5]
     .map(ahead => shiftMonth(earliestEndMonth(term, today), ahead))
-    .filter(month => !term.meetsUntil || month <= monthOf(term.meetsUntil));
+    .filter(month => !term.latestEndMonth || month <= term.latestEndMonth);
 
 type Pupil = Pick<Child, 'gender' | 'district' | 'grade' | 'schoolYear'>;
 type Intake = Pick<

@@ -48,8 +48,8 @@ export const enrollmentEntrySchema = enrollmentSchema.extend({
   weekday: z.int(),
   startTime: field.time,
   monthlyFee: z.int(),
-  /** The last day of a class that is being retired. */
-  meetsUntil: field.day.nullable(),
+  /** Set once the branch has ended the enrollment or retired its class. */
+  latestEndMonth: field.month.nullable(),
   lastDay: field.day.nullable(),
   lastPaidMonth: field.month.nullable(),
   oldestOwed: z.object({ id: field.id, month: field.month }).nullable(),

@@ -32,6 +32,8 @@ create table enrollments (
   class_id uuid not null references classes,
   start_month year_month not null,
   end_month year_month check (end_month >= start_month),
+  -- An end that the branch has set, which the parent cannot put off.
+  branch_end_month year_month,
   status text not null check (status in ('pending', 'active', 'ended', 'cancelled')),
   -- The child is on the rosters from first_day to last_day, both included.
   first_day date not null,

@@ -11,6 +11,7 @@ export interface ClassTables {
     };
   enrollments: Omit<Enrollment, 'id' | 'createdAt'> & {
     id: Generated<string>;
+    branchEndMonth: string | null;
     firstDay: string;
     lastDay: string | null;
     reminded: Generated<boolean>;

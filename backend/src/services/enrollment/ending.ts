@@ -41,6 +41,31 @@ async function tellFamily(
   await notify(context, trx, [{ parentId, kind: 'ended_by_branch', data }]);
 }
 
+/** Nobody can go past a class's retirement, and a parent cannot go past an end that the branch has set. */
+async function claimEnd(
+  { caller }: CallerContext,
+  trx: Db,
+  { id, classId, latestEndMonth }: EnrollmentEntry,
+  endMonth: string | null,
+) {
+  const { branchId, meetsUntil } = await trx
+    .selectFrom('classes')
+    .select(['branchId', 'meetsUntil'])
+    .where('id', '=', classId)
+    .executeTakeFirstOrThrow();
+  const goesPast = (month: string | null) =>
+    month && (!endMonth || endMonth > month);
+  if (goesPast(meetsUntil && monthOf(meetsUntil)))
+    throw new Problem('class_retired');
+  if (caller.adminBranchId === branchId)
+    await trx
+      .updateTable('enrollments')
+      .set({ branchEndMonth: endMonth })
+      .where('id', '=', id)
+      .execute();
+  else if (goesPast(latestEndMonth)) throw new Problem('end_set_by_branch');
+}
+
 /** Makes `endMonth` the last month of classes and invoices. The caller has checked access. */
 export async function endEnrollmentAt(
   context: CallerContext,
@@ -56,8 +81,7 @@ export async function endEnrollmentAt(
       throw Problem.at('endMonth', 'end_too_early', {
         month: formats[context.language].monthYear(earliest),
       });
-    if (entry.meetsUntil && endMonth > monthOf(entry.meetsUntil))
-      throw new Problem('class_retired');
+    await claimEnd(context, trx, entry, endMonth);
     await limitSeat(trx, entry, endMonth, now);
     if (endMonth !== entry.endMonth)
       await tellFamily(context, trx, entry, endMonth);
@@ -65,10 +89,9 @@ export async function endEnrollmentAt(
   await stopAutopayPastEnd(context, enrollmentId);
 }
 
-const carryOn = ({ db }: CallerContext, enrollmentId: string) =>
-  transaction(db, async trx => {
-    const { meetsUntil } = await lockedSeat(trx, enrollmentId);
-    if (meetsUntil) throw new Problem('class_retired');
+const carryOn = (context: CallerContext, enrollmentId: string) =>
+  transaction(context.db, async trx => {
+    await claimEnd(context, trx, await lockedSeat(trx, enrollmentId), null);
     await trx
       .updateTable('enrollments')
       .set({ endMonth: null, lastDay: null })

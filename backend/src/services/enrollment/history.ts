@@ -8,40 +8,36 @@ import {
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
+import { hasPlan, namedEnrollments } from '../tuition/bills';
 
 /** Enrollments with their child, class and branch, and how their tuition stands. */
 export const enrollmentEntries = (db: Db) =>
-  db
-    .selectFrom('enrollments as e')
-    .innerJoin('children as ch', 'ch.id', 'e.childId')
-    .innerJoin('classes as c', 'c.id', 'e.classId')
-    .innerJoin('branches as b', 'b.id', 'c.branchId')
-    .select([
-      'e.id',
-      'e.childId',
-      'e.classId',
-      'e.startMonth',
-      'e.endMonth',
-      'e.lastDay',
-      'e.status',
-      'e.createdAt',
-      'ch.parentId',
-      'ch.name as childName',
-      'c.title as classTitle',
-      'c.weekday',
-      'c.startTime',
-      'c.monthlyFee',
-      'c.meetsUntil',
-      'b.name as branchName',
-      sql<string | null>`(select max(month) from invoices
+  namedEnrollments(db).select([
+    'e.id',
+    'e.childId',
+    'e.classId',
+    'e.startMonth',
+    'e.endMonth',
+    'e.lastDay',
+    'e.status',
+    'e.createdAt',
+    'ch.parentId',
+    'c.weekday',
+    'c.startTime',
+    'c.monthlyFee',
+    sql<
+      string | null
+    >`least(e.branch_end_month, to_char(c.meets_until, 'YYYY-MM'))`.as(
+      'latestEndMonth',
+    ),
+    sql<string | null>`(select max(month) from invoices
         where enrollment_id = e.id and status = 'paid')`.as('lastPaidMonth'),
-      sql<{ id: string; month: string } | null>`(
+    sql<{ id: string; month: string } | null>`(
         select json_build_object('id', id, 'month', month) from invoices
         where enrollment_id = e.id and status in ('unpaid', 'failed')
         order by month limit 1)`.as('oldestOwed'),
-      sql<boolean>`exists (select from subscriptions
-        where enrollment_id = e.id and status <> 'cancelled')`.as('autopay'),
-    ]);
+    hasPlan.as('autopay'),
+  ]);
 
 /** Those that hold a seat come first, and then the newest. */
 const rank = sql`(e.status in ('pending', 'active'), e.created_at, e.id)`;

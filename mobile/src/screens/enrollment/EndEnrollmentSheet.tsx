@@ -103,7 +103,7 @@ function Choices({
             busy={end.pending}
             onPress={() => end.run({ id, endMonth })}
           />
-          {entry.endMonth !== null && entry.meetsUntil === null && (
+          {entry.endMonth !== null && entry.latestEndMonth === null && (
             <Button
               kind="secondary"
               label={t('keep')}
