@@ -36,7 +36,10 @@ export const tuitionAccess = {
   }),
   'GET /autopay-offers': own(),
   'GET /subscriptions': own(async world => {
-    await ofPlan().input(world);
+    await world.parent.post(
+      `/enrollments/${world.enrollment.id}/autopay`,
+      card,
+    );
     return { status: 'running' };
   }),
   'PUT /subscriptions/:id/card': ofPlan(card),
