@@ -22,6 +22,7 @@ export interface Context extends Ports {
   db: Db;
   log: Logger;
   secret: KeyObject;
+  callers: { load(deviceId: string): Promise<Caller | undefined> };
 }
 
 export interface RequestContext extends Context {

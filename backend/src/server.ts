@@ -1,10 +1,10 @@
 import type { Router } from 'express';
-import { createSecretKey } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import type { Context, Ports } from './context';
+import { createContext } from './createContext';
 import { connect, type Db } from './db/connect';
 import { migrate } from './db/migrate';
 import { startWorker } from './jobs/worker';
@@ -50,12 +50,7 @@ export async function startServer({
   await checkDatabase?.(db);
   await migrate(db, pool, log);
 
-  const context: Context = {
-    ...ports,
-    db,
-    log,
-    secret: createSecretKey(settings.JWT_SECRET, 'utf8'),
-  };
+  const context = createContext(settings, ports, db, log);
   const http = createServer(
     createApp(context, settings, await prepare?.(context)),
   );

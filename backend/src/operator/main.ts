@@ -1,4 +1,4 @@
-import { createSecretKey } from 'node:crypto';
+import { createContext } from '../createContext';
 import { connect } from '../db/connect';
 import { migrate } from '../db/migrate';
 import { assertNotSample } from '../db/sampleMark';
@@ -27,10 +27,8 @@ await runPlainly(async () => {
   try {
     await assertNotSample(db);
     await migrate(db, pool, log);
-    const secret = createSecretKey(settings.JWT_SECRET, 'utf8');
-    console.log(
-      await run({ ...providers(settings), db, log, secret, command: name }),
-    );
+    const context = createContext(settings, providers(settings), db, log);
+    console.log(await run({ ...context, command: name }));
   } finally {
     await db.destroy();
   }

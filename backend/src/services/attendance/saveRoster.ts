@@ -41,40 +41,44 @@ async function explain(
   }));
 }
 
-export const saveRoster = (
+export async function saveRoster(
   context: CallerContext,
   { id, changes }: Parsed<typeof attendanceApi.saveRoster>,
-) =>
-  transaction(context.db, async trx => {
-    const { caller, clock } = context;
-    await lock(trx, { sessions: id });
-    const roster = await readRoster({ db: trx, caller }, { id });
-
-    // A repeat writes nothing, so it cannot undo what a colleague has corrected since.
-    const mark = markOf(context, changes);
+) {
+  const { db, caller, clock } = context;
+  const mark = markOf(context, changes);
+  try {
+    return await transaction(db, async trx => {
+      await lock(trx, { sessions: id });
+      const roster = await readRoster({ db: trx, caller }, { id });
+      const { effective, clashes } = mergeSave(
+        roster.session,
+        roster.items,
+        changes,
+        seoulDay(clock.now()),
+      );
+      if (clashes.length > 0)
+        throw new Problem('roster_clash', {
+          details: await explain(trx, id, clashes),
+        });
+      return record(context, trx, roster, {
+        method: 'manual',
+        changes: effective,
+        ...mark,
+      });
+    });
+  } catch (error) {
+    // A repeat always fails, at the latest on its key, which the history holds once.
+    // So it writes nothing, and cannot undo what a colleague has corrected since.
     const earlier = await madeBefore(mark, key =>
-      trx
+      db
         .selectFrom('rosterEvents')
         .select(['idempotencyKey', 'requestHash'])
         .where('sessionId', '=', id)
         .where('actorId', '=', caller.id)
         .where('idempotencyKey', '=', key),
     );
-    if (earlier) return roster;
-
-    const { effective, clashes } = mergeSave(
-      roster.session,
-      roster.items,
-      changes,
-      seoulDay(clock.now()),
-    );
-    if (clashes.length > 0)
-      throw new Problem('roster_clash', {
-        details: await explain(trx, id, clashes),
-      });
-    return record(context, trx, roster, {
-      method: 'manual',
-      changes: effective,
-      ...mark,
-    });
-  });
+    if (!earlier) throw error;
+    return readRoster(context, { id });
+  }
+}

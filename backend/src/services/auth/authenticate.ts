@@ -1,7 +1,10 @@
 import { ACCESS_TOKEN_LIFE_MS, Problem } from '@hoopbell/domain';
+import DataLoader from 'dataloader';
 import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
 import type { Caller, Context } from '../../context';
+import type { Db } from '../../db/connect';
+import type { Clock } from '../../ports/clock';
 
 const seconds = (instant: Date) => Math.floor(instant.getTime() / 1000);
 
@@ -25,16 +28,26 @@ function deviceIn({ secret, clock }: Context, token: string) {
   }
 }
 
-export async function callerOn({ db, clock }: Context, deviceId: string) {
-  const {
-    rows: [caller],
-  } = await sql<Caller>`
-    select p.id, d.id as device_id, p.name, p.current_branch_id, p.admin_branch_id
-    from devices d join parents p on p.id = d.parent_id
-    where d.id = ${deviceId} and d.expires_at > ${clock.now()}`.execute(db);
+/**
+ * Reads who is on a device. Requests that arrive together share one query, and
+ * nothing is cached, so a sign-out or a lost role holds from the next request.
+ */
+export const callerLookup = (db: Db, clock: Clock): Context['callers'] =>
+  new DataLoader(
+    async deviceIds => {
+      const { rows } = await sql<Caller>`
+        select p.id, d.id as device_id, p.name, p.current_branch_id, p.admin_branch_id
+        from devices d, lateral (select * from parents where id = d.parent_id limit 1) p
+        where d.id = any(${deviceIds}) and d.expires_at > ${clock.now()}`.execute(
+        db,
+      );
+      return deviceIds.map(id => rows.find(caller => caller.deviceId === id));
+    },
+    { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 },
+  );
+
+export async function authenticate(context: Context, token = '') {
+  const caller = await context.callers.load(deviceIn(context, token));
   if (!caller) throw new Problem('signed_out');
   return caller;
 }
-
-export const authenticate = async (context: Context, token = '') =>
-  callerOn(context, deviceIn(context, token));

@@ -10,6 +10,7 @@ import {
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
+import { compiledOnce } from '../../db/compiledOnce';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
@@ -64,12 +65,10 @@ const billsOf = (db: Db, parentId: string) =>
   bills(db).where('ch.parentId', '=', parentId);
 
 /** Everything that a family owes, oldest first. */
-export const owedBills = (db: Db, parentId: string): Promise<Bill[]> =>
-  billsOf(db, parentId)
-    .where(owed)
-    .orderBy('i.month')
-    .orderBy('i.id')
-    .execute();
+export const owedBills = compiledOnce<[parentId: string], Bill>(
+  (db, parentId) =>
+    billsOf(db, parentId).where(owed).orderBy('i.month').orderBy('i.id'),
+);
 
 export async function listBills(
   { db, caller }: CallerContext,

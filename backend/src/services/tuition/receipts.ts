@@ -3,11 +3,13 @@ import {
   PAGE_SIZE,
   pageOf,
   type Parsed,
+  type Payment,
   type Receipt,
   type tuitionApi,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
+import { compiledOnce } from '../../db/compiledOnce';
 import type { Db } from '../../db/connect';
 import { namedInvoices, type Reader } from './bills';
 
@@ -29,23 +31,22 @@ export const namedPayments = (db: Db) =>
       'p.createdAt',
     ]);
 
-export async function listPayments(
+const paymentsPage = compiledOnce(
+  (db, parentId: string, status?: Payment['status'], cursor?: string) => {
+    let query = namedPayments(db).where('p.parentId', '=', parentId);
+    if (status) query = query.where('p.status', '=', status);
+    if (cursor)
+      query = query.where('p.number', '<', eb =>
+        eb.selectFrom('payments').select('number').where('id', '=', cursor),
+      );
+    return query.orderBy('p.number', 'desc').limit(sql.lit(PAGE_SIZE + 1));
+  },
+);
+
+export const listPayments = async (
   { db, caller }: CallerContext,
   { status, cursor }: Parsed<typeof tuitionApi.payments>,
-) {
-  let query = namedPayments(db).where('p.parentId', '=', caller.id);
-  if (status) query = query.where('p.status', '=', status);
-  if (cursor)
-    query = query.where('p.number', '<', eb =>
-      eb.selectFrom('payments').select('number').where('id', '=', cursor),
-    );
-  return pageOf(
-    await query
-      .orderBy('p.number', 'desc')
-      .limit(sql.lit(PAGE_SIZE + 1))
-      .execute(),
-  );
-}
+) => pageOf(await paymentsPage(db, caller.id, status, cursor));
 
 export async function readReceipt(
   { db, caller }: Reader,
