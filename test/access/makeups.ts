@@ -2,10 +2,14 @@ import { addAbsences, choice } from '../support/makeups';
 import { guarded, own } from './world';
 
 async function chosen(world) {
-  const { missed, slot } = await addAbsences(world.academy, {
-    ...world,
-    children: [world.child],
-  });
+  const { missed, slot } = await addAbsences(
+    world.academy,
+    {
+      ...world,
+      children: [world.child],
+    },
+    { startTime: '10:00' },
+  );
   return choice(world.child, missed, slot, 'Had a cold');
 }
 

@@ -2,7 +2,7 @@ import { transaction } from '@hoopbell/backend/db/transaction';
 import { withdrawMakeupsOf } from '@hoopbell/backend/services/makeups/release';
 import { expect, test } from 'vitest';
 import { addAbsences, approve, askMakeup, choice } from '../support/makeups';
-import { numberedNames } from '../support/records';
+import { classFields, numberedNames } from '../support/records';
 import { mark, ride, save, storedMarks } from '../support/roster';
 import { sharedAcademy } from '../support/sharedAcademy';
 
@@ -74,6 +74,22 @@ test.each([
       status: 'approved',
       targetSessionId: other.id,
       slotLost: null,
+    });
+  },
+);
+
+test.each(['pending', 'approved'])(
+  "a makeup that is %s is handed back when the child's own class moves onto it",
+  async status => {
+    const { coach, offer, latest } = await requested(status);
+    await coach.put(
+      `/classes/${offer.id}`,
+      classFields({ weekday: 6, startTime: '16:30' }),
+    );
+    await academy.runJobs();
+    expect(await latest()).toMatchObject({
+      status: 'pending',
+      slotLost: 'slot_joined',
     });
   },
 );

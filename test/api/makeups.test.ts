@@ -209,3 +209,37 @@ test("a branch's waiting requests come oldest first, a page at a time", async ()
     { childName: 'Child 30' },
   ]);
 });
+
+test('a slot is not offered while the child is due at another class, at any branch', async () => {
+  const roster = await academy.addRoster(['A']);
+  const {
+    branch,
+    coach,
+    offer,
+    children: [a],
+  } = roster;
+  const { missed, slot } = await addAbsences(academy, roster);
+  const saturday = async (at, startTime) => {
+    const added = await academy.addClass(at, { weekday: 6, startTime });
+    return { added, session: await academy.sessionOf(added, slot.date) };
+  };
+  const own = await saturday(await academy.addBranch(), '10:00');
+  await academy.addEnrollment(a, own.added);
+  const clashing = await saturday(branch, '10:59');
+  for (const time of ['09:00', '09:01', '11:00', '16:30'])
+    await saturday(branch, time);
+  const earlier = await academy.sessionOf(offer, '2027-01-07');
+  await save(coach, earlier, [mark(a, 'absent')]);
+  await askMakeup(a, earlier, slot);
+  const times = async () =>
+    (await offered(a, missed))
+      .filter(each => each.date === slot.date)
+      .map(each => each.startTime);
+
+  expect(await times()).toEqual(['09:00', '11:00']);
+  expect((await askMakeup(a, missed, clashing.session)).body.code).toBe(
+    'slot_joined',
+  );
+  await academy.sql`update sessions set status = 'cancelled' where id = ${own.session.id}`;
+  expect(await times()).toEqual(['09:00', '09:01', '10:59', '11:00']);
+});

@@ -1,4 +1,11 @@
-import { absenceBar, makeupsApi, Problem, slotBar } from '@hoopbell/domain';
+import {
+  absenceBar,
+  endOf,
+  makeupsApi,
+  Problem,
+  slotBar,
+  startOf,
+} from '@hoopbell/domain';
 import { rowsOf } from './attendance';
 import { assertAdminOf, byId, childrenOf, ofFamily, sortedBy } from './state';
 import { namesOf } from './tuition';
@@ -16,7 +23,12 @@ const barOf = (state, child, session) =>
     child,
     {
       ...withSeats(state, session),
-      joined: Boolean(rowOf(state, session, child)),
+      joined: state.sessions.some(
+        other =>
+          startOf(other) < endOf(session) &&
+          startOf(session) < endOf(other) &&
+          rowOf(state, other, child),
+      ),
     },
     state.now(),
   );

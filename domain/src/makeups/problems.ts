@@ -53,8 +53,8 @@ export const makeupsProblems = {
   ],
   slot_joined: [
     409,
-    'The child already has a place or a request in the chosen class.',
-    '이미 수강 중이거나 보강을 신청한 수업입니다.',
+    'The child already has a class or a makeup at that time.',
+    '그 시간에는 이미 수업이나 신청한 보강이 있습니다.',
   ],
   slot_full: [
     409,

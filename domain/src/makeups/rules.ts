@@ -17,7 +17,7 @@ export function absenceBar(
 
 export interface SlotFacts extends MakeupSlot {
   cancelled: boolean;
-  /** The child is enrolled there, or has asked for it to make up for another absence. */
+  /** At that time the child has a class, this one or another, or a makeup for another absence. */
   joined: boolean;
 }
 

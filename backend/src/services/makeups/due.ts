@@ -1,12 +1,13 @@
+import { seoulDay } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import { transaction } from '../../db/transaction';
 import type { SweepStep } from '../../jobs/sweep';
 import { lockMakeup } from './change';
 import { makeupsWhere } from './lists';
 import { takeSlotAway, untaken } from './release';
-import { judgeSlot, seatsLeft } from './slots';
+import { busy, judgeSlot, seatsLeft } from './slots';
 
-/** Hands back the requests whose slot has passed or filled up unapproved, or has become the child's own class. */
+/** Hands back the requests whose slot has passed or filled up unapproved, or now clashes with another class of the child's. */
 const releaseLapsedSlots: SweepStep = async (context, stopping) => {
   const now = context.clock.now();
   const lapsed = await makeupsWhere(
@@ -19,8 +20,11 @@ const releaseLapsedSlots: SweepStep = async (context, stopping) => {
         and ((s.date + s.start_time) at time zone 'Asia/Seoul' <= ${now} or ${seatsLeft} = 0)
       union
       select m.id from makeup_requests m
-      join places p on p.session_id = m.target_session_id and p.child_id = m.child_id and not p.makeup)
-    and ${untaken(now)}`,
+      join sessions s on s.id = m.target_session_id
+      where s.date >= ${seoulDay(now)} and ${busy(sql`m.child_id`, sql`m.missed_session_id`)})
+    and ${untaken(now)}
+    -- Of two makeups that clash, the first gives way, so an approved one comes last.
+    order by m.status = 'approved', m.created_at desc`,
   );
   for (const seen of lapsed) {
     if (stopping?.aborted) return;

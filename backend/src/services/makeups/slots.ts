@@ -7,6 +7,22 @@ type Absence = Pick<Makeup, 'childId' | 'missedSessionId' | 'branchId'>;
 /** Of `sessions s` and `classes c`. An enrollment made after an approval can overfill a session. */
 export const seatsLeft = sql`greatest(0, c.capacity - (select count(*) from places where session_id = s.id))`;
 
+/** During `sessions s`, the child has a class at any branch, or a makeup for another absence than `missed`. */
+export const busy = (
+  child: string | RawBuilder<unknown>,
+  missed: string | RawBuilder<unknown>,
+) => sql`exists (
+  select from sessions other
+  where other.id = any(array(
+      select session_id from places
+      where child_id = ${child} and not makeup and date between s.date - 1 and s.date + 1
+      union all
+      select target_session_id from makeup_requests
+      where child_id = ${child} and missed_session_id <> ${missed} and status in ('pending', 'approved')))
+    and other.status <> 'cancelled'
+    and (other.date + other.start_time, other.duration_min * interval '1 minute')
+      overlaps (s.date + s.start_time, s.duration_min * interval '1 minute'))`;
+
 /** The sessions `s` of an absence's branch, each with what bars it as a slot, if anything. */
 export async function judgeSlots(
   db: Db,
@@ -22,11 +38,7 @@ export async function judgeSlots(
   const { rows } = await sql<SlotFacts>`
     select s.id, c.title, s.date, s.start_time, s.duration_min, c.grade_min, c.grade_max, c.gender,
       ${seatsLeft} as seats_left, s.status = 'cancelled' as cancelled,
-      exists (select from places where session_id = s.id and child_id = ${childId} and not makeup)
-        or exists (
-          select from makeup_requests
-          where target_session_id = s.id and child_id = ${childId}
-            and missed_session_id <> ${missedSessionId} and status in ('pending', 'approved')) as joined
+      ${busy(childId, missedSessionId)} as joined
     from classes c
     join sessions s on s.class_id = c.id
     where c.branch_id = ${branchId} and ${condition}
