@@ -74,6 +74,19 @@ describe('starting', () => {
     expect(await family.charges()).toEqual(['succeeded', 'succeeded']);
   });
 
+  test.each(['parent', 'coach'])(
+    'no plan runs on when the %s ends the enrollment while the card is being saved',
+    async who => {
+      await family.pay();
+      line.on.startAutopay = async send => {
+        await family[who].post(`/enrollments/${family.enrollment.id}/cancel`);
+        return send();
+      };
+      await family.startAutopay();
+      expect((await family.plan()).status).toBe('cancelled');
+    },
+  );
+
   test('several taps make one plan and one charge', async () => {
     const answers = await Promise.all(
       Array.from({ length: 5 }, () => family.startAutopay()),

@@ -38,7 +38,7 @@ export async function realignPlans(trx: Db, enrollmentIds: string[]) {
     where s.enrollment_id = any(${enrollmentIds}) and (s.status = 'active' or s.status = 'past_due'
       and not exists (select from invoices i where ${chargeable} and i.status = 'failed'))
     returning s.id, (
-      select e.status = 'cancelled' or e.end_month < to_char(s.next_charge_date, 'YYYY-MM')
+      select coalesce(e.end_month < to_char(s.next_charge_date, 'YYYY-MM'), e.status in ('cancelled', 'ended'))
       from enrollments e where e.id = s.enrollment_id) as finished`.execute(
     trx,
   );
