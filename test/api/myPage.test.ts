@@ -247,8 +247,8 @@ test('a deleted account leaves payments without names, and its number starts afr
   expect((await parent.get('/me')).status).toBe(401);
   expect(await storedMarks(coach, coming)).toEqual({});
   expect(
-    await academy.sql`select amount, status from payments where parent_id = ${parent.id}`,
-  ).toEqual([{ amount: 160_000, status: 'succeeded' }]);
+    await academy.sql`select amount, status, new_plan->>'cardLabel' as card from payments where parent_id = ${parent.id}`,
+  ).toEqual([{ amount: 160_000, status: 'succeeded', card: null }]);
 
   const { body } = await academy.anyone.post('/auth/signup', {
     parent: { ...newParent, phone: parent.phone },

@@ -1,4 +1,12 @@
-import { CLOSE_SIGNED_OUT, DAY, MINUTE } from '@hoopbell/domain';
+import { lock } from '@hoopbell/backend/db/locks';
+import { transaction } from '@hoopbell/backend/db/transaction';
+import {
+  CLOSE_SIGNED_OUT,
+  DAY,
+  familyApi,
+  MINUTE,
+  securityApi,
+} from '@hoopbell/domain';
 import { expect, test } from 'vitest';
 import { clientFor, socketFor } from '../support/http';
 import { sharedAcademy } from '../support/sharedAcademy';
@@ -100,3 +108,52 @@ test('one device, all others, or a new password signs devices out', async () => 
   });
   expect([await statusOf(older), await statusOf(parent)]).toEqual([401, 200]);
 });
+
+test.each([
+  [
+    'a new password',
+    securityApi.changePassword,
+    ({ password }) => ({
+      currentPassword: password,
+      password: 'taken over 77',
+    }),
+  ],
+  [
+    'a new e-mail',
+    familyApi.editAccount,
+    ({ name, phone, birthDate, password }) => ({
+      name,
+      phone,
+      birthDate,
+      password,
+      email: 'other@example.com',
+    }),
+  ],
+  ['a deletion', familyApi.deleteAccount, ({ password }) => ({ password })],
+])(
+  '%s that is under way loses to a reset that signs its device out',
+  async (_, { method, path }, bodyOf) => {
+    const parent = await academy.addParent(branch);
+    const stored = () =>
+      academy.sql`select * from parents where id = ${parent.id}`;
+    const before = await stored();
+    let answer;
+    await transaction(academy.db, async trx => {
+      await lock(trx, { parents: parent.id });
+      answer = parent[method.toLowerCase()](path, bodyOf(parent));
+      await expect
+        .poll(
+          () => academy.sql`select from pg_stat_activity
+            where datname = current_database() and wait_event_type = 'Lock'`,
+          { timeout: 10_000 },
+        )
+        .not.toEqual([]);
+      await trx
+        .deleteFrom('devices')
+        .where('parentId', '=', parent.id)
+        .execute();
+    });
+    expect((await answer).status).toBe(401);
+    expect(await stored()).toEqual(before);
+  },
+);

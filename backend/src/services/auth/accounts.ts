@@ -1,7 +1,8 @@
-import { isEmail, type Language, type Parent } from '@hoopbell/domain';
+import { isEmail, type Language, type Parent, Problem } from '@hoopbell/domain';
 import type { NotNull } from 'kysely';
-import type { CallerContext } from '../../context';
+import type { Caller, CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
+import { lock } from '../../db/locks';
 
 export const readAccount = (db: Db, id: string): Promise<Parent> =>
   db
@@ -36,6 +37,17 @@ export const findAccount = (db: Db, identifier: string) =>
         : eb('phone', '=', identifier),
     )
     .executeTakeFirst();
+
+/** Locks the caller's account for a change. A reset or deletion since the request began has signed them out, and wins. */
+export async function lockAccount(trx: Db, { id, deviceId }: Caller) {
+  await lock(trx, { parents: id });
+  const device = await trx
+    .selectFrom('devices')
+    .select('id')
+    .where('id', '=', deviceId)
+    .executeTakeFirst();
+  if (!device) throw new Problem('signed_out');
+}
 
 export async function setLanguage(
   { db, caller }: CallerContext,

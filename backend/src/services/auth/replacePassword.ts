@@ -4,6 +4,7 @@ import type { Db } from '../../db/connect';
 import { transaction } from '../../db/transaction';
 import { alertOwner } from '../notices/notify';
 import { forgive } from '../throttle';
+import { lockAccount } from './accounts';
 import { signOutOthers } from './devices';
 import { WRONG_PASSWORDS } from './limits';
 import { assertOwnPassword, assertUncommon, hashPassword } from './passwords';
@@ -58,6 +59,7 @@ export async function changePassword(
   await assertOwnPassword(context, currentPassword, 'currentPassword');
   const passwordHash = await hashPassword(password);
   await transaction(context.db, async trx => {
+    await lockAccount(trx, context.caller);
     await storePassword(context, trx, context.caller.id, passwordHash);
     await signOutOthers({ db: trx, caller: context.caller });
   });

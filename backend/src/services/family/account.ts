@@ -1,6 +1,5 @@
 import {
   type familyApi,
-  found,
   isAdult,
   type Parsed,
   Problem,
@@ -8,27 +7,12 @@ import {
   wordNotice,
 } from '@hoopbell/domain';
 import type { CallerContext } from '../../context';
-import type { Db } from '../../db/connect';
-import { lock } from '../../db/locks';
 import { onViolation, transaction } from '../../db/transaction';
-import { readAccount } from '../auth/accounts';
+import { lockAccount, readAccount } from '../auth/accounts';
 import { confirmedDestinationsOf } from '../auth/channels';
 import { assertOwnPassword } from '../auth/passwords';
 import { sendWorded } from '../notices/deliver';
 import { alertOwner } from '../notices/notify';
-
-/** Locks an account, so that nothing personal is written to it after its deletion. */
-export async function lockAccount(trx: Db, parentId: string) {
-  await lock(trx, { parents: parentId });
-  found(
-    await trx
-      .selectFrom('parents')
-      .select('id')
-      .where('id', '=', parentId)
-      .where('deletedAt', 'is', null)
-      .executeTakeFirst(),
-  );
-}
 
 export async function editAccount(
   context: CallerContext,
@@ -56,7 +40,7 @@ export async function editAccount(
     data: { at: clock.now().toISOString() },
   } as const;
   const account = await transaction(db, async trx => {
-    await lockAccount(trx, caller.id);
+    await lockAccount(trx, caller);
     await trx
       .updateTable('parents')
       .set({ name, birthDate, ...contacts })

@@ -14,7 +14,7 @@ import {
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { transaction } from '../../db/transaction';
-import { lockAccount } from './account';
+import { lockAccount } from '../auth/accounts';
 
 const COLUMNS = [
   'id',
@@ -62,7 +62,7 @@ export async function addChild(
   const now = clock.now();
   assertBorn(child, now);
   return transaction(db, async trx => {
-    await lockAccount(trx, caller.id);
+    await lockAccount(trx, caller);
     const siblings = await childrenOf(trx, caller.id).execute();
     if (siblings.length >= MAX_CHILDREN)
       throw new Problem('too_many_children', {

@@ -12,13 +12,13 @@ import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
 import { releaseLostPlaces } from '../attendance/places';
+import { lockAccount } from '../auth/accounts';
 import { assertOwnPassword } from '../auth/passwords';
 import { enrollmentEntries } from '../enrollment/history';
 import { assertSettled, releaseSeat } from '../enrollment/release';
 import { withdrawMakeupsOf } from '../makeups/release';
 import { eraseMemberFromNews } from '../news/membership';
 import { cancelAutopayFor, voidInvoices } from '../tuition/closing';
-import { lockAccount } from './account';
 import { childrenOf } from './children';
 
 /** Stands for an erased name on past rosters and payment records, in either language. */
@@ -85,6 +85,9 @@ async function erasePersonalData(context: Context, trx: Db, parentId: string) {
     .set({ reason: null })
     .where('parentId', '=', parentId)
     .execute();
+  await sql`update payments set new_plan = new_plan - 'cardLabel' where parent_id = ${parentId}`.execute(
+    trx,
+  );
   for (const table of ['notices', 'codes', 'consents', 'devices'] as const)
     await trx.deleteFrom(table).where('parentId', '=', parentId).execute();
   await trx
@@ -123,7 +126,7 @@ export async function deleteAccount(
   );
 
   await transaction(db, async trx => {
-    await lockAccount(trx, caller.id);
+    await lockAccount(trx, caller);
     const children = await childrenOf(trx, caller.id).execute();
     await lock(trx, { children: children.map(({ id }) => id) });
     for (const entry of await lockedEntries(trx, ofFamily(trx))) {
