@@ -170,6 +170,26 @@ test('a session is done exactly while everyone is marked, and unmarked ones are 
   ).toMatchObject([{ date: '2027-01-07' }]);
 });
 
+test('a session at which everyone was excused beforehand is done when its day comes', async () => {
+  const { coach, offer, children } = await academy.addRoster(['A', 'B']);
+  const days = ['2027-01-28', '2027-02-04', '2027-02-11'];
+  const sessions = () =>
+    Promise.all(days.map(day => academy.sessionOf(offer, day)));
+  const excused = children.map(child => mark(child, 'excused'));
+  const [all, some, later] = await sessions();
+  await save(coach, all, excused);
+  await save(coach, some, excused.slice(1));
+  await save(coach, later, excused);
+
+  await academy.setClock('2027-02-04T00:00:00+09:00');
+  await academy.runJobs();
+  expect((await sessions()).map(session => session.status)).toEqual([
+    'done',
+    'scheduled',
+    'scheduled',
+  ]);
+});
+
 test("the last session's method and riders are offered again", async () => {
   const {
     coach,

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { finishExcusedSessions } from '../services/attendance/places';
 import { scheduleSessions } from '../services/attendance/schedule';
 import { forgetExpired } from '../services/auth/devices';
 import { enrollmentDue } from '../services/enrollment/due';
@@ -21,6 +22,7 @@ const steps: SweepStep[] = [
   ...tuitionDue,
   ...enrollmentDue,
   ...makeupsDue,
+  finishExcusedSessions,
   forgetExpired,
   forgetDeadJobs,
 ];

@@ -8,8 +8,10 @@ import {
   startOf,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
+import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
+import { transaction } from '../../db/transaction';
 import { loadRoster } from './roster';
 
 // What joining and leaving a class do to rosters. None of it changes a past one.
@@ -85,16 +87,36 @@ export async function releaseLostPlaces(trx: Db, childId: string, now: Date) {
   );
 }
 
-/** Keeps today's session "done" exactly when everyone is marked, after its roster has changed. */
-export async function refreshProgress(trx: Db, classId: string, now: Date) {
-  const session = await sessionToday(trx, classId, now);
-  if (!session) return;
-  await lock(trx, { sessions: session.id });
-  const { items } = await loadRoster(trx, session.id);
+async function storeProgress(trx: Db, sessionId: string, now: Date) {
+  await lock(trx, { sessions: sessionId });
+  const { session, items } = await loadRoster(trx, sessionId);
   await trx
     .updateTable('sessions')
     .set({ status: progressOf(items, session.date, seoulDay(now)) })
-    .where('id', '=', session.id)
+    .where('id', '=', sessionId)
     .where('status', '<>', 'cancelled')
     .execute();
+}
+
+/** Keeps today's session "done" exactly when everyone is marked, after its roster has changed. */
+export async function refreshProgress(trx: Db, classId: string, now: Date) {
+  const session = await sessionToday(trx, classId, now);
+  if (session) await storeProgress(trx, session.id, now);
+}
+
+/** Longer than any downtime, so that the sweep need not reread years of unmarked sessions. */
+const CATCH_UP_DAYS = 30;
+
+/** Where everyone was excused beforehand, no save on the day will make the session done. */
+export async function finishExcusedSessions({ db, clock }: Context) {
+  const now = clock.now();
+  const today = seoulDay(now);
+  const { rows } = await sql<{ id: string }>`
+    select id from sessions s
+    where status = 'scheduled' and date between ${shiftDay(today, -CATCH_UP_DAYS)} and ${today} and (
+      select bool_and(a.status is not null) from places p
+      left join attendance a using (session_id, child_id)
+      where p.session_id = s.id)`.execute(db);
+  for (const { id } of rows)
+    await transaction(db, trx => storeProgress(trx, id, now));
 }
