@@ -30,6 +30,8 @@ export function addBranch(
   const opened = firstDayOf(shiftMonth(monthOf(today), -2));
   const createdAt = after(seoulInstant(opened, '10:00'), -3 * DAY);
   const schoolYear = schoolYearOf(monthOf(today));
+  // Everyone was at school when the branch opened, even if 1 March has passed since.
+  const lowestGrade = 1 + schoolYear - schoolYearOf(monthOf(opened));
   const branchId = randomUUID();
   const slots = timetable(place, branchId, today, opened);
   const classAt = (slot: number, daysAhead: number) =>
@@ -156,7 +158,10 @@ export function addBranch(
         offer.gender === 'mixed'
           ? nth(['M', 'F'] as const, count)
           : offer.gender;
-      const grade = Math.min(offer.gradeMax, offer.gradeMin + (count % 3));
+      const grade = Math.min(
+        offer.gradeMax,
+        Math.max(lowestGrade, offer.gradeMin + (count % 3)),
+      );
       const school = nth(place.schools, count);
       const childId = addChild({
         parentId: nth(families, family),
