@@ -15,7 +15,7 @@ import { type Settings, StartupError } from './settings';
 /** How long requests under way may take to finish at shutdown. */
 const DRAIN_MS = 10_000;
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: Settings;
   ports: Ports;
   /** May refuse the database before anything in it is changed. */

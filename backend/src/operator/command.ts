@@ -9,7 +9,7 @@ export interface OperatorContext extends Context {
   command: string;
 }
 
-export interface Command {
+interface Command {
   summary: string;
   /** Each option as it is typed, with its meaning. */
   usage: [string, string][];

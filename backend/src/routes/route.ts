@@ -17,7 +17,7 @@ type ContextFor<E extends Endpoint> = E['access'] extends 'public'
   : CallerContext;
 
 /** Writes a service's result as the answer. */
-export type Answer<T> = (response: Response, result: T) => void;
+type Answer<T> = (response: Response, result: T) => void;
 
 const ok: Answer<unknown> = (response, result) =>
   result === undefined ? response.status(204).end() : response.json(result);

@@ -22,7 +22,7 @@ export const endOf = (slot: Slot) =>
 export const scheduleHorizon = (today: string) =>
   lastDayOf(shiftMonth(monthOf(today), 2));
 
-export const MAKEUP_WINDOW_DAYS = 30;
+const MAKEUP_WINDOW_DAYS = 30;
 
 /** The last day on which a makeup can be requested for an absence. */
 export const makeupDeadline = (missedOn: string) =>

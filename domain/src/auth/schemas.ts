@@ -57,7 +57,7 @@ export const parentSchema = z.object({
 });
 export type Parent = z.infer<typeof parentSchema>;
 
-export const tokensSchema = z.object({
+const tokensSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
 });

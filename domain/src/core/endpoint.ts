@@ -22,7 +22,7 @@ export interface Endpoint<
   idempotent?: boolean;
 }
 
-export type Access = 'public' | 'user' | 'admin';
+type Access = 'public' | 'user' | 'admin';
 
 export const endpoint = <
   I extends z.ZodType,

@@ -74,5 +74,3 @@ export function enrollmentBar(
     mismatch(child, offer, month) ?? (offer.seatsLeft > 0 ? null : 'class_full')
   );
 }
-
-export type EnrollmentBar = NonNullable<ReturnType<typeof enrollmentBar>>;

@@ -2,7 +2,7 @@ import { ageOn } from '../core/dates';
 import { typedDay } from '../core/fields';
 import type { ProblemCode } from '../problems';
 
-export const ADULT_AGE = 20;
+const ADULT_AGE = 20;
 export const LAST_GRADE = 12;
 
 /** Recorded with each consent. Change it whenever the terms or the privacy notice change. */

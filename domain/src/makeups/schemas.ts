@@ -6,7 +6,7 @@ import { classSchema } from '../enrollment/schemas';
 /** The most characters in a parent's note or the reason for a decline. */
 export const MAKEUP_TEXT_LIMIT = 300;
 
-export const makeupSessionSchema = sessionSchema.pick({
+const makeupSessionSchema = sessionSchema.pick({
   title: true,
   date: true,
   startTime: true,

@@ -29,7 +29,7 @@ export const codeHash = (context: Context, requestId: string, code: string) =>
  * Voids the last code and queues a new one. The job draws the digits, so they are
  * never stored, even in the queue. With no recipient, the job finds nothing to send.
  */
-export async function queueCode(
+async function queueCode(
   context: Context,
   trx: Db,
   purpose: CodePurpose,

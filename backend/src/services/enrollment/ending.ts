@@ -67,7 +67,7 @@ async function claimEnd(
 }
 
 /** Makes `endMonth` the last month of classes and invoices. The caller has checked access. */
-export async function endEnrollmentAt(
+async function endEnrollmentAt(
   context: CallerContext,
   enrollmentId: string,
   endMonth: string,
@@ -100,7 +100,7 @@ const carryOn = (context: CallerContext, enrollmentId: string) =>
   });
 
 /** Frees the seat at once. The caller has checked access. */
-export async function cancelEnrollmentNow(
+async function cancelEnrollmentNow(
   context: CallerContext,
   enrollmentId: string,
 ) {
