@@ -61,6 +61,7 @@ export function Button({
         { flex, backgroundColor: colors[fills[kind]] },
         cx(styles, 'button', {
           small,
+          shared: flex,
           disabled,
           raised: raised && !pressed,
           sunk: raised && pressed,
@@ -98,6 +99,8 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     gap: 6,
   },
+  // The row gives the width, so padding would only break a word of large text.
+  shared: { paddingHorizontal: 4 },
   raised: hardShadow,
   sunk: {
     transform: [{ translateX: size.shadow }, { translateY: size.shadow }],

@@ -33,7 +33,13 @@ export function Counter({
       <Text variant="header" center color={color}>
         {count}
       </Text>
-      <Text variant="caption" center color={color} maxFontSizeMultiplier={1.1}>
+      <Text
+        variant="caption"
+        center
+        color={color}
+        maxFontSizeMultiplier={1.1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </>
@@ -51,4 +57,5 @@ export function Counter({
 
 const styles = StyleSheet.create({
   counter: { flex: 1, borderWidth: size.border, paddingVertical: 5 },
+  label: { letterSpacing: -0.2 },
 });

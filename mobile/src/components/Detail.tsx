@@ -20,10 +20,18 @@ export function Detail({
       gap={space.gutter}
       align={total ? 'center' : 'flex-start'}
     >
-      <Text bold={total} color={total ? 'ink' : 'muted'} style={styles.label}>
+      <Text
+        bold={total}
+        color={total ? 'ink' : 'muted'}
+        style={!total && styles.label}
+      >
         {label}
       </Text>
-      <Text bold variant={total ? 'figure' : 'body'} style={styles.value}>
+      <Text
+        bold
+        variant={total ? 'figure' : 'body'}
+        style={total ? styles.total : styles.value}
+      >
         {value}
       </Text>
     </Row>
@@ -33,4 +41,5 @@ export function Detail({
 const styles = StyleSheet.create({
   label: { flexShrink: 0, maxWidth: '50%' },
   value: { textAlign: 'right' },
+  total: { flexShrink: 0 },
 });

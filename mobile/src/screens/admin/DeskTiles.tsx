@@ -24,7 +24,7 @@ export function DeskTiles(counts: { makeups: number; unpaid: number }) {
           style={styles.tile}
           onPress={() => navigation.navigate(screen)}
         >
-          <Row gap={10}>
+          <Row>
             <IconBox icon={icon} fill={fill} />
             <Stack grow gap={0}>
               <Text variant="header">{counts[name]}</Text>
@@ -38,5 +38,5 @@ export function DeskTiles(counts: { makeups: number; unpaid: number }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingHorizontal: 10, paddingVertical: 7 },
+  tile: { paddingHorizontal: space.chip, paddingVertical: 7 },
 });

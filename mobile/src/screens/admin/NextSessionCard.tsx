@@ -55,6 +55,7 @@ export function NextSessionCard({
           }
         />
         <Button
+          small
           kind="secondary"
           icon={Bus}
           label={t('riders', { count: session.riders })}

@@ -57,16 +57,22 @@ export function SessionCard({
           </Text>
         </Stack>
         <Divider />
-        <Stack grow gap={0}>
-          <Text variant="title">{session.title}</Text>
-          <Text variant="secondary">
-            {session.cancelReason ?? progress + riders}
-          </Text>
-        </Stack>
-        <Badge fill={fills[state]} label={t(state)} />
+        <Row grow wrap>
+          <Stack gap={0} style={styles.what}>
+            <Text variant="title">{session.title}</Text>
+            <Text variant="secondary">
+              {session.cancelReason ?? progress + riders}
+            </Text>
+          </Stack>
+          <Badge fill={fills[state]} label={t(state)} />
+        </Row>
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ when: { minWidth: 46 } });
+const styles = StyleSheet.create({
+  when: { minWidth: 46 },
+  // With less room than this, the badge drops below.
+  what: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+});
