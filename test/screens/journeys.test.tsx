@@ -4,7 +4,7 @@ import {
   makeupsApi,
   tuitionApi,
 } from '@hoopbell/domain';
-import { fireEvent } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { sees, stage, standIn, tap } from './app';
 
 test('a parent enrolls, is declined, and pays with another card', async () => {
@@ -74,4 +74,24 @@ test('an absence on the calendar leads to a pending makeup', async () => {
   expect(items).toMatchObject([
     { target: { title: 'Bears', date: '2027-01-23' } },
   ]);
+});
+
+test('a save blocked offline says so only until the network is back', async () => {
+  const { launch, coach } = await stage();
+  let setConnected;
+  await launch(coach, {
+    watchNetwork(listener) {
+      setConnected = listener;
+      return () => {};
+    },
+  });
+  await tap('Take attendance');
+  await tap('Minjun: Present', 'radio');
+  await act(async () => setConnected(false));
+  await tap('Save 1 change');
+  await sees(/Reconnect and try again/);
+  await act(async () => setConnected(true));
+  await sees(/The connection is back/);
+  await tap('Retry');
+  await sees('All saved');
 });

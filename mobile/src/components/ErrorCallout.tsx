@@ -2,6 +2,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ApiError } from '../api/ApiError';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useCountdown } from '../hooks/useCountdown';
+import { useFailureText } from '../hooks/useFailureText';
 import { useText } from '../i18n';
 import { commonText } from '../i18n/common';
 import { Callout } from './Callout';
@@ -14,9 +15,10 @@ export function ErrorCallout({
 }) {
   const t = useText(commonText);
   const time = useCountdown(error?.retryAt);
-  useAnnouncement(error?.message);
-  if (!error) return null;
-  if (!error.retryAt) return <Callout tone="danger" text={error.message} />;
+  const text = useFailureText(error);
+  useAnnouncement(text);
+  if (!text) return null;
+  if (!error?.retryAt) return <Callout tone="danger" text={text} />;
   return time ? (
     <Callout tone="warning" icon={Timer} text={t('waitFor', { time })} />
   ) : null;

@@ -29,6 +29,10 @@ export const commonText = strings('common', {
     '공유하지 못했습니다. 다시 시도해 주세요.',
   ],
   offline: ['You are offline', '오프라인 상태입니다'],
+  backOnline: [
+    'The connection is back. Try again.',
+    '다시 연결되었습니다. 다시 시도해 주세요.',
+  ],
   offlineSince: [
     'You are offline · saved {{time}}',
     '오프라인 · {{time}} 기준',

@@ -8,6 +8,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { Button, Callout, Footer, Row } from '../../components';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFailureText } from '../../hooks/useFailureText';
 import { useText } from '../../i18n';
 import { adminText } from '../../i18n/admin';
 import { commonText } from '../../i18n/common';
@@ -31,8 +32,9 @@ export function SaveBar({ roster }: { roster: Roster }) {
   const failed =
     !save.pending && count > 0 && Boolean(save.error ?? draft.sent);
   const saved = count === 0 && save.succeeded;
+  const cause = useFailureText(save.error);
   const failure = failed
-    ? [t('draftKept'), save.error?.message].filter(Boolean).join(' ')
+    ? [t('draftKept'), cause].filter(Boolean).join(' ')
     : undefined;
   useAnnouncement(saved ? t('allSaved') : failure);
 
