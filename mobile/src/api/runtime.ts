@@ -60,7 +60,24 @@ export function createRuntime(ports: Ports) {
   const stops: (() => void)[] = [];
 
   /** Marks every read as outdated. Only the screen in view fetches at once. */
-  const reread = () => queries.invalidateQueries();
+  function reread() {
+    // Invalidating restarts only a read that a screen is showing. Any other that
+    // is under way may have been answered before the change, yet would count as fresh.
+    for (const query of queries
+      .getQueryCache()
+      .findAll({ fetchStatus: 'fetching' })) {
+      if (query.isActive() && query.state.data !== undefined) continue;
+      query.promise?.then(
+        () =>
+          queries.refetchQueries(
+            { queryKey: query.queryKey, exact: true },
+            { cancelRefetch: false },
+          ),
+        () => undefined,
+      );
+    }
+    return queries.invalidateQueries();
+  }
 
   function followSignIn() {
     if (store.getState().session.parent) live.connect();

@@ -107,6 +107,8 @@ export function createSession(
     },
 
     async begin(answer: SignedIn, identifier: string) {
+      // An attempt that was given up may be answered after a later one.
+      if (current) return;
       current = { tokens: answer };
       await Promise.all([keep(answer), cache.open(answer.parent.id)]);
       store.dispatch(signedIn({ parent: answer.parent, identifier }));

@@ -7,6 +7,7 @@ import { useRef, useState } from 'react';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { useText } from '../i18n';
 import { familyText } from '../i18n/family';
+import { useOnward } from './useOnward';
 
 /**
  * Asks before a screen with unsaved input is left. The screen renders `sheet`.
@@ -15,6 +16,7 @@ import { familyText } from '../i18n/family';
 export function useLeaveGuard(unsaved: boolean, stepBack?: () => void) {
   const t = useText(familyText);
   const navigation = useNavigation();
+  const onward = useOnward();
   const [held, setHeld] = useState<NavigationAction>();
   const free = useRef(false);
 
@@ -28,7 +30,7 @@ export function useLeaveGuard(unsaved: boolean, stepBack?: () => void) {
   function leave(go = () => navigation.goBack()) {
     free.current = true;
     setHeld(undefined);
-    go();
+    onward(go);
   }
 
   return {

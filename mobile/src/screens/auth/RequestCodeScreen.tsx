@@ -1,6 +1,7 @@
 import { authApi } from '@hoopbell/domain';
 import { useWriteForm } from '../../api/useWriteForm';
 import { Button, ErrorCallout, Link, Loaded, Text } from '../../components';
+import { useOnward } from '../../hooks/useOnward';
 import { useText } from '../../i18n';
 import { authText } from '../../i18n/auth';
 import type { ScreenProps } from '../../navigation/routes';
@@ -27,13 +28,16 @@ export function RequestCodeScreen({
   route: { params },
 }: ScreenProps<'RequestCode'>) {
   const t = useText(authText);
+  const onward = useOnward();
   const { capabilities, canSend, promise } = useCodeChannels();
   const { title, endpoint, next } = purposes[params.purpose];
   const { form, control, submit, pending, error } = useWriteForm(
     endpoint,
     { identifier: params.identifier },
     (answer, { identifier }) =>
-      navigation.navigate(next, { identifier, resendAt: resendTime(answer) }),
+      onward(() =>
+        navigation.navigate(next, { identifier, resendAt: resendTime(answer) }),
+      ),
   );
   const enterCode = form.handleSubmit(({ identifier }) =>
     navigation.navigate(next, { identifier }),

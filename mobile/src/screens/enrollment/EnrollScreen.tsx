@@ -20,6 +20,7 @@ import {
 } from '../../components';
 import { useChosenChild } from '../../hooks/useChosenChild';
 import { useNow } from '../../hooks/useNow';
+import { useOnward } from '../../hooks/useOnward';
 import { useFormats, useText } from '../../i18n';
 import { enrollmentText } from '../../i18n/enrollment';
 import type { ScreenProps } from '../../navigation/routes';
@@ -30,6 +31,7 @@ import { useWhyNot } from './useWhyNot';
 export function EnrollScreen({ navigation, route }: ScreenProps<'Enroll'>) {
   const t = useText(enrollmentText);
   const f = useFormats();
+  const onward = useOnward();
   const heldUntil = seatHeldUntil(useNow());
   const { classId } = route.params;
   const { child } = useChosenChild();
@@ -38,7 +40,7 @@ export function EnrollScreen({ navigation, route }: ScreenProps<'Enroll'>) {
   const read = useRead(enrollmentApi.offer, { id: classId });
   const enroll = useWrite(enrollmentApi.enroll, {
     onSuccess: ({ invoice }) =>
-      navigation.replace('Pay', { invoiceId: invoice.id }),
+      onward(() => navigation.replace('Pay', { invoiceId: invoice.id })),
   });
   const barred = read.data && whyNot(read.data, startMonth);
   const start = read.data?.starts.find(each => each.month === startMonth);

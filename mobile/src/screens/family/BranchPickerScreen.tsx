@@ -4,6 +4,7 @@ import { useRead } from '../../api/useRead';
 import { useWrite } from '../../api/useWrite';
 import { Screen, Text, useToast } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import { useOnward } from '../../hooks/useOnward';
 import { useText } from '../../i18n';
 import { familyText } from '../../i18n/family';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,6 +17,7 @@ export function BranchPickerScreen({
 }: ScreenProps<'BranchPicker'>) {
   const t = useText(familyText);
   const toast = useToast();
+  const onward = useOnward();
   const dispatch = useAppDispatch();
   const { currentBranchId } = useAccount();
   const branches = useRead(familyApi.branches, {});
@@ -24,7 +26,7 @@ export function BranchPickerScreen({
     onSuccess(account) {
       dispatch(accountUpdated(account));
       toast(t('branchChanged', { name: chosen?.name ?? '' }));
-      if (navigation.isFocused()) navigation.goBack();
+      onward(navigation.goBack);
     },
     onError({ message }) {
       setChosen(undefined);

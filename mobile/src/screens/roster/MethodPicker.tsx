@@ -6,6 +6,7 @@ import { useRuntime } from '../../api/runtime';
 import { readKey } from '../../api/useRead';
 import { useWrite } from '../../api/useWrite';
 import { Button, ErrorCallout, Segmented } from '../../components';
+import { useOnward } from '../../hooks/useOnward';
 import { useText } from '../../i18n';
 import { adminText } from '../../i18n/admin';
 
@@ -19,6 +20,7 @@ export function MethodPicker({
   const { id, attendanceMethod, lastMethod, date } = session;
   const t = useText(adminText);
   const navigation = useNavigation();
+  const onward = useOnward();
   const { queries } = useRuntime();
   const method = attendanceMethod ?? lastMethod ?? 'manual';
   const showCode = () => navigation.navigate('CheckInCode', { sessionId: id });
@@ -30,7 +32,7 @@ export function MethodPicker({
         roster =>
           roster && { ...roster, session: { ...roster.session, ...saved } },
       );
-      if (saved.qrToken && date === today) showCode();
+      if (saved.qrToken && date === today) onward(showCode);
     },
   });
 

@@ -9,6 +9,7 @@ import {
   Screen,
   useToast,
 } from '../../components';
+import { useOnward } from '../../hooks/useOnward';
 import { useText } from '../../i18n';
 import { authText } from '../../i18n/auth';
 import { securityText } from '../../i18n/security';
@@ -20,13 +21,14 @@ export function ChangePasswordScreen({
 }: ScreenProps<'ChangePassword'>) {
   const t = useText(securityText);
   const auth = useText(authText);
+  const onward = useOnward();
   const toast = useToast();
   const { form, control, submit, pending, error } = useWriteForm(
     securityApi.changePassword,
     { currentPassword: '', password: '' },
     () => {
       toast(auth('passwordChanged'));
-      navigation.goBack();
+      onward(navigation.goBack);
     },
   );
   return (

@@ -11,6 +11,7 @@ import {
   useToast,
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import { useOnward } from '../../hooks/useOnward';
 import { useText } from '../../i18n';
 import { authText } from '../../i18n/auth';
 import { securityText } from '../../i18n/security';
@@ -26,6 +27,7 @@ export function ConfirmChannelScreen({
   const { channel, resendAt } = route.params;
   const t = useText(securityText);
   const auth = useText(authText);
+  const onward = useOnward();
   const toast = useToast();
   const { phone, email } = useAccount();
   const { store, call } = useRuntime();
@@ -35,7 +37,7 @@ export function ConfirmChannelScreen({
     parent => {
       store.dispatch(accountUpdated(parent));
       toast(t('nowConfirmed'));
-      navigation.goBack();
+      onward(navigation.goBack);
     },
   );
   return (

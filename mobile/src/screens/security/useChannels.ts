@@ -5,11 +5,13 @@ import { useRuntime } from '../../api/runtime';
 import { useRead } from '../../api/useRead';
 import { useAction } from '../../api/useWrite';
 import { useAccount } from '../../hooks/useAccount';
+import { useOnward } from '../../hooks/useOnward';
 import { resendTime } from '../auth/Resend';
 
 /** The account's number and e-mail, as far as this server can send to them, and the way to confirm one. */
 export function useChannels() {
   const navigation = useNavigation();
+  const onward = useOnward();
   const { call } = useRuntime();
   const { phone, phoneConfirmed, email, emailConfirmed } = useAccount();
   const server = useRead(serverApi.capabilities, {}).data;
@@ -37,7 +39,7 @@ export function useChannels() {
       if (error instanceof ApiError && error.retryAt) return error.retryAt;
       throw error;
     });
-    navigation.navigate('ConfirmChannel', { channel, resendAt });
+    onward(() => navigation.navigate('ConfirmChannel', { channel, resendAt }));
   });
 
   return { channels, confirm, canAddEmail: Boolean(server?.email) && !email };

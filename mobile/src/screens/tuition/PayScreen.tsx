@@ -10,6 +10,7 @@ import {
   Loaded,
   Screen,
 } from '../../components';
+import { useOnward } from '../../hooks/useOnward';
 import { useFormats, useText } from '../../i18n';
 import { tuitionText } from '../../i18n/tuition';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,6 +21,7 @@ import { useCheckout, useTakesCards } from './useCheckout';
 export function PayScreen({ navigation, route }: ScreenProps<'Pay'>) {
   const t = useText(tuitionText);
   const f = useFormats();
+  const onward = useOnward();
   const { invoiceId: id, listed } = route.params;
   const read = useRead(tuitionApi.bill, { id });
   const bill =
@@ -29,7 +31,12 @@ export function PayScreen({ navigation, route }: ScreenProps<'Pay'>) {
   // The button stays busy until the bill has been read again, whatever the answer was.
   const pay = useWrite(tuitionApi.pay, {
     onSuccess: ({ payment }) =>
-      navigation.replace('Receipt', { paymentId: payment.id, justPaid: true }),
+      onward(() =>
+        navigation.replace('Receipt', {
+          paymentId: payment.id,
+          justPaid: true,
+        }),
+      ),
     onError: () => read.refetch(),
   });
   const checkout = useCheckout(bill?.amount ?? 0, cardToken =>

@@ -17,6 +17,7 @@ import {
   Text,
   useToast,
 } from '../../components';
+import { useOnward } from '../../hooks/useOnward';
 import { useFormats, useLanguage, useText } from '../../i18n';
 import { autopayText } from '../../i18n/autopay';
 import { useTuitionWords } from '../../i18n/tuition';
@@ -76,6 +77,7 @@ export function StartAutopayScreen({
   const f = useFormats();
   const language = useLanguage();
   const toast = useToast();
+  const onward = useOnward();
   const takesCards = useTakesCards();
   const id = route.params.enrollmentId;
   const read = useRead(tuitionApi.autopayQuote, { id });
@@ -84,11 +86,13 @@ export function StartAutopayScreen({
   const start = useWrite(tuitionApi.startAutopay, {
     onSuccess({ subscription, paymentId }) {
       toast(t('started', { date: f.date(subscription.nextChargeDate) }));
-      // The Pay screen that may have led here has nothing left to offer.
-      const fromPay = navigation.getState().routes.at(-2)?.name === 'Pay';
-      navigation.pop(fromPay ? 2 : 1);
-      if (paymentId)
-        navigation.navigate('Receipt', { paymentId, justPaid: true });
+      onward(() => {
+        // The Pay screen that may have led here has nothing left to offer.
+        const fromPay = navigation.getState().routes.at(-2)?.name === 'Pay';
+        navigation.pop(fromPay ? 2 : 1);
+        if (paymentId)
+          navigation.navigate('Receipt', { paymentId, justPaid: true });
+      });
     },
     // Earlier months may have been paid before one was declined.
     onError: useRuntime().reread,
