@@ -1,19 +1,10 @@
-import type { Color } from '../theme';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
-export function Link({
-  label,
-  onPress,
-  color = 'blue',
-}: {
-  label: string;
-  onPress(): void;
-  color?: Color;
-}) {
+export function Link({ label, onPress }: { label: string; onPress(): void }) {
   return (
     <Touch onPress={() => onPress()}>
-      <Text bold center color={color}>
+      <Text bold center color="blue">
         {label}
       </Text>
     </Touch>

@@ -19,7 +19,7 @@ type Pair = readonly [
   korean: string,
 ];
 
-export interface Strings<K extends string> {
+interface Strings<K extends string> {
   namespace: string;
   pairs: Record<K, Pair>;
 }
@@ -45,7 +45,7 @@ export const LanguageContext = createContext<Language>(languageOf(undefined));
 export const useLanguage = () => useContext(LanguageContext);
 export const useFormats = () => formats[useLanguage()];
 
-export type Translate<K extends string> = (
+type Translate<K extends string> = (
   key: K,
   values?: Record<string, string | number>,
 ) => string;

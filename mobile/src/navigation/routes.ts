@@ -23,7 +23,7 @@ export type TabRoutes = {
   MyPage: undefined;
 };
 
-export type Routes = {
+type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 } & AdminRoutes &
   AttendanceRoutes &

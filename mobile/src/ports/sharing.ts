@@ -1,4 +1,4 @@
-export interface SharedFile {
+interface SharedFile {
   /** With its extension. */
   name: string;
   type: string;
