@@ -1,5 +1,6 @@
 import { HEARTBEAT_MS } from '@hoopbell/domain';
 import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { control, fill, sees, stage, tap } from './app';
 
 test('the composer counts near the limit, and keeps a text that is over it', async () => {
@@ -66,4 +67,22 @@ test('a socket that falls silent is replaced, and a message lost in it can be re
   await sees('Not sent');
   await tap('Retry');
   await control('button', /^Anyone there/);
+});
+
+test('a sheet that leads to another stays in one Modal, as iOS needs', async () => {
+  const { launch, connect, parent, coach, branch } = await stage();
+  const say = await connect(coach);
+  await say(
+    { type: 'message', branchId: branch.id, body: 'Bring water' },
+    'message',
+  );
+  await launch(parent);
+  await tap('News', 'tab');
+  await tap(/^Bring water/);
+  const modals = () =>
+    screen.UNSAFE_getAllByType(Modal).map(modal => modal.instance);
+  const [first] = modals();
+  await tap('Report this message');
+  await screen.findAllByRole('radio');
+  expect(modals().map(modal => modal === first)).toEqual([true]);
 });

@@ -1,5 +1,5 @@
 import { attendanceApi } from '@hoopbell/domain';
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { control, sees, stage, tap } from './app';
 
 test('with push permission refused, the badge in the app still works', async () => {
@@ -20,4 +20,26 @@ test('with push permission refused, the badge in the app still works', async () 
   await sees('Minjun: present');
   await tap('Back');
   expect(await control('button', 'Notices')).not.toHaveTextContent('1');
+});
+
+test('an open sheet does not cover the screen that an alert opens', async () => {
+  const { launch, parent } = await stage();
+  let deliver;
+  await launch(parent, {
+    push: {
+      onMessage(_, listener) {
+        deliver = listener;
+        return () => {};
+      },
+    },
+  });
+  await tap('My page', 'tab');
+  await tap('Sign out');
+  await control('button', 'Not now');
+  await act(async () =>
+    deliver({ noticeId: 1, link: { to: 'makeups' } }, true),
+  );
+  expect(
+    screen.queryByText('Not now', { includeHiddenElements: true }),
+  ).toBeNull();
 });

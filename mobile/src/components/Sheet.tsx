@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -7,6 +8,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../hooks/useEntrance';
@@ -23,14 +25,17 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** A panel that slides up over a scrim. It is open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
-  const t = useText(commonText);
-  const insets = useSafeAreaInsets();
-  const translateY = useEntrance().interpolate({
-    inputRange: [0, 1],
-    outputRange: [320, 0],
-  });
+const InLayer = createContext(false);
+
+/**
+ * The window that a sheet stands in. Sheets that follow one another must share
+ * one, because iOS presents no Modal while it is still dismissing another.
+ */
+export function SheetLayer({ title, onClose, children }: SheetProps) {
+  const focused = useIsFocused();
+  if (useContext(InLayer)) return children;
+  // A Modal would also cover a screen that a tapped alert has opened above its own.
+  if (!focused) return null;
   return (
     <Modal
       transparent
@@ -39,6 +44,22 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
+      <InLayer value>{children}</InLayer>
+    </Modal>
+  );
+}
+
+/** A panel that slides up over a scrim. It is open while it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const t = useText(commonText);
+  const insets = useSafeAreaInsets();
+  const { progress, arrived } = useEntrance();
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [320, 0],
+  });
+  return (
+    <SheetLayer title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top }]}
@@ -68,8 +89,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             {children}
           </ScrollView>
         </Animated.View>
+        {/* The second half of a double tap must not confirm or close what the first has opened. */}
+        {!arrived && (
+          <View style={StyleSheet.absoluteFill} collapsable={false} />
+        )}
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetLayer>
   );
 }
 

@@ -6,7 +6,7 @@ import { commonText } from '../i18n/common';
 import { outline } from '../theme';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 const units = {
   day: {
@@ -44,9 +44,9 @@ export function Stepper({ unit, value, onChange, last, bare }: Props) {
         label={t(previous)}
         onPress={() => onChange(shift(value, -1))}
       />
-      <Text variant="title" center aria-live="polite">
+      <LiveText variant="title" center>
         {f[format](value)}
-      </Text>
+      </LiveText>
       <IconButton
         bare
         icon={ChevronRight}

@@ -8,10 +8,11 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useEntrance } from '../hooks/useEntrance';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { colors, space } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -32,8 +33,9 @@ const ToastContext = createContext<
 export const useToast = () => useContext(ToastContext);
 
 function Toast({ text, kind }: Message) {
-  const bottom = useSafeAreaInsets().bottom + LIFT;
-  const opacity = useEntrance();
+  const keyboard = useKeyboardShown() ? Keyboard.metrics() : undefined;
+  const bottom = useSafeAreaInsets().bottom + LIFT + (keyboard?.height ?? 0);
+  const opacity = useEntrance().progress;
   useAnnouncement(text);
   return (
     <Animated.View role="status" style={[styles.toast, { bottom, opacity }]}>

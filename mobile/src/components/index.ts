@@ -25,6 +25,7 @@ export * from './IconButton';
 export * from './LanguageSwitch';
 export * from './layout';
 export * from './Link';
+export * from './LiveText';
 export * from './Loaded';
 export * from './Menu';
 export * from './MonthGrid';

@@ -1,10 +1,11 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   useCameraDevice,
   useCameraPermission,
 } from 'react-native-vision-camera';
 import { CodeScanner } from 'react-native-vision-camera-barcode-scanner';
+import { useAppState } from '../hooks/useAppState';
 import type { ScannerProps } from '../ports/scanner';
 
 const FORMATS: ['qr-code'] = ['qr-code'];
@@ -12,19 +13,11 @@ const FORMATS: ['qr-code'] = ['qr-code'];
 /** The list of cameras loads after the first render; one still empty by now stays empty. */
 const CAMERA_WAIT_MS = 3000;
 
-function watchAppState(onChange: () => void) {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
 export function CameraScanner({ onCode, onFault }: ScannerProps) {
   const { hasPermission, canRequestPermission, requestPermission } =
     useCameraPermission();
   const device = useCameraDevice('back');
-  const inFront = useSyncExternalStore(
-    watchAppState,
-    () => AppState.currentState === 'active',
-  );
+  const inFront = useAppState() === 'active';
 
   useEffect(() => {
     if (hasPermission) return;

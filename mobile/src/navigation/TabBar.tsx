@@ -7,10 +7,10 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CountBadge, type Glyph, Icon, Text, Touch } from '../components';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { useText } from '../i18n';
 import { commonText } from '../i18n/common';
 import { newsText } from '../i18n/news';
-import { useKeyboardShown } from '../screens/news/useKeyboardShown';
 import { colors, cx, size } from '../theme';
 import type { TabRoutes } from './routes';
 

@@ -13,9 +13,9 @@ import {
   Cell,
   FieldError,
   FormField,
+  LiveText,
   MonthGrid,
   Stepper,
-  Text,
 } from '../../components';
 import { useAdminBranchId } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useNow';
@@ -59,9 +59,9 @@ export function CloseDaysScreen() {
           : t('closeDays')
       }
     >
-      <Text bold={Boolean(first)} aria-live="polite">
+      <LiveText bold={Boolean(first)}>
         {first ? dayRange(first, last, f) : t('pickDays')}
-      </Text>
+      </LiveText>
       <Card flush>
         <Stepper
           bare

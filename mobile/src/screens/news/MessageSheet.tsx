@@ -8,7 +8,14 @@ import UserX from 'lucide-react-native/icons/user-x';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 import { useRuntime } from '../../api/runtime';
-import { ErrorCallout, Menu, MenuRow, Sheet, useToast } from '../../components';
+import {
+  ErrorCallout,
+  Menu,
+  MenuRow,
+  Sheet,
+  SheetLayer,
+  useToast,
+} from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
@@ -25,7 +32,16 @@ interface Props {
 }
 
 /** What the reader can do about one message. */
-export function MessageSheet({ message, pins, onClose }: Props) {
+export function MessageSheet(props: Props) {
+  const t = useText(newsText);
+  return (
+    <SheetLayer title={t('message')} onClose={props.onClose}>
+      <Steps {...props} />
+    </SheetLayer>
+  );
+}
+
+function Steps({ message, pins, onClose }: Props) {
   const t = useText(newsText);
   const common = useText(commonText);
   const toast = useToast();

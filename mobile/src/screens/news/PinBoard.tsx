@@ -17,11 +17,11 @@ import {
   Touch,
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useText } from '../../i18n';
 import { newsText } from '../../i18n/news';
 import { colors, size, space } from '../../theme';
 import { Quote } from './Quote';
-import { useKeyboardShown } from './useKeyboardShown';
 import { usePinning } from './usePinning';
 
 /** Below this height, three pins would leave the conversation too little room. */

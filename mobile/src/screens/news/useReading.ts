@@ -5,19 +5,14 @@ import {
   saidByOthers,
 } from '@hoopbell/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 import { useRuntime } from '../../api/runtime';
 import { useAccount } from '../../hooks/useAccount';
+import { useAppState } from '../../hooks/useAppState';
 import { readUpTo, selectTimeline } from '../../store/timelines';
 
 /** A burst of messages is marked as read with one request. */
 const SETTLE_MS = 400;
-
-function watchForeground(onChange: () => void) {
-  const listener = AppState.addEventListener('change', onChange);
-  return () => listener.remove();
-}
 
 /** Marks a room as read while its newest message is in view. Gives the message at which this visit's news began. */
 export function useReading(
@@ -29,10 +24,7 @@ export function useReading(
   const { id: readerId } = useAccount();
   const { branchId, unread, lastSeq } = room;
   const seq = messages[0]?.seq ?? 0;
-  const inFront = useSyncExternalStore(
-    watchForeground,
-    () => AppState.currentState !== 'background',
-  );
+  const inFront = useAppState() !== 'background';
   const looking = useIsFocused() && inFront;
 
   const [arrival, setArrival] = useState<{ seq: number; unread: number }>();

@@ -2,7 +2,14 @@ import type { Roster } from '@hoopbell/domain';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { Card, EmptyState, Loaded, Screen, Text } from '../../components';
+import {
+  Card,
+  EmptyState,
+  LiveText,
+  Loaded,
+  Screen,
+  Text,
+} from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { adminText } from '../../i18n/admin';
 import type { ScreenProps } from '../../navigation/routes';
@@ -46,10 +53,10 @@ function Code({ session, items }: Roster) {
       <Text color="muted" center>
         {t('codeHint', { date: f.date(session.date) })}
       </Text>
-      <Card tone="success" aria-live="polite">
-        <Text variant="figure" color="success" center>
+      <Card tone="success">
+        <LiveText variant="figure" color="success" center>
           {t('presentOf', { present, children: items.length })}
-        </Text>
+        </LiveText>
         {expected.length > 0 && (
           <Text variant="secondary" center>
             {t('stillExpected', { names: expected.join(', ') })}

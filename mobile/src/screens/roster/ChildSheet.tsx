@@ -34,7 +34,7 @@ export function ChildSheet({
         main
         icon={Phone}
         label={common('call', { name: parentName })}
-        onPress={() => dial(parentPhone)}
+        onPress={() => dial(parentPhone).then(onClose)}
       />
     </Sheet>
   );

@@ -70,7 +70,7 @@ export function RosterTable({ roster }: { roster: Roster }) {
   );
   if (items.length === 0)
     return (
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <EmptyState
           icon={Users}
           title={t('noChildren')}
@@ -80,7 +80,7 @@ export function RosterTable({ roster }: { roster: Roster }) {
       </ScrollView>
     );
   return (
-    <ScrollView stickyHeaderIndices={[1]}>
+    <ScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[1]}>
       <Stack gap={space.chip} style={styles.controls}>
         {cancelled ? (
           <Callout
