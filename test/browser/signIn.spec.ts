@@ -106,7 +106,7 @@ test('an offline start with an expired token shows cached data; a refused refres
   await phone.page.reload();
   await phone.tab('Attendance');
   await expect(phone.button('Thu 21 Jan: Present')).toBeVisible();
-  await expect(phone.text(/offline · saved 21 Jan, 15:4\d/)).toBeVisible();
+  await expect(phone.text(/offline · as of 21 Jan, 15:4\d/)).toBeVisible();
 
   await academy.advance(31 * DAY);
   await phone.page.unrouteAll();

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -20,10 +20,18 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
   /** The content brings its own scrolling and gutters. */
   bare?: boolean;
+  scroller?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function Screen({ read, footer, bare, children, ...header }: Props) {
+export function Screen({
+  read,
+  footer,
+  bare,
+  scroller,
+  children,
+  ...header
+}: Props) {
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom =
@@ -54,6 +62,7 @@ export function Screen({ read, footer, bare, children, ...header }: Props) {
         <View style={styles.fill}>{children}</View>
       ) : (
         <ScrollView
+          ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}

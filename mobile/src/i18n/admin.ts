@@ -61,7 +61,7 @@ export const adminText = strings('admin', {
   ],
   child: ['Child', '학생'],
   markFor: ['{{name}}: {{mark}}', '{{name}}: {{mark}}'],
-  idleRider: ['{{status}}, on shuttle', '{{status}} · 차량 명단에 있음'],
+  idleRider: ['{{status}}, on shuttle', '{{status}} · 차량 확인'],
   laterDay: [
     'Before the day of the class you can set riders and excused only.',
     '수업일 전에는 차량 탑승과 공결만 입력할 수 있습니다.',

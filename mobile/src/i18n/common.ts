@@ -19,7 +19,7 @@ export const commonText = strings('common', {
   previousMonth: ['Previous month', '이전 달'],
   nextMonth: ['Next month', '다음 달'],
   branch: ['{{name}} branch', '{{name}} 지점'],
-  call: ['Call {{name}}', '{{name}}에게 전화'],
+  call: ['Call {{name}}', '{{name}} 님께 전화'],
   cannotCall: [
     'This device cannot make calls. The number is {{phone}}.',
     '이 기기에서는 전화를 걸 수 없습니다. 번호는 {{phone}}입니다.',
@@ -34,11 +34,11 @@ export const commonText = strings('common', {
     '다시 연결되었습니다. 다시 시도해 주세요.',
   ],
   offlineSince: [
-    'You are offline · saved {{time}}',
+    'You are offline · as of {{time}}',
     '오프라인 · {{time}} 기준',
   ],
   notUpdated: [
-    'Could not update · saved {{time}}',
+    'Could not update · as of {{time}}',
     '새로 고치지 못했습니다 · {{time}} 기준',
   ],
   offlineUnsaved: [

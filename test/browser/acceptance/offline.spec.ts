@@ -3,7 +3,7 @@ import { expect, test } from '../../support/browser';
 import { onDisk } from '../../support/phone';
 import { mark, save } from '../../support/roster';
 
-const BANNER = /You are offline · saved 21 Jan, 15:\d\d/;
+const BANNER = /You are offline · as of 21 Jan, 15:\d\d/;
 
 /** A parent whose child was present today, with Falcons paid for, Wolves owed and Bears open. */
 async function addFamily(academy) {

@@ -9,7 +9,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 import { useRead } from '../../api/useRead';
 import {
   Card,
@@ -76,10 +77,17 @@ export function CalendarScreen({
     setView({ month: monthOf(params.date), day: params.date });
   }, [params, dispatch]);
 
+  // On a short phone, the chosen day's cards lie below the fold.
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (shownDay && shownDay === view?.day) scroller.current?.scrollToEnd();
+  }, [view, shownDay]);
+
   return (
     <Screen
       title={common('Attendance')}
       read={child ? calendar : children}
+      scroller={scroller}
       actions={
         child && (
           <IconButton

@@ -45,6 +45,10 @@ export const ChildRow = memo(
     const name = row.name || t('formerMember');
     const unsaved =
       row.status !== stored.status || row.shuttle !== stored.shuttle;
+    const flag =
+      row.status && isIdleRider(row)
+        ? t('idleRider', { status: attendance(row.status) })
+        : null;
     const tap = (value: Omit<Tap, 'childId'>) =>
       update(draft =>
         editDraft(draft, [stored], [{ childId: row.childId, ...value }]),
@@ -62,24 +66,35 @@ export const ChildRow = memo(
         )}
         <Touch onPress={() => onOpen(row)} style={styles.name}>
           <Text bold>{name}</Text>
-          <Text variant="secondary">
-            {row.makeup && (
-              <Text variant="secondary" bold color="blue">
-                {attendance('makeup')} ·{' '}
-              </Text>
-            )}
-            {row.unpaid && (
-              <Text variant="secondary" bold color="warning">
-                {t('unpaid')} ·{' '}
-              </Text>
-            )}
-            {[row.school, f.grade(row.grade)].filter(Boolean).join(' · ')}
-          </Text>
-          {row.status && isIdleRider(row) && (
-            <Text variant="secondary" bold color="warning">
-              {t('idleRider', { status: attendance(row.status) })}
+          {/* The flag lies over the details, so that no row moves from under a thumb. */}
+          <View>
+            <Text variant="secondary" style={flag !== null && styles.covered}>
+              {row.makeup && (
+                <Text variant="secondary" bold color="blue">
+                  {attendance('makeup')} ·{' '}
+                </Text>
+              )}
+              {row.unpaid && (
+                <Text variant="secondary" bold color="warning">
+                  {t('unpaid')} ·{' '}
+                </Text>
+              )}
+              {[row.school, f.grade(row.grade).replace(' ', '\u00a0')]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
-          )}
+            {flag !== null && (
+              <Text
+                variant="caption"
+                color="warning"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.flag}
+              >
+                {flag}
+              </Text>
+            )}
+          </View>
         </Touch>
         {MARKS.map(mark => {
           const chosen = row.status === mark;
@@ -133,6 +148,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.yellow,
   },
   name: { flex: 1, paddingRight: space.chip },
+  covered: { opacity: 0 },
+  flag: { position: 'absolute', top: 2, left: 0, right: -4 },
   mark: { ...outline, marginLeft: -size.border, alignItems: 'center' },
   disabled: { opacity: 0.25 },
   shuttle: { width: SHUTTLE_COLUMN },
