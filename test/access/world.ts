@@ -69,7 +69,11 @@ export function callAs(client, { method, path }, input) {
   });
   return method === 'GET'
     ? client.get(
-        `${url}?${new URLSearchParams(Object.entries(rest).map(([name, value]) => [name, asText(value)]))}`,
+        `${url}?${new URLSearchParams(
+          Object.entries(rest)
+            .filter(([, value]) => value !== undefined)
+            .map(([name, value]) => [name, asText(value)]),
+        )}`,
       )
     : client[method.toLowerCase()](url, rest);
 }

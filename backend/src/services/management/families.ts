@@ -17,7 +17,7 @@ import type { CallerContext } from '../../context';
 import { assertAdminOf } from '../access';
 import { enrollmentEntries } from '../enrollment/history';
 import { childrenOf } from '../family/children';
-import { owedBills } from '../tuition/bills';
+import { owed, owedBills } from '../tuition/bills';
 
 const ENROLLMENTS_LISTED = 100;
 const RECENT_MARKS = 5;
@@ -36,17 +36,18 @@ export async function listFamilies(
 ) {
   assertAdminOf(caller, id);
   // Hangul is matched letter by letter, which SQL cannot do, so a search reads the whole branch.
+  // `offset 0` keeps each join on its index; left free, the planner scans every branch's families.
   const { rows } = await sql<FamilySummary>`
     select p.id, p.name, p.phone, coalesce(sum(i.amount), 0) as owed,
       coalesce(array_agg(distinct ch.name) filter (where ch.deleted_at is null), '{}') as child_names
     from classes c
-    join enrollments e on e.class_id = c.id
-    join children ch on ch.id = e.child_id
-    join parents p on p.id = ch.parent_id and p.deleted_at is null
-    left join invoices i on i.enrollment_id = e.id and i.status in ('unpaid', 'failed')
+    cross join lateral (select * from enrollments where class_id = c.id offset 0) e
+    cross join lateral (select * from children where id = e.child_id offset 0) ch
+    cross join lateral (select * from parents where id = ch.parent_id and deleted_at is null offset 0) p
+    left join lateral (select * from invoices i where enrollment_id = e.id and ${owed} offset 0) i on true
     where c.branch_id = ${id}
       and ${cursor ? sql`(p.name, p.id) > (select name, id from parents where id = ${cursor})` : sql`true`}
-    group by p.id having ${groups[group]}
+    group by p.id, p.name, p.phone having ${groups[group]}
     order by p.name, p.id limit ${q ? null : PAGE_SIZE + 1}`.execute(db);
   return pageOf(q ? rows.filter(family => matchesFamily(q, family)) : rows);
 }
