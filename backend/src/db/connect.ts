@@ -61,6 +61,8 @@ export async function connect(
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: 10_000,
+    // The default assumes spinning disks, and has one branch's reports scan every branch's rows.
+    onConnect: client => client.query('set random_page_cost = 1.1'),
   });
   // The pool replaces a lost connection; unheard, its error would end the process.
   const lost = (err: Error) => log.warn({ err }, 'database connection lost');
