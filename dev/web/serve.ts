@@ -51,9 +51,17 @@ export async function webConfig(development: boolean): Promise<InlineConfig> {
 
 /** Serves the app's own screens to a browser, with live reload. */
 export async function serveWeb(serverUrl: string, port: number) {
-  const { createServer } = await import('vite');
+  const { createLogger, createServer } = await import('vite');
+  const logger = createLogger('error');
   const vite = await createServer({
     ...(await webConfig(true)),
+    customLogger: {
+      ...logger,
+      // Closing a tab resets its socket, which is no fault.
+      error(message, options) {
+        if (!message.includes('ws proxy')) logger.error(message, options);
+      },
+    },
     server: {
       host: '127.0.0.1',
       port,
