@@ -1,5 +1,6 @@
 import { HOUR } from '@hoopbell/domain';
 import { setTimeout } from 'node:timers/promises';
+import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { clientFor, socketFor } from '../support/http';
 import { numberedNames } from '../support/records';
@@ -163,4 +164,35 @@ test('with one server killed and the database connections cut, nothing acknowled
   ).map(({ id }) => id);
   expect(booked.sort()).toEqual(charged.sort());
   expect(booked).toEqual(expect.arrayContaining(paid.flat()));
+});
+
+test('jobs go on after the runner has lost its connection mid-query', async () => {
+  const { phone } = await academy.addParent(await academy.addBranch());
+  const blocker = new pg.Client(academy.databaseUrl).on('error', () => {});
+  await blocker.connect();
+  // Holds up the runner's first query, so that the cut lands on it.
+  await blocker.query('begin; lock table graphile_worker._private_tasks');
+  await academy.restart();
+  await expect
+    .poll(
+      () =>
+        academy.sql`select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+      { timeout: 10_000 },
+    )
+    .not.toHaveLength(0);
+  await academy.cutConnections();
+
+  await expect
+    .poll(
+      async () =>
+        (await academy.anyone.post('/auth/code', { identifier: phone })).status,
+      { timeout: 10_000 },
+    )
+    .toBe(200);
+  await expect
+    .poll(
+      () => academy.sql`select text from dev.outbox where "to" = ${phone}`,
+      { timeout: 15_000 },
+    )
+    .toHaveLength(1);
 });

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { sendCode } from '../services/auth/sendCode';
 import { pushNotices, sendNotice } from '../services/notices/deliver';
 import { enqueue, type Payloads } from './enqueue';
+import { keepRunning } from './keepRunning';
 import { workerLogger } from './logger';
 import { sweep } from './sweep';
 
@@ -31,22 +32,24 @@ export async function startWorker(
     sendNotice: payload => sendNotice(context, payload),
   };
 
-  const runner = await run({
-    pgPool: pool,
-    taskList: tasks as TaskList,
-    crontab: sweeps ? '* * * * * sweep ?max=1' : '#',
-    concurrency: CONCURRENCY,
-    noHandleSignals: true,
-    // Unbatched, a job's result is written with no retry, and a failure there ends the process.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    logger: workerLogger(context.log),
-  });
+  const start = () =>
+    run({
+      pgPool: pool,
+      taskList: tasks as TaskList,
+      crontab: sweeps ? '* * * * * sweep ?max=1' : '#',
+      concurrency: CONCURRENCY,
+      noHandleSignals: true,
+      // Unbatched, a job's result is written with no retry, and a failure there ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      logger: workerLogger(context.log),
+    });
   if (sweeps) await enqueue(context.db, 'sweep', {});
+  const running = keepRunning(start, stopping.signal, context.log);
 
   return {
     stop() {
       stopping.abort();
-      return runner.stop();
+      return running;
     },
   };
 }
