@@ -1,12 +1,14 @@
 import js from '@eslint/js';
 import reactNative from '@react-native/eslint-config/flat';
 import typescript from 'typescript-eslint';
+import { floors, screenOrder } from './lint/floors.mjs';
 
 const workspace = name => ({
   regex: `^(@hoopbell|(\\.\\./)*\\.\\.)/${name}(/|$)`,
   message: 'The app and the server import only the domain workspace.',
 });
-const tooling = [workspace('dev'), workspace('test')];
+const devOnly = [workspace('dev'), workspace('test')];
+const tooling = [...devOnly, workspace('web')];
 const iconBarrel = {
   name: 'lucide-react-native',
   allowTypeImports: true,
@@ -14,9 +16,14 @@ const iconBarrel = {
 };
 const nativeOnly = {
   regex:
-    '^(@bugsnag/|@notifee/|@react-native-community/netinfo|react-native-(keychain|share|config|localize|vision-camera|gesture-handler))|\\./native/',
+    '^(@bugsnag/|@notifee/|@react-native-documents/|@react-native-community/netinfo|react-native-(keychain|share|config|localize|vision-camera|gesture-handler))|\\./native/',
   message: 'Only src/native and the entry points import native adapters.',
 };
+const laptopOnly = {
+  regex: '\\./laptop(/|$)',
+  message: 'A browser hands the laptop layout in, so that no phone carries it.',
+};
+
 const forbid = (files, patterns, paths = []) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns, paths }] },
@@ -58,16 +65,46 @@ export default [
   forbid(['backend/src/**'], [...tooling, workspace('mobile')]),
   forbid(
     ['mobile/src/**'],
-    [...tooling, workspace('backend'), nativeOnly],
+    [...tooling, workspace('backend'), nativeOnly, laptopOnly],
     [iconBarrel],
+  ),
+  ...floors.flatMap(({ files, imports, syntax }) => [
+    forbid(files, [...tooling, workspace('mobile'), imports]),
+    {
+      files,
+      ignores: ['**/migrations/*'],
+      rules: { 'no-restricted-syntax': ['error', ...syntax] },
+    },
+  ]),
+  ...screenOrder.map(({ files, imports }) =>
+    forbid(
+      files,
+      [...tooling, workspace('backend'), nativeOnly, laptopOnly, imports],
+      [iconBarrel],
+    ),
   ),
   forbid(
     ['mobile/src/native/**', 'mobile/index.js'],
     [...tooling, workspace('backend')],
     [iconBarrel],
   ),
+  forbid(['web/**'], [...devOnly, workspace('backend')], [iconBarrel]),
+  {
+    files: ['mobile/src/**', 'web/src/**'],
+    rules: { 'react-native/no-color-literals': 'error' },
+  },
   {
     files: ['mobile/src/**'],
-    rules: { 'react-native/no-color-literals': 'error' },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=' ']",
+          message:
+            'A browser draws a space outside Text, but a phone refuses it.',
+        },
+      ],
+    },
   },
 ];

@@ -1,9 +1,13 @@
-import { Problem, SERVER_TIME_HEADER } from '@hoopbell/domain';
+import { authApi, Problem, SERVER_TIME_HEADER } from '@hoopbell/domain';
 import express, { type Router } from 'express';
 import helmet from 'helmet';
 import type { Context } from './context';
 import { answerErrors } from './middleware/errors';
+import { refuseOtherSites } from './middleware/otherSites';
+import { browserApp, type BuiltFiles } from './pages/browserApp';
+import { publicPages } from './pages/publicPages';
 import { routes } from './routes';
+import { tokenFromCookie } from './routes/signInCookie';
 import type { Settings } from './settings';
 
 /** Twice the largest honest body, a save of a full roster. */
@@ -12,6 +16,7 @@ const BODY_LIMIT = '64kb';
 export function createApp(
   context: Context,
   settings: Settings,
+  screens: BuiltFiles | undefined,
   extraRoutes?: Router,
 ) {
   const app = express();
@@ -24,8 +29,16 @@ export function createApp(
     response.setHeader(SERVER_TIME_HEADER, context.clock.now().toISOString());
     next();
   });
+  app.use(refuseOtherSites(context.publicUrl));
+  // A file may be sent under any content type, so the JSON parser must not see it.
+  for (const route of routes)
+    if (route.endpoint.upload) route.mount(app, context);
   app.use(express.json({ limit: BODY_LIMIT }));
-  for (const route of routes) route.mount(app, context);
+  app.post([authApi.refresh.path, authApi.signOut.path], tokenFromCookie);
+  for (const route of routes)
+    if (!route.endpoint.upload) route.mount(app, context);
+  app.use(publicPages(context, screens));
+  if (screens) app.use(browserApp(screens));
   if (extraRoutes) app.use(extraRoutes);
   app.use(() => {
     throw new Problem('not_found');

@@ -2,7 +2,7 @@ import { createSecretKey } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { Context, Ports } from './context';
 import type { Db } from './db/connect';
-import { callerLookup } from './services/auth/authenticate';
+import { boundedSenders } from './ports/bounded';
 import type { Settings } from './settings';
 
 export const createContext = (
@@ -12,8 +12,9 @@ export const createContext = (
   log: Logger,
 ): Context => ({
   ...ports,
+  ...boundedSenders(ports),
   db,
   log,
   secret: createSecretKey(settings.JWT_SECRET, 'utf8'),
-  callers: callerLookup(db, ports.clock),
+  publicUrl: settings.PUBLIC_URL,
 });

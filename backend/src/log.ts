@@ -1,4 +1,4 @@
-import { pino } from 'pino';
+import { type Logger, pino } from 'pino';
 
 /**
  * An error's message can quote a name, number or address (PostgreSQL and SMTP
@@ -19,3 +19,12 @@ function withoutMessage(error: unknown) {
 
 export const createLog = (level: string) =>
   pino({ level, serializers: { err: withoutMessage } });
+
+/** graphile-worker prints some of its faults on the console, whatever logger it is given. */
+export function logConsoleFaults(log: Logger) {
+  console.error = console.trace = (...printed: unknown[]) =>
+    log.warn(
+      { err: printed.find(each => each instanceof Error) },
+      'a library reported a fault',
+    );
+}

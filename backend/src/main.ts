@@ -1,4 +1,6 @@
+import { fileURLToPath } from 'node:url';
 import { assertNotSample } from './db/sampleMark';
+import { logConsoleFaults } from './log';
 import { runUntilStopped } from './process';
 import { providers } from './providers';
 import { startServer } from './server';
@@ -9,8 +11,10 @@ await runUntilStopped(async () => {
   const server = await startServer({
     settings,
     ports: providers(settings),
+    webBuild: fileURLToPath(new URL('../../web/dist', import.meta.url)),
     checkDatabase: assertNotSample,
   });
+  logConsoleFaults(server.context.log);
   // Node's own report prints the whole error, which can quote a family's data.
   process.on('uncaughtException', err => {
     server.context.log.fatal({ err }, 'crashed');

@@ -1,16 +1,20 @@
 import type { Router } from 'express';
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import type { Context, Ports } from './context';
 import { createContext } from './createContext';
 import { connect, type Db } from './db/connect';
 import { migrate } from './db/migrate';
+import { httpServerFor } from './httpServer';
 import { startWorker } from './jobs/worker';
 import { createLog } from './log';
+import { readBuild } from './pages/browserApp';
 import { startRealtime } from './realtime/sockets';
 import { type Settings, StartupError } from './settings';
+import { within } from './timeLimit';
+import { trackWork } from './underWay';
 
 /** How long requests under way may take to finish at shutdown. */
 const DRAIN_MS = 10_000;
@@ -18,6 +22,8 @@ const DRAIN_MS = 10_000;
 interface ServerOptions {
   settings: Settings;
   ports: Ports;
+  /** The folder of the screens built for browsers. */
+  webBuild?: string;
   /** May refuse the database before anything in it is changed. */
   checkDatabase?: (db: Db) => Promise<void>;
   /** Runs on the migrated database before the first request, and may add routes. */
@@ -41,6 +47,7 @@ async function listen(http: Server, { PORT, HOST }: Settings) {
 export async function startServer({
   settings,
   ports,
+  webBuild,
   checkDatabase,
   prepare,
   sweeps = true,
@@ -48,13 +55,26 @@ export async function startServer({
   const log = createLog(settings.LOG_LEVEL);
   const { db, pool } = await connect(settings, log);
   await checkDatabase?.(db);
-  await migrate(db, pool, log);
+  await migrate(settings.DATABASE_URL, log);
 
   const context = createContext(settings, ports, db, log);
-  const http = createServer(
-    createApp(context, settings, await prepare?.(context)),
+  const screens = webBuild
+    ? await readBuild(webBuild).catch((err: unknown) => {
+        log.warn({ err }, 'browser app not built');
+        return undefined;
+      })
+    : undefined;
+  const underWay = trackWork();
+  const http = httpServerFor(
+    createApp(context, settings, screens, await prepare?.(context)),
+    underWay,
   );
-  const realtime = await startRealtime(context, http, settings.DATABASE_URL);
+  const realtime = await startRealtime(
+    context,
+    http,
+    settings.DATABASE_URL,
+    underWay,
+  );
   const port = await listen(http, settings);
   const worker = await startWorker(context, pool, sweeps);
   log.info({ port }, 'listening');
@@ -64,9 +84,10 @@ export async function startServer({
     context,
     async stop() {
       const closed = once(http.close(), 'close');
-      const impatience = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
-      await Promise.all([realtime.stop(), worker.stop(), closed]);
-      clearTimeout(impatience);
+      const drained = within(DRAIN_MS, closed.then(underWay.idle)).catch(() =>
+        http.closeAllConnections(),
+      );
+      await Promise.all([realtime.stop(), worker.stop(), drained, closed]);
       await db.destroy();
     },
   };

@@ -33,6 +33,12 @@ const schema = z
     DATABASE_POOL_SIZE: whole(2, 500).default(10),
     PORT: whole(0, 65535).default(4000),
     HOST: z.string().optional(),
+    PUBLIC_URL: text(
+      'must be the address at which people reach this server, with no path, like https://hoopbell.example.com',
+      url => /^https?:\/\/[^/?#@\s]+\/?$/i.test(url) && URL.canParse(url),
+    )
+      .transform(url => new URL(url).origin)
+      .optional(),
     JWT_SECRET: text(
       'must be 32 or more random characters; `openssl rand -hex 32` makes one',
       secret => secret.length >= 32 && new Set(secret).size >= 10,

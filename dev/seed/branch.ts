@@ -3,7 +3,9 @@ import {
   branchSearchText,
   type Child,
   DAY,
+  type Duty,
   firstDayOf,
+  type GuardianKind,
   HOUR,
   monthOf,
   schoolYearOf,
@@ -13,12 +15,12 @@ import {
   TERMS_VERSION,
 } from '@hoopbell/domain';
 import { randomUUID } from 'node:crypto';
-import { LOGINS } from '../logins';
+import { LOGINS, VIEWER } from '../logins';
 import type { Place } from './places';
 import { nth, type Rows } from './rows';
 import { type SeedClass, timetable } from './timetable';
 
-/** A branch that opened two months ago: its classes, staff, families and news. */
+/** A branch whose rosters began two months ago: its classes, staff, families and news. */
 export function addBranch(
   rows: Rows,
   place: Place,
@@ -41,12 +43,15 @@ export function addBranch(
     name,
     phone,
     email,
-    role,
+    duty,
+    joins,
   }: {
     name: string;
     phone: string;
     email?: string;
-    role: 'parent' | 'admin';
+    duty: Duty | null;
+    /** Makes it a guardian in this family, in place of founding one. */
+    joins?: { familyId: string; access: GuardianKind };
   }) {
     const id = randomUUID();
     rows.add('parents', {
@@ -54,7 +59,6 @@ export function addBranch(
       name,
       phone,
       email,
-      role,
       passwordHash,
       createdAt,
       phoneConfirmed: true,
@@ -62,8 +66,24 @@ export function addBranch(
       birthDate: '1985-03-12',
       language: place.language,
       currentBranchId: branchId,
-      adminBranchId: role === 'admin' ? branchId : null,
+      adminBranchId: duty && branchId,
     });
+    if (duty) rows.add('staff', { branchId, parentId: id, duty });
+    else if (joins)
+      rows.add('guardians', {
+        ...joins,
+        parentId: id,
+        createdAt: after(createdAt, DAY),
+      });
+    else {
+      rows.add('families', { id, firstGuardianId: id, createdAt });
+      rows.add('guardians', {
+        familyId: id,
+        parentId: id,
+        access: 'full',
+        createdAt,
+      });
+    }
     for (const kind of ['terms', 'guardian'] as const)
       rows.add('consents', {
         parentId: id,
@@ -75,7 +95,7 @@ export function addBranch(
   }
 
   function addChild(
-    child: Pick<Child, 'parentId' | 'name' | 'gender' | 'grade'> &
+    child: Pick<Child, 'familyId' | 'name' | 'gender' | 'grade'> &
       Partial<Child>,
   ) {
     const id = randomUUID();
@@ -113,12 +133,21 @@ export function addBranch(
   });
 
   // The parent login has a son in class today and another day, and a daughter whose seat is not yet paid for.
-  const logins = LOGINS.filter(login => login.branch === place.name).map(
-    addAccount,
-  );
+  const logins = LOGINS.filter(
+    login => login.branch === place.name && login !== VIEWER,
+  ).map(addAccount);
   const [parentId, staffId] = [nth(logins, 0), nth(logins, 1)];
-  const named = (gender: Child['gender']) => ({
-    parentId,
+  if (VIEWER.branch === place.name) {
+    addAccount({
+      name: '김동욱',
+      phone: '010-0000-1005',
+      duty: null,
+      joins: { familyId: parentId, access: 'full' },
+    });
+    addAccount({ ...VIEWER, joins: { familyId: parentId, access: 'view' } });
+  }
+  const named = (gender: 'M' | 'F') => ({
+    familyId: parentId,
     gender,
     name: place.fullName(nth(place.surnames, 0), nth(place[gender], 0)),
   });
@@ -137,8 +166,8 @@ export function addBranch(
 
   const families: string[] = [];
   let count = 0;
-  for (const offer of slots.flat()) {
-    const { filled, ...stored } = offer;
+  for (const academyClass of slots.flat()) {
+    const { filled, ...stored } = academyClass;
     rows.add('classes', stored);
     for (let seat = 0; seat < filled; seat++) {
       count++;
@@ -147,7 +176,7 @@ export function addBranch(
         count % 5 === 0 ? Math.floor(families.length / 3) : families.length;
       const surname = nth(place.surnames, family + 1);
       families[family] ??= addAccount({
-        role: 'parent',
+        duty: null,
         name: place.fullName(
           nth(place.surnames, family * 3 + Math.floor(family / 16)),
           nth(place.adults, family),
@@ -155,23 +184,23 @@ export function addBranch(
         phone: `010-000${placeIndex + 1}-${String(family).padStart(4, '0')}`,
       });
       const gender =
-        offer.gender === 'mixed'
+        academyClass.gender === 'mixed'
           ? nth(['M', 'F'] as const, count)
-          : offer.gender;
+          : academyClass.gender;
       const grade = Math.min(
-        offer.gradeMax,
-        Math.max(lowestGrade, offer.gradeMin + (count % 3)),
+        academyClass.gradeMax,
+        Math.max(lowestGrade, academyClass.gradeMin + (count % 3)),
       );
       const school = nth(place.schools, count);
       const childId = addChild({
-        parentId: nth(families, family),
+        familyId: nth(families, family),
         gender,
         grade,
         name: place.fullName(surname, nth(place[gender], count)),
         school: grade > 6 ? school.replace(/초$/, '중') : school,
-        district: offer.district ?? place.district,
+        district: academyClass.district ?? place.district,
       });
-      enroll(childId, offer);
+      enroll(childId, academyClass);
     }
   }
 
@@ -190,3 +219,5 @@ export function addBranch(
   });
   return { branchId, staffId, son };
 }
+
+export type Cast = ReturnType<typeof addBranch>;

@@ -167,4 +167,7 @@ export const PLACES = [
   },
 ];
 
+/** The branch that uses every feature. The others show the screens without them. */
+export const FULL_BRANCH = '강남';
+
 export type Place = (typeof PLACES)[number];

@@ -1,5 +1,5 @@
 import type { Db } from '@hoopbell/backend/db/connect';
-import type { Tables } from '@hoopbell/backend/db/tables/index';
+import type { Tables } from '@hoopbell/backend/db/tables';
 import type { InsertObject } from 'kysely';
 
 /** Counts round a list, which makes the seed varied and yet the same every time. */
@@ -11,6 +11,9 @@ const ORDER = [
   'branches',
   'classes',
   'parents',
+  'families',
+  'guardians',
+  'staff',
   'consents',
   'children',
   'enrollments',

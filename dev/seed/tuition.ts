@@ -2,31 +2,35 @@ import type { Db } from '@hoopbell/backend/db/connect';
 import { firstDayOf, seoulMonth, shiftMonth } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import { cardLabel } from '../cards';
+import { addPrices } from './prices';
 
 const families = sql`enrollments e
   join children ch on ch.id = e.child_id
-  join parents p on p.id = ch.parent_id`;
+  join parents p on p.id = ch.family_id`;
 
 /** Of the seeded families, only those that can be signed in to have an e-mail. */
 const isLogin = sql`p.email is not null`;
 
 /**
  * Bills every month so far. All of it is paid but pending seats and a few of this month's
- * invoices, of which one at each branch has a transfer reported. Each login has one plan.
+ * invoices, of which one at each branch has a transfer reported. Each login has one subscription.
  */
 export async function addTuition(trx: Db, now: Date) {
   const month = seoulMonth(now);
-  const statements = [
-    sql`
-    insert into invoices (enrollment_id, month, amount, created_at)
+  await sql`
+      insert into invoices (enrollment_id, month, amount, created_at)
     select e.id, to_char(first, 'YYYY-MM'), c.monthly_fee, greatest(e.created_at, first at time zone 'Asia/Seoul')
     from enrollments e join classes c on c.id = e.class_id,
       generate_series((e.start_month || '-01')::timestamp, ${firstDayOf(month)}::timestamp, '1 month') first
-    where e.status <> 'cancelled' and to_char(first, 'YYYY-MM') <= coalesce(e.end_month, ${month})`,
+    where e.status <> 'cancelled' and to_char(first, 'YYYY-MM') <= coalesce(e.end_month, ${month})`.execute(
+    trx,
+  );
+  await addPrices(trx);
 
+  const statements = [
     sql`
-    insert into subscriptions (enrollment_id, provider_ref, card_label, status, next_charge_date, agreed_amount, created_at)
-    select distinct on (p.id) e.id, 'test_ok:' || e.id, ${cardLabel('test_ok')}, 'active',
+    insert into subscriptions (enrollment_id, parent_id, provider_ref, card_label, status, next_charge_date, agreed_amount, created_at)
+    select distinct on (p.id) e.id, p.id, 'test_ok:' || e.id, ${cardLabel('test_ok')}, 'active',
       ${firstDayOf(shiftMonth(month, 1))}::date, c.monthly_fee, e.created_at
     from ${families} join classes c on c.id = e.class_id
     where e.status = 'active' and e.end_month is null and ${isLogin}
@@ -61,7 +65,7 @@ export async function addTuition(trx: Db, now: Date) {
     update payments set provider_ref = 'local_' || charged.id from charged where attempt_id = payments.id`,
 
     sql`
-    update invoices set claim_open = true, claimed_at = ${now}::timestamptz - interval '2 hours'
+    update invoices set claim_open = true, staff_told_at = ${now}, claimed_at = ${now}::timestamptz - interval '2 hours'
     where id in (
       select distinct on (p.current_branch_id) i.id
       from ${families} join invoices i on i.enrollment_id = e.id

@@ -1,6 +1,6 @@
 import type { Db } from '@hoopbell/backend/db/connect';
 import type { PushSender } from '@hoopbell/backend/ports/push';
-import { LIVE_CHANNEL, topic } from '@hoopbell/backend/realtime/publish';
+import { LIVE_CHANNEL, topic } from '@hoopbell/backend/db/publish';
 import { sql } from 'kysely';
 import type { PushFrame } from '../app/localPush';
 import type { Outbox } from './outbox';

@@ -1,3 +1,4 @@
+import { roleOfAccount } from '@hoopbell/backend/services/auth/accounts';
 import type { Context } from '@hoopbell/backend/context';
 import { sweep } from '@hoopbell/backend/jobs/sweep';
 import { field, parseInput } from '@hoopbell/domain';
@@ -41,7 +42,13 @@ export function devRoutes(
         'phone as identifier',
         'email',
         'name',
-        'role',
+        roleOfAccount.as('role'),
+        eb
+          .selectFrom('staff')
+          .select('duty')
+          .whereRef('parentId', '=', 'id')
+          .whereRef('branchId', '=', 'adminBranchId')
+          .as('duty'),
         eb.fn.coalesce('adminBranchId', 'currentBranchId').as('branchId'),
       ])
       .where(

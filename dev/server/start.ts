@@ -11,6 +11,7 @@ import { claimDatabase } from './database';
 import { createOutbox } from './outbox';
 import { localPushSender } from './push';
 import { devRoutes } from './routes';
+import { sheetProgram } from './sheetProgram';
 import { startSmtpInbox } from './smtpInbox';
 
 const DEFAULTS = {
@@ -24,6 +25,8 @@ interface Options {
   seed?: boolean;
   /** False runs due work only on POST /dev/jobs. */
   sweeps?: boolean;
+  /** A built browser app to serve. */
+  webBuild?: string;
   /** Replaces or removes stand-ins. */
   adjust?: (ports: Ports) => Ports;
 }
@@ -31,7 +34,7 @@ interface Options {
 /** The real server, handed a stand-in for each outside service. */
 export async function startDevServer(
   env: Record<string, string | undefined>,
-  { seed = true, sweeps, adjust = ports => ports }: Options = {},
+  { seed = true, sweeps, webBuild, adjust = ports => ports }: Options = {},
 ) {
   const settings = readSettings({ ...DEFAULTS, ...env });
   // The stand-ins keep their records in the database, where they outlast a restart and serve two servers.
@@ -48,8 +51,10 @@ export async function startDevServer(
   const server = await startServer({
     settings,
     sweeps,
+    webBuild,
     ports: adjust({
       clock,
+      sheetProgram,
       billing,
       mail: smtpMailer(inbox.url, 'HoopBell <hello@hoopbell.example>'),
       sms: { send: (to, text) => outbox.record({ channel: 'sms', to, text }) },

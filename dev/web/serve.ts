@@ -1,60 +1,29 @@
 import { StartupError } from '@hoopbell/backend/settings';
+import { APP_PATH } from '@hoopbell/domain';
 import { fileURLToPath } from 'node:url';
-import type { InlineConfig } from 'vite';
+import type { Plugin } from 'vite';
+import { viteConfig } from '../../web/tools/config';
 
-/** Libraries ship their browser halves as `.web.*` files. */
-const extensions = [
-  '.web.tsx',
-  '.web.ts',
-  '.web.mjs',
-  '.web.js',
-  '.tsx',
-  '.ts',
-  '.mjs',
-  '.js',
-  '.json',
-];
-const moduleTypes = { '.js': 'jsx' } as const;
+export const DEV_WEB_ROOT = fileURLToPath(new URL('.', import.meta.url));
 
-/** The page and the API share one origin, so the server needs no CORS. */
-export const apiProxy = (target: string) => ({
-  '/api': {
-    target,
-    ws: true,
-    rewrite: (path: string) => path.replace(/^\/api/, ''),
+const workbenchAtRoot: Plugin = {
+  name: 'workbench',
+  configureServer({ middlewares }) {
+    middlewares.use((request, response, next) => {
+      if (request.url !== '/') return next();
+      response.writeHead(302, { location: `${APP_PATH}/workbench.html` }).end();
+    });
   },
-});
-
-export async function webConfig(development: boolean): Promise<InlineConfig> {
-  const { default: react } = await import('@vitejs/plugin-react');
-  const define = { __DEV__: String(development), global: 'globalThis' };
-  return {
-    configFile: false,
-    root: fileURLToPath(new URL('.', import.meta.url)),
-    logLevel: 'error',
-    plugins: [react()],
-    define,
-    resolve: {
-      extensions,
-      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
-    },
-    optimizeDeps: {
-      rolldownOptions: {
-        resolve: { extensions },
-        moduleTypes,
-        transform: { define },
-      },
-    },
-    build: { rolldownOptions: { moduleTypes } },
-  };
-}
+};
 
 /** Serves the app's own screens to a browser, with live reload. */
 export async function serveWeb(serverUrl: string, port: number) {
   const { createLogger, createServer } = await import('vite');
+  const { default: react } = await import('@vitejs/plugin-react');
   const logger = createLogger('error');
   const vite = await createServer({
-    ...(await webConfig(true)),
+    ...viteConfig(DEV_WEB_ROOT, true),
+    plugins: [react(), workbenchAtRoot],
     customLogger: {
       ...logger,
       // Closing a tab resets its socket, which is no fault.
@@ -66,8 +35,12 @@ export async function serveWeb(serverUrl: string, port: number) {
       host: '127.0.0.1',
       port,
       strictPort: true,
-      proxy: apiProxy(serverUrl),
-      open: process.stdout.isTTY,
+      // As in production, the page and the API share one origin.
+      proxy: {
+        [`^(?!${APP_PATH}/|/$)`]: { target: serverUrl, ws: true },
+        [`^${APP_PATH}/(fonts\\.css|[\\w-]+\\.woff2)$`]: serverUrl,
+      },
+      open: process.stdout.isTTY && `${APP_PATH}/workbench.html`,
     },
   });
   await vite.listen().catch((cause: unknown) => {
@@ -76,5 +49,8 @@ export async function serveWeb(serverUrl: string, port: number) {
       { cause },
     );
   });
-  return { url: vite.resolvedUrls?.local[0], stop: () => vite.close() };
+  return {
+    url: new URL('/', vite.resolvedUrls?.local[0]).href,
+    stop: () => vite.close(),
+  };
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Guarded } from './access';
 import { id } from './core/fields';
 import { type ChatMessage, messageBodyField } from './news/schemas';
 import type { ProblemBody } from './problems';
@@ -25,10 +26,27 @@ export const clientEvent = z.discriminatedUnion('type', [
     branchId: id.optional(),
     clientId: reference.optional(),
   }),
-  z.object({ type: z.literal(['pin', 'unpin']), id }),
+  z.object({
+    type: z.literal('pin'),
+    id,
+    /** The pin that the sender was told would give way, or null for none. Refused if another would. */
+    displaces: id.nullish(),
+  }),
+  z.object({ type: z.literal('unpin'), id }),
 ]);
 
 export type ClientEvent = z.input<typeof clientEvent>;
+
+const moderating: Guarded = { action: 'news.moderate', on: ['messages', 'id'] };
+
+export const FRAME_ACTIONS: Record<ClientEvent['type'], Guarded> = {
+  auth: { action: 'public' },
+  ping: { action: 'account.use' },
+  join: { action: 'news.use' },
+  message: { action: 'news.use' },
+  pin: moderating,
+  unpin: moderating,
+};
 
 const referring = z.object({ clientId: reference, id: reference }).partial();
 
@@ -48,7 +66,9 @@ export type ServerEvent =
   | { type: 'pong' }
   | ({ type: 'error'; ref?: string } & ProblemBody)
   | { type: 'roster'; sessionId: string }
+  | { type: 'shuttle' }
   | { type: 'notice' }
+  | { type: 'careNotes' }
   /** Everything from here on will be heard, so it is the moment to catch up. */
   | { type: 'joined'; branchId: string }
   /** The account's rooms, or its standing in them, may have changed. */

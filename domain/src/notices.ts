@@ -1,24 +1,42 @@
 import { attendanceNotices } from './attendance/notices';
 import { authNotices } from './auth/notices';
+import { careNotices } from './care/notices';
+import { classesNotices } from './classes/notices';
+import { classNoticesNotices } from './classNotices/notices';
 import { formats } from './core/formats';
 import type { Language } from './core/language';
 import type { NoticeKind } from './core/notice';
 import { enrollmentNotices } from './enrollment/notices';
-import { familyNotices } from './family/notices';
+import { deskNotices } from './families/deskNotices';
+import { familiesNotices } from './families/notices';
+import { guardiansNotices } from './guardians/notices';
 import { makeupsNotices } from './makeups/notices';
-import { managementNotices } from './management/notices';
 import { newsNotices } from './news/notices';
+import { recoveryNotices } from './recovery/notices';
+import { shuttleNotices } from './shuttle/notices';
+import { staffNotices } from './staff/notices';
+import { termDeskNotices } from './term/deskNotices';
+import { termNotices } from './term/notices';
 import { tuitionNotices } from './tuition/notices';
 
 const kinds = {
   ...attendanceNotices,
   ...authNotices,
-  ...managementNotices,
+  ...classesNotices,
+  ...classNoticesNotices,
   ...newsNotices,
   ...makeupsNotices,
+  ...shuttleNotices,
   ...tuitionNotices,
   ...enrollmentNotices,
-  ...familyNotices,
+  ...termNotices,
+  ...termDeskNotices,
+  ...familiesNotices,
+  ...deskNotices,
+  ...staffNotices,
+  ...recoveryNotices,
+  ...guardiansNotices,
+  ...careNotices,
 };
 
 type Kinds = typeof kinds;
@@ -35,5 +53,7 @@ export function wordNotice<K extends keyof Kinds>(
   language: Language,
 ) {
   const [title, body] = wordings[kind][language](data, formats[language]);
-  return { title, body, link: wordings[kind].link(data) };
+  // `notify` adds this to the data of any notice to a branch's staff.
+  const { workplaceId } = data as { workplaceId?: string };
+  return { title, body, link: wordings[kind].link(data), workplaceId };
 }

@@ -1,25 +1,49 @@
 import * as z from 'zod';
 import { attendanceProblems } from './attendance/problems';
 import { authProblems } from './auth/problems';
+import { barsProblems } from './bars/problems';
+import { branchesProblems } from './branches/problems';
+import { careProblems } from './care/problems';
+import { classesProblems } from './classes/problems';
 import type { Language } from './core/language';
 import { coreProblems } from './core/problems';
+import { depositsProblems } from './deposits/problems';
 import { enrollmentProblems } from './enrollment/problems';
-import { familyProblems } from './family/problems';
+import { deskProblems } from './families/deskProblems';
+import { familiesProblems } from './families/problems';
+import { guardiansProblems } from './guardians/problems';
+import { importsProblems } from './imports/problems';
+import { invitationsProblems } from './invitations/problems';
 import { makeupsProblems } from './makeups/problems';
-import { managementProblems } from './management/problems';
 import { newsProblems } from './news/problems';
+import { recoveryProblems } from './recovery/problems';
+import { shuttleProblems } from './shuttle/problems';
+import { staffProblems } from './staff/problems';
+import { termProblems } from './term/problems';
 import { tuitionProblems } from './tuition/problems';
 
 const problems = {
   ...coreProblems,
   ...attendanceProblems,
   ...authProblems,
+  ...branchesProblems,
   ...enrollmentProblems,
-  ...familyProblems,
+  ...termProblems,
+  ...familiesProblems,
+  ...deskProblems,
+  ...importsProblems,
+  ...guardiansProblems,
+  ...invitationsProblems,
+  ...careProblems,
   ...tuitionProblems,
-  ...managementProblems,
+  ...depositsProblems,
+  ...classesProblems,
   ...newsProblems,
+  ...barsProblems,
   ...makeupsProblems,
+  ...shuttleProblems,
+  ...staffProblems,
+  ...recoveryProblems,
 };
 
 export type ProblemCode = keyof typeof problems;
@@ -106,8 +130,14 @@ export function parseInput<S extends z.ZodType>(
   const result = schema.safeParse(input, issueCodes);
   if (result.success) return result.data;
   const fields: Record<string, ProblemCode> = {};
-  for (const { path, message } of result.error.issues) {
-    fields[path.join('.')] ??= isProblemCode(message) ? message : 'invalid';
+  for (const issue of result.error.issues) {
+    const { path, message } = issue;
+    if (issue.code === 'unrecognized_keys') {
+      for (const key of issue.keys)
+        fields[[...path, key].join('.')] = 'unknown_field';
+    } else {
+      fields[path.join('.')] ??= isProblemCode(message) ? message : 'invalid';
+    }
   }
   throw new Problem('invalid_input', { fields });
 }

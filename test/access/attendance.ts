@@ -1,22 +1,30 @@
-import { guarded } from './world';
+import { only } from './world';
 
-const ofBranch = guarded(({ branch }) => ({
+const ofBranch = only('coach', ({ branch }) => ({
   id: branch.id,
   date: '2027-01-21',
 }));
-const ofSession = guarded(({ session }) => ({ id: session.id }));
+const ofSession = only('coach', ({ session }) => ({ id: session.id }));
 
 export const attendanceAccess = {
   'GET /branches/:id/sessions': ofBranch,
   'GET /branches/:id/desk': ofBranch,
-  'GET /branches/:id/shuttle': ofBranch,
+  'GET /branches/:id/shuttle': only('attendant', ofBranch.input),
+  'GET /branches/:id/attendance': only('coach', ({ branch }) => ({
+    id: branch.id,
+    month: '2027-01',
+  })),
+  'GET /sessions/:id/save-outcome': only('coach', ({ session }) => ({
+    id: session.id,
+    key: 'first',
+  })),
   'GET /sessions/:id/roster': ofSession,
   'GET /sessions/:id/history': ofSession,
-  'PUT /sessions/:id/method': guarded(({ session }) => ({
+  'PUT /sessions/:id/method': only('coach', ({ session }) => ({
     id: session.id,
     method: 'qr',
   })),
-  'PATCH /sessions/:id/roster': guarded(({ session, child }) => ({
+  'PATCH /sessions/:id/roster': only('coach', ({ session, child }) => ({
     id: session.id,
     changes: [
       {
@@ -26,13 +34,13 @@ export const attendanceAccess = {
       },
     ],
   })),
-  'POST /check-ins': guarded(async ({ coach, session, child }) => ({
+  'POST /check-ins': only('view', async ({ coach, session, child }) => ({
     qrToken: (
       await coach.put(`/sessions/${session.id}/method`, { method: 'qr' })
     ).body.qrToken,
     childId: child.id,
   })),
-  'GET /children/:id/attendance': guarded(({ child }) => ({
+  'GET /children/:id/attendance': only('view', ({ child }) => ({
     id: child.id,
     month: '2027-01',
   })),

@@ -1,4 +1,4 @@
-import { familyApi, MINUTE } from '@hoopbell/domain';
+import { familiesApi, MINUTE, securityApi } from '@hoopbell/domain';
 import { QueryClient } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
 import { createDiskCache } from '../../mobile/src/api/diskCache';
@@ -14,19 +14,28 @@ const branch = await academy.addBranch();
 
 /** The app's own request core, against the real server. */
 async function startApp(disk) {
-  const app = { answered: [], breadcrumbs: [], dropping: undefined };
+  const app = {
+    answered: [],
+    breadcrumbs: [],
+    dropping: undefined,
+    offline: false,
+  };
   const ports = {
     ...serverAt(academy.url),
     ...disk,
     crashes: { failedCall: call => app.breadcrumbs.push(call) },
   };
+  ports.http.interceptors.request.use(request => {
+    if (app.offline) throw new Error('no network');
+    return request;
+  });
   ports.http.interceptors.response.use(response => {
     app.answered.push(response.config.url);
     if (response.config.url === app.dropping)
       throw new Error('connection reset');
     return response;
   });
-  const { store, restored } = createStore(ports.storage);
+  const { store, restored, persistor } = createStore(ports.storage);
   const session = createSession(
     ports,
     store,
@@ -37,13 +46,16 @@ async function startApp(disk) {
   await session.restore();
   return Object.assign(app, {
     session,
+    persistor,
+    offered: () => store.getState().session.identifier,
     account: () => store.getState().session.parent,
-    read: () => session.send(familyApi.children, {}),
+    read: () => session.send(familiesApi.children, {}),
   });
 }
 
 async function signedInApp(disk = memoryDisk()) {
-  const { phone, password } = await academy.addParent(branch);
+  const parent = await academy.addParent(branch);
+  const { phone, password } = parent;
   const app = await startApp(disk);
   await app.session.begin(
     (await academy.anyone.post('/auth/login', { identifier: phone, password }))
@@ -51,7 +63,7 @@ async function signedInApp(disk = memoryDisk()) {
     phone,
   );
   await academy.advance(16 * MINUTE);
-  return app;
+  return Object.assign(app, { elsewhere: await parent.signIn() });
 }
 
 test('ten 401s at once cause one refresh', async () => {
@@ -84,4 +96,41 @@ test('an unreadable cache does not sign out', async () => {
   });
   expect(app.account().id).toBe(id);
   expect(await app.read()).toEqual({ items: [] });
+});
+
+test.each([
+  ['the new number, if it heard of it', true, '010-0005-0003', '010-0005-0003'],
+  ['no number, if it did not', false, '010-0005-0004', ''],
+])(
+  'signed out after a change of number, a phone offers %s',
+  async (_, heard, phone, offered) => {
+    const app = await signedInApp();
+    await app.elsewhere.patch('/me', {
+      phone,
+      password: app.elsewhere.password,
+    });
+    if (heard) await app.session.send(securityApi.account, {});
+    await app.elsewhere.delete('/me/devices');
+    await expect(app.read()).rejects.toMatchObject({ code: 'signed_out' });
+    expect(app.offered()).toBe(offered);
+  },
+);
+
+test('a sign-out made offline reaches the server at the next start, with no token kept for it', async () => {
+  const disk = memoryDisk();
+  const app = await signedInApp(disk);
+  const { refreshToken } = JSON.parse(await disk.tokens.read());
+  const devices = async () =>
+    (await app.elsewhere.get('/me/devices')).body.items.length;
+  const before = await devices();
+  app.offline = true;
+  await app.session.signOut();
+  await app.persistor.flush();
+  expect(await disk.tokens.read()).toBeNull();
+  expect(await disk.storage.getItem('persist:state')).not.toContain(
+    refreshToken,
+  );
+
+  await startApp(disk);
+  await expect.poll(devices).toBe(before - 1);
 });

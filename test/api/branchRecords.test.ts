@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { managedBranch } from '../support/management';
+import { managedBranch } from '../support/classes';
 import { numberedNames } from '../support/records';
 import { mark, save } from '../support/roster';
 import { sharedAcademy } from '../support/sharedAcademy';
@@ -14,7 +14,7 @@ const families = async ({ coach, branch }, query) =>
   ).body;
 const namesOf = async (it, query) =>
   (await families(it, query)).items.map(family => family.name);
-async function bill(enrollment) {
+async function addInvoice(enrollment) {
   const [invoice] = await academy.sql`
     insert into invoices (enrollment_id, month, amount, created_at)
     values (${enrollment.id}, '2027-01', 160000, ${academy.context.clock.now()})
@@ -31,7 +31,7 @@ test('a family is found by child, parent or number, and only at its branch', asy
   });
   await academy.addEnrollment(
     await academy.addChild(parent, { name: '김민준' }),
-    it.offer,
+    it.academyClass,
   );
   await academy.addChild(parent, { name: 'Never enrolled' });
   const browsing = await it.addPupil('Browsing');
@@ -73,8 +73,8 @@ test("a family's page has its marks and debts here, and nothing from another bra
   const it = await managedBranch(academy);
   const { coach, aram } = it;
   const elsewhere = await managedBranch(academy);
-  await bill(await academy.addEnrollment(aram, elsewhere.offer));
-  const invoice = await bill(aram.enrollment);
+  await addInvoice(await academy.addEnrollment(aram, elsewhere.academyClass));
+  const invoice = await addInvoice(aram.enrollment);
   await save(coach, await it.on('2027-01-14'), [mark(aram, 'absent')]);
   await save(coach, it.session, [mark(aram, 'present')]);
   await save(elsewhere.coach, elsewhere.session, [mark(aram, 'excused')]);
@@ -123,7 +123,7 @@ test('branch details are taken as typed, and reach the family that pays', async 
   ]);
   expect((await coach.get(path)).body).toEqual(saved.body);
 
-  const invoice = await bill(aram.enrollment);
+  const invoice = await addInvoice(aram.enrollment);
   const { body } = await aram.parent.get(`/invoices/${invoice.id}`);
   expect(JSON.stringify(body)).toContain('110-123-456789');
 });

@@ -1,4 +1,4 @@
-import { recheckRooms } from '@hoopbell/backend/services/news/membership';
+import { recheckRooms } from '@hoopbell/backend/db/publish';
 import { MINUTE } from '@hoopbell/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import { joinRoom } from '../support/chat';

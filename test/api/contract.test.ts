@@ -1,9 +1,11 @@
 import {
   attendanceApi,
+  careApi,
   authApi,
+  branchesApi,
   endpointName,
   enrollmentApi,
-  familyApi,
+  familiesApi,
   inboxApi,
   makeupsApi,
   newsApi,
@@ -20,10 +22,10 @@ import { MINJUN } from '../support/smallAcademy';
 const refused = async (answer, code) =>
   expect(await answer).toMatchObject({ code });
 
-const enrollIn = (call, child, offer, startMonth = '2027-02') =>
+const enrollIn = (call, child, academyClass, startMonth = '2027-02') =>
   call(enrollmentApi.enroll, {
     childId: child.id,
-    classId: offer.id,
+    classId: academyClass.id,
     startMonth,
   });
 
@@ -31,7 +33,7 @@ contract(
   'signing up, in and out',
   async ({ academy, anyone, as, branch, parent }) => {
     const signUp = birthDate =>
-      anyone(familyApi.signUp, {
+      anyone(familiesApi.signUp, {
         parent: {
           name: 'Kim Mina',
           phone: '01000080003',
@@ -80,29 +82,32 @@ contract(
   'a family and its branch',
   async ({ as, parent, child, elsewhere }) => {
     const call = await as(parent);
-    await call(familyApi.districts);
-    expect((await call(familyApi.branches, { q: 'MAP' })).items).toHaveLength(
+    await call(branchesApi.districts);
+    expect((await call(branchesApi.branches, { q: 'MAP' })).items).toHaveLength(
       1,
     );
-    await call(familyApi.setBranch, { branchId: elsewhere.id });
-    const added = await call(familyApi.addChild, { ...MINJUN, name: 'Seojun' });
-    await call(familyApi.editChild, { ...added, grade: 2 });
-    expect((await call(familyApi.home)).children).toMatchObject([
+    await call(familiesApi.setBranch, { branchId: elsewhere.id });
+    const added = await call(familiesApi.addChild, {
+      ...MINJUN,
+      name: 'Seojun',
+    });
+    await call(familiesApi.editChild, { ...added, grade: 2 });
+    expect((await call(familiesApi.home)).children).toMatchObject([
       { next: { date: '2027-01-21' } },
       { next: null },
     ]);
     await refused(
-      call(familyApi.deleteChild, { id: child.id }),
+      call(familiesApi.deleteChild, { id: child.id }),
       'child_enrolled',
     );
-    await call(familyApi.deleteChild, { id: added.id });
-    expect((await call(familyApi.children)).items).toHaveLength(1);
+    await call(familiesApi.deleteChild, { id: added.id });
+    expect((await call(familiesApi.children)).items).toHaveLength(1);
     await refused(
-      call(familyApi.deleteAccount, { password: 'wrong' }),
+      call(familiesApi.deleteAccount, { password: 'wrong' }),
       'wrong_password',
     );
-    await call(familyApi.deleteAccount, { password: PASSWORD });
-    await refused(call(familyApi.home), 'signed_out');
+    await call(familiesApi.deleteAccount, { password: PASSWORD });
+    await refused(call(familiesApi.home), 'signed_out');
   },
 );
 
@@ -110,7 +115,7 @@ contract(
   'holding a seat, giving it up and losing it',
   async ({ academy, as, parent, child, branch, bears }) => {
     const call = await as(parent);
-    await call(enrollmentApi.offer, { id: bears.id });
+    await call(enrollmentApi.academyClass, { id: bears.id });
     await refused(enrollIn(call, child, bears, '2027-06'), 'bad_start_month');
     const { id } = (await enrollIn(call, child, bears)).enrollment;
     await refused(enrollIn(call, child, bears), 'already_enrolled');
@@ -141,8 +146,8 @@ contract(
       call(tuitionApi.pay, { id, cardToken: 'test_decline' }),
       'card_declined',
     );
-    expect((await call(tuitionApi.bill, { id })).status).toBe('unpaid');
-    await call(familyApi.home);
+    expect((await call(tuitionApi.invoice, { id })).status).toBe('unpaid');
+    await call(familiesApi.home);
     await admin(tuitionApi.paymentStatus, { id: branch.id });
     await refused(
       call(tuitionApi.paymentStatus, { id: branch.id }),
@@ -157,9 +162,9 @@ contract(
       call(tuitionApi.pay, { id, cardToken: 'test_ok' }),
       'nothing_owed',
     );
-    await refused(admin(tuitionApi.bill, { id }), 'not_found');
+    await refused(admin(tuitionApi.invoice, { id }), 'not_found');
     await call(tuitionApi.receipt, { id: payment.id });
-    await call(tuitionApi.bills);
+    await call(tuitionApi.invoices);
     await admin(tuitionApi.paymentStatus, { id: branch.id, month: '2027-02' });
     expect((await call(tuitionApi.payments)).items).toMatchObject([
       { status: 'succeeded' },
@@ -173,7 +178,7 @@ for (const [cardToken, status] of [
   ['test_decline_renewal', 'past_due'],
 ]) {
   contract(
-    `a plan that is ${status} after the 1st`,
+    `a subscription that is ${status} after the 1st`,
     async ({ academy, as, parent, child, bears }) => {
       let call = await as(parent);
       const { id } = (await enrollIn(call, child, bears, '2027-01')).enrollment;
@@ -187,11 +192,11 @@ for (const [cardToken, status] of [
       await academy.setClock('2027-02-01T12:00:00+09:00');
       await academy.runJobs();
       call = await as(parent);
-      const [plan] = (await call(tuitionApi.subscriptions)).items;
-      expect(plan.status).toBe(status);
+      const [subscription] = (await call(tuitionApi.subscriptions)).items;
+      expect(subscription.status).toBe(status);
       await call(tuitionApi.payments);
       await call(tuitionApi.autopayOffers);
-      await call(tuitionApi.cancelAutopay, { id: plan.id });
+      await call(tuitionApi.cancelAutopay, { id: subscription.id });
     },
   );
 }
@@ -205,6 +210,8 @@ contract(
         id,
         changes: [{ childId: child.id, ...change }],
       });
+    await admin(careApi.ofDay, { id: branch.id, date: '2027-01-22' });
+    await admin(careApi.note, { id: child.id });
     await save({ shuttle: { from: false, to: true } });
     const { qrToken } = await admin(attendanceApi.setMethod, {
       id,
@@ -252,6 +259,9 @@ contract(
         id: missed.id,
         changes: [{ childId: child.id, status: { from: null, to: 'absent' } }],
       });
+      expect((await call(makeupsApi.unrequested)).items).toMatchObject([
+        absence,
+      ]);
       const [slot] = (await call(makeupsApi.slots, absence)).items;
       const choice = { ...absence, targetSessionId: slot.id, note: 'A cold' };
       const { id } = await call(makeupsApi.request, choice);
@@ -296,7 +306,7 @@ contract(
     await call(newsApi.changes, { id, since: message.revision });
     await call(newsApi.markRead, { id, seq: message.seq - 1 });
     expect((await call(newsApi.rooms)).items).toMatchObject([{ unread: 1 }]);
-    await call(familyApi.home);
+    await call(familiesApi.home);
     await call(inboxApi.notices);
   },
 );

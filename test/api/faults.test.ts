@@ -8,11 +8,14 @@ import { mark, ride, save, storedMarks } from '../support/roster';
 import { spawnServer } from '../support/serverProcess';
 import { sharedAcademy } from '../support/sharedAcademy';
 
-const academy = await sharedAcademy({ env: { LOG_LEVEL: 'silent' } });
+const academy = await sharedAcademy({
+  connections: 3,
+  env: { LOG_LEVEL: 'silent' },
+});
 
 const FAMILIES = 24;
 const SEATS = 15;
-const TRIES = 60;
+const TRIES = 600;
 
 /** Sends one frame on a new socket, and resolves once the server has echoed it. */
 async function overSocket(url, account, branchId, frame, isEcho) {
@@ -177,7 +180,6 @@ test('jobs go on after the runner has lost its connection mid-query', async () =
     .poll(
       () =>
         academy.sql`select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      { timeout: 10_000 },
     )
     .not.toHaveLength(0);
   await academy.cutConnections();
@@ -186,13 +188,9 @@ test('jobs go on after the runner has lost its connection mid-query', async () =
     .poll(
       async () =>
         (await academy.anyone.post('/auth/code', { identifier: phone })).status,
-      { timeout: 10_000 },
     )
     .toBe(200);
   await expect
-    .poll(
-      () => academy.sql`select text from dev.outbox where "to" = ${phone}`,
-      { timeout: 15_000 },
-    )
+    .poll(() => academy.sql`select text from dev.outbox where "to" = ${phone}`)
     .toHaveLength(1);
 });

@@ -1,22 +1,21 @@
 import { migrations } from '@hoopbell/backend/db/migrations/index';
-import { monthOf, seoulDay, weekdayOf } from '@hoopbell/domain';
-import { execSync } from 'node:child_process';
+import { monthOf, weekdayOf } from '@hoopbell/domain';
 import { readFileSync } from 'node:fs';
-import { setTimeout } from 'node:timers/promises';
 import { afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { LOGINS, PASSWORD } from '../../dev/logins';
 import { runStatement } from '../../dev/server/database';
+import { TODAY } from '../support/academy';
 import { clientFor } from '../support/http';
 import { classFields } from '../support/records';
 import { openSite } from '../support/production';
+import { rebuildIfStale } from '../support/productionBuild';
 import { ROOT } from '../support/serverProcess';
+import { closeSpareAcademy } from '../support/sharedAcademy';
 
 let site;
 beforeAll(async () => {
-  execSync('npm run build', { cwd: ROOT });
-  // Production has only the real clock, and the first day's story must fit in one day.
-  while (seoulDay(Date.now() + 40_000) !== seoulDay(Date.now()))
-    await setTimeout(1000);
+  await rebuildIfStale('backend');
+  await closeSpareAcademy();
 });
 beforeEach(async () => {
   site = await openSite();
@@ -43,7 +42,7 @@ const family = (branchId, email = 'sujin@example.org') => ({
   children: [
     {
       name: '김민준',
-      birthDate: `${new Date().getFullYear() - 10}-05-14`,
+      birthDate: '2016-05-14',
       gender: 'M',
       school: '대치초',
       district: '강남구',
@@ -53,13 +52,15 @@ const family = (branchId, email = 'sujin@example.org') => ({
 });
 
 test('an academy goes live from an empty database, with only e-mail', async () => {
-  await site.operator('add-branch --name 대치점 --district 강남구');
-  const invitation = await site.operator(
-    'invite-admin --branch 대치점 --name 정대현 --phone 01000012345 --email coach@example.org',
-  );
-  expect(invitation).toEqual({
+  const setUp = email =>
+    site.operator(
+      `set-up --branch 대치점 --district 강남구 --name 정대현 --phone 01000012345 --email ${email}`,
+    );
+  await setUp('mistyped@example.org');
+  expect(await setUp('coach@example.org')).toEqual({
     code: 0,
-    output: 'Invited 정대현 to 대치점; the code went to coach@example.org.\n',
+    output:
+      '대치점 is ready, with 정대현 as its owner; the code went to coach@example.org.\n',
   });
 
   const server = await site.startServer();
@@ -84,12 +85,25 @@ test('an academy goes live from an empty database, with only e-mail', async () =
   await setPassword(coach);
   const admin = await enter('/auth/login', coach);
   const [branch] = (await ok(anyone.get('/branches?q=ㄷㅊ'))).items;
-  const today = seoulDay(Date.now());
-  const month = monthOf(today);
+  expect((await ok(admin.get('/me'))).workplaces).toMatchObject([
+    { id: branch.id, duty: 'owner' },
+  ]);
+  expect((await ok(admin.get('/notices'))).items).toEqual([]);
+  const firstSteps = async () =>
+    (await ok(admin.get(`/branches/${branch.id}/desk`))).firstSteps;
+  const none = {
+    bank: false,
+    legal: false,
+    classes: false,
+    children: false,
+    invitations: false,
+  };
+  expect(await firstSteps()).toEqual(none);
+  const month = monthOf(TODAY);
   const { id: classId } = await ok(
     admin.post(
       `/branches/${branch.id}/classes`,
-      classFields({ weekday: weekdayOf(today) }),
+      classFields({ weekday: weekdayOf(TODAY) }),
     ),
   );
   await ok(
@@ -102,21 +116,28 @@ test('an academy goes live from an empty database, with only e-mail', async () =
     }),
   );
 
+  expect(await firstSteps()).toEqual({ ...none, bank: true, classes: true });
+
   const parent = await enter('/auth/signup', family(branch.id));
   const [{ id: childId }] = (await ok(parent.get('/children'))).items;
   const { invoice } = await ok(
     parent.post('/enrollments', { childId, classId, startMonth: month }),
   );
-  const bill = `/invoices/${invoice.id}`;
-  const card = await parent.post(`${bill}/pay`, { cardToken: 'test_ok' });
+  expect(await firstSteps()).toBeUndefined();
+  const invoicePath = `/invoices/${invoice.id}`;
+  const card = await parent.post(`${invoicePath}/pay`, {
+    cardToken: 'test_ok',
+  });
   expect(card.body.code).toBe('cards_unavailable');
-  expect(await ok(parent.get(bill))).toMatchObject({
+  expect(await ok(parent.get(invoicePath))).toMatchObject({
     status: 'unpaid',
     amount: 160_000,
     bank: { name: '국민은행', account: '123456-01-234567', holder: '훕벨' },
   });
 
-  await ok(admin.post(`${bill}/manual-payment`, { method: 'bank_transfer' }));
+  await ok(
+    admin.post(`${invoicePath}/manual-payment`, { method: 'bank_transfer' }),
+  );
   const sessions = await ok(admin.get(`/branches/${branch.id}/sessions`));
   const session = `/sessions/${sessions.items[0].id}`;
   await ok(admin.put(`${session}/method`, { method: 'manual' }));
@@ -136,7 +157,7 @@ test('an academy goes live from an empty database, with only e-mail', async () =
   expect(
     await seen(`/children/${childId}/attendance?month=${month}`),
   ).toContainEqual(
-    expect.objectContaining({ date: today, status: 'present', shuttle: true }),
+    expect.objectContaining({ date: TODAY, status: 'present', shuttle: true }),
   );
 
   const identifier = 'sujin@example.org';

@@ -24,7 +24,7 @@ test("a notice is worded in the reader's language and pushed to its owner alone"
   const link = { to: 'attendance', childId: a.id, date: '2027-01-21' };
   expect(korean.body.items).toMatchObject([
     {
-      title: 'A: 출석, 차량 탑승',
+      title: 'A: 출석, 차량 이용 예정',
       body: 'Tigers · 1월 21일 (목)',
       link,
       read: false,

@@ -50,6 +50,7 @@ test.each([
   ['pending', 'slot_full'],
   ['approved', 'slot_cancelled'],
   ['approved', 'slot_joined'],
+  ['approved', 'slot_full'],
 ])(
   '%s and %s: the parent is told once and picks again on the same request',
   async (status, slotLost) => {
@@ -81,9 +82,9 @@ test.each([
 test.each(['pending', 'approved'])(
   "a makeup that is %s is handed back when the child's own class moves onto it",
   async status => {
-    const { coach, offer, latest } = await requested(status);
+    const { coach, academyClass, latest } = await requested(status);
     await coach.put(
-      `/classes/${offer.id}`,
+      `/classes/${academyClass.id}`,
       classFields({ weekday: 6, startTime: '16:30' }),
     );
     await academy.runJobs();
@@ -101,9 +102,9 @@ test('approval checks the seat again, without waiting for the sweep', async () =
   expect((await story.latest()).slotLost).toBe('slot_full');
 });
 
-test('an approved makeup keeps its place when the class fills up or passes', async () => {
+test('an approved makeup keeps its place once its class has begun, however full that gets', async () => {
   const story = await requested('approved');
-  for (const mishap of [mishaps.slot_full, mishaps.slot_passed]) {
+  for (const mishap of [mishaps.slot_passed, mishaps.slot_full]) {
     await mishap(story);
     await academy.runJobs();
     expect((await story.latest()).status).toBe('approved');
@@ -111,9 +112,10 @@ test('an approved makeup keeps its place when the class fills up or passes', asy
 });
 
 test.each(['pending', 'approved'])(
-  'correcting the absence withdraws a makeup that is %s',
+  'correcting the absence withdraws a makeup that is %s, and changing it back restores it',
   async status => {
-    const { a, coach, missed, slot, latest, correct } = await requested(status);
+    const { a, coach, missed, slot, request, latest, correct } =
+      await requested(status);
     await save(coach, slot, [ride(a)]);
     await correct();
     expect((await latest()).status).toBe('withdrawn');
@@ -122,10 +124,43 @@ test.each(['pending', 'approved'])(
       'A: makeup withdrawn\nTigers on Thu 14 Jan no longer counts as an absence.',
     );
 
-    // Marked absent again, the child starts afresh, without the old shuttle tick.
     await save(coach, missed, [mark(a, 'absent', 'present')]);
-    await approve(coach, (await askMakeup(a, missed, slot)).body);
+    expect(await latest()).toMatchObject({
+      id: request.id,
+      status,
+      targetSessionId: slot.id,
+    });
+    expect((await academy.sentTo(a.parent.id)).join()).toMatch(
+      /(back on|open again)\nBears/,
+    );
+    // The old shuttle tick does not come back with it.
+    await approve(coach, request);
     expect(await storedMarks(coach, slot)).toEqual({ A: 'unmarked' });
+  },
+);
+
+test.each([
+  ['taken', mishaps.slot_full, 'slot_full'],
+  [
+    'moved',
+    ({ coach, host }) =>
+      coach.put(`/classes/${host.id}`, classFields({ weekday: 0 })),
+    'slot_cancelled',
+  ],
+])(
+  'a withdrawn makeup whose slot was %s comes back for its parent to pick another',
+  async (_, mishap, slotLost) => {
+    const story = await requested('approved');
+    const { a, coach, missed, slot, latest, correct } = story;
+    await correct();
+    await mishap(story);
+    await save(coach, missed, [mark(a, 'absent', 'present')]);
+    expect(await latest()).toMatchObject({
+      status: 'pending',
+      target: null,
+      slotLost,
+    });
+    expect(await storedMarks(coach, slot)).not.toHaveProperty('A');
   },
 );
 

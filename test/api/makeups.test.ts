@@ -53,8 +53,8 @@ test('approval puts the child on the roster and the calendar, and tells the pare
 });
 
 test('only an absence earns a makeup, once, and a missed makeup earns none', async () => {
-  const { a, coach, offer, host, missed, slot } = await absent(['A']);
-  const earlier = await academy.sessionOf(offer, '2027-01-07');
+  const { a, coach, academyClass, host, missed, slot } = await absent(['A']);
+  const earlier = await academy.sessionOf(academyClass, '2027-01-07');
   expect(await refusal(askMakeup(a, earlier, slot))).toBe('not_an_absence');
   await save(coach, earlier, [mark(a, 'excused')]);
   expect(await refusal(askMakeup(a, earlier, slot))).toBe('not_an_absence');
@@ -88,16 +88,20 @@ test('day 30 counts until midnight in Seoul, and a request made in time can stil
 });
 
 test('a session that is not offered is refused, with the reason', async () => {
-  const { a, b, branch, offer, host, missed, slot } = await absent(['A', 'B']);
+  const { a, b, branch, academyClass, host, missed, slot } = await absent([
+    'A',
+    'B',
+  ]);
   const saturday = async (traits, at = branch) =>
     academy.sessionOf(
       await academy.addClass(at, { weekday: 6, ...traits }),
       '2027-01-23',
     );
-  const [full, cancelled, nextDoor] = [
+  const [full, cancelled, nextDoor, forAnyChild] = [
     await saturday({ capacity: 1 }),
     await saturday({}),
     await saturday({ type: 'team', gender: 'M', district: 'Seocho-gu' }),
+    await saturday({ type: 'private', capacity: 4, gradeMin: 5, gender: 'F' }),
   ];
   await academy.addEnrollment(
     b,
@@ -109,19 +113,16 @@ test('a session that is not offered is refused, with the reason', async () => {
     [full, 'slot_full'],
     [cancelled, 'slot_cancelled'],
     [await saturday({ gender: 'F' }), 'slot_unsuited'],
-    [
-      await saturday({ type: 'private', capacity: 4, gradeMin: 5 }),
-      'slot_unsuited',
-    ],
+    [await saturday({ gradeMin: 5 }), 'slot_unsuited'],
     [await saturday({}, await academy.addBranch()), 'slot_elsewhere'],
     [await academy.sessionOf(host, '2027-01-16'), 'slot_passed'],
-    [await academy.sessionOf(offer, '2027-01-28'), 'slot_joined'],
+    [await academy.sessionOf(academyClass, '2027-01-28'), 'slot_joined'],
   ];
 
   const ids = (await offered(a, missed)).map(each => each.id);
   const vacated = await academy.sessionOf({ id: full.classId }, '2027-02-06');
   expect(ids).toEqual(
-    expect.arrayContaining([slot.id, nextDoor.id, vacated.id]),
+    expect.arrayContaining([slot.id, nextDoor.id, forAnyChild.id, vacated.id]),
   );
   for (const [session, code] of barred) {
     expect(ids).not.toContain(session.id);
@@ -130,8 +131,8 @@ test('a session that is not offered is refused, with the reason', async () => {
 });
 
 test('two absences of one child cannot share a slot', async () => {
-  const { a, coach, offer, missed, slot } = await absent(['A']);
-  const earlier = await academy.sessionOf(offer, '2027-01-07');
+  const { a, coach, academyClass, missed, slot } = await absent(['A']);
+  const earlier = await academy.sessionOf(academyClass, '2027-01-07');
   await save(coach, earlier, [mark(a, 'absent')]);
   const codes = await Promise.all(
     [missed, earlier].map(each => refusal(askMakeup(a, each, slot))),
@@ -162,7 +163,7 @@ test('approvals racing for one seat admit one, and the other parents pick again'
   expect((await offered(loser, missed))[0].date).toBe('2027-01-30');
 });
 
-test('an approval is for the slot that the administrator saw', async () => {
+test('a decision is for the slot that the administrator saw', async () => {
   const { a, coach, host, missed, slot } = await absent(['A']);
   const { body } = await askMakeup(a, missed, slot);
   const next = await academy.sessionOf(host, '2027-01-30');
@@ -170,6 +171,32 @@ test('an approval is for the slot that the administrator saw', async () => {
   expect(
     await refusal(approve(coach, body, { targetSessionId: slot.id })),
   ).toBe('makeup_moved');
+  const stale = { reason: 'Match day', targetSessionId: slot.id };
+  expect(await refusal(coach.post(`/makeups/${body.id}/decline`, stale))).toBe(
+    'makeup_moved',
+  );
+  expect(await academy.sentTo(coach.id)).toContain(
+    'A: makeup slot changed\nBears · Sat 30 Jan 16:00',
+  );
+});
+
+test("a notice's request is found in either view, by its family and branch alone", async () => {
+  const { a, b, branch, coach, missed, slot } = await absent(['A', 'B']);
+  const { body } = await askMakeup(a, missed, slot);
+  await askMakeup(b, missed, slot);
+  await approve(coach, body);
+  const elsewhere = await academy.addRoster([]);
+  const listed = async (reader, path) =>
+    (await reader.get(`${path}/makeups?only=${body.id}`)).body.items.map(
+      item => item.id,
+    );
+
+  expect(await listed(a.parent, '')).toEqual([body.id]);
+  expect(await listed(coach, `/branches/${branch.id}`)).toEqual([body.id]);
+  expect(await listed(b.parent, '')).toEqual([]);
+  expect(
+    await listed(elsewhere.coach, `/branches/${elsewhere.branch.id}`),
+  ).toEqual([]);
 });
 
 test('a decline needs a reason, passes it on, and is final', async () => {
@@ -215,7 +242,7 @@ test('a slot is not offered while the child is due at another class, at any bran
   const {
     branch,
     coach,
-    offer,
+    academyClass,
     children: [a],
   } = roster;
   const { missed, slot } = await addAbsences(academy, roster);
@@ -228,7 +255,7 @@ test('a slot is not offered while the child is due at another class, at any bran
   const clashing = await saturday(branch, '10:59');
   for (const time of ['09:00', '09:01', '11:00', '16:30'])
     await saturday(branch, time);
-  const earlier = await academy.sessionOf(offer, '2027-01-07');
+  const earlier = await academy.sessionOf(academyClass, '2027-01-07');
   await save(coach, earlier, [mark(a, 'absent')]);
   await askMakeup(a, earlier, slot);
   const times = async () =>
@@ -242,4 +269,38 @@ test('a slot is not offered while the child is due at another class, at any bran
   );
   await academy.sql`update sessions set status = 'cancelled' where id = ${own.session.id}`;
   expect(await times()).toEqual(['09:00', '09:01', '10:59', '11:00']);
+});
+
+test('a big timetable offers its slots a hundred at a time, soonest first, and loses none', async () => {
+  const { a, branch, missed } = await absent(['A']);
+  for (let added = 0; added < 18; added++)
+    await academy.addClass(branch, {
+      title: added % 3 ? 'Owls' : 'Girls',
+      gender: added % 3 ? 'mixed' : 'F',
+      weekday: 1,
+    });
+  const path = `/makeup-slots?childId=${a.id}&missedSessionId=${missed.id}`;
+  const first = (await a.parent.get(path)).body;
+  const rest = (await a.parent.get(`${path}&cursor=${first.nextCursor}`)).body;
+
+  expect([first.items.length, rest.nextCursor]).toEqual([100, undefined]);
+  expect([...first.items, ...rest.items]).toMatchObject(
+    await academy.sql`
+      select s.id from sessions s join classes c on c.id = s.class_id
+      where c.branch_id = ${branch.id} and c.title in ('Owls', 'Bears') and s.date > '2027-01-21' order by s.date, s.id`,
+  );
+});
+
+test('an absence is offered until it is requested, or its thirty days are over', async () => {
+  const { a, b, missed, slot } = await absent(['A', 'B']);
+  const unrequested = async ({ parent }) =>
+    (await (await parent.signIn()).get('/makeup-absences')).body.items;
+  await askMakeup(a, missed, slot);
+  expect(await unrequested(a)).toEqual([]);
+  await academy.setClock('2027-02-13T23:00:00+09:00');
+  expect(await unrequested(b)).toMatchObject([
+    { childName: 'B', missedSessionId: missed.id },
+  ]);
+  await academy.setClock('2027-02-14T00:00:00+09:00');
+  expect(await unrequested(b)).toEqual([]);
 });

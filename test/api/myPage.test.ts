@@ -1,13 +1,13 @@
-import { familyApi } from '@hoopbell/domain';
-import { sql } from 'kysely';
+import { familiesApi } from '@hoopbell/domain';
 import { expect, test } from 'vitest';
+import { tablesHolding } from '../support/erasure';
 import { addFamily } from '../support/family';
 import { clientFor } from '../support/http';
 import { mark, ride, save, storedMarks } from '../support/roster';
 import { sharedAcademy } from '../support/sharedAcademy';
 import { newChild, newParent } from '../support/signUp';
 
-/** The plans that the provider fails to cancel. */
+/** The subscriptions that the provider fails to cancel. */
 const stuck = new Set();
 const academy = await sharedAcademy({
   env: { LOG_LEVEL: 'silent' },
@@ -25,25 +25,13 @@ const academy = await sharedAcademy({
 const deleteAccount = (parent, password = parent.password) =>
   parent.post('/me/deletion', { password });
 
-async function tablesHolding(pattern) {
-  const holding = [];
-  for (const {
-    tablename,
-  } of await academy.sql`select tablename from pg_tables where schemaname = 'public'`) {
-    const rows =
-      await academy.sql`select 1 from ${sql.table(tablename)} stored where stored::text ~* ${pattern}`;
-    if (rows.length > 0) holding.push(tablename);
-  }
-  return holding;
-}
-
 test("Home has every child's next session and everything owed, at any branch, and this branch's pin", async () => {
-  const { branch, parent, child, offer, enroll, reach } =
+  const { branch, parent, child, academyClass, enroll, reach } =
     await addFamily(academy);
   const coach = await academy.addAdmin(branch);
   await academy.addChild(parent, { name: 'Ara', birthDate: '2012-01-01' });
   await enroll();
-  await save(coach, await academy.sessionOf(offer, '2027-01-21'), [
+  await save(coach, await academy.sessionOf(academyClass, '2027-01-21'), [
     ride(child),
   ]);
   const mapo = await academy.addBranch({ name: 'Mapo' });
@@ -56,7 +44,7 @@ test("Home has every child's next session and everything owed, at any branch, an
     pinnedAt: now,
   });
   const home = async () =>
-    familyApi.home.output.parse((await parent.get('/home')).body);
+    familiesApi.home.output.parse((await parent.get('/home')).body);
 
   expect((await home()).pin).toBeNull();
   await parent.put('/me/branch', { branchId: mapo.id });
@@ -78,7 +66,7 @@ test("Home has every child's next session and everything owed, at any branch, an
     pin: { body: 'Closed' },
   });
 
-  await academy.sql`update sessions set status = 'cancelled' where class_id = ${offer.id} and date = '2027-01-28'`;
+  await academy.sql`update sessions set status = 'cancelled' where class_id = ${academyClass.id} and date = '2027-01-28'`;
   await reach('2027-01-21T17:00:00+09:00');
   expect((await home()).children[0].next).toMatchObject({
     date: '2027-02-04',
@@ -112,6 +100,9 @@ test('a new number or e-mail needs the password, and is unconfirmed', async () =
     [{ birthDate: '' }, 'required'],
   ])
     expect((await edit(changes)).code).toBe(code);
+  expect((await edit({ birthDate: '100101' })).fields).toEqual({
+    birthDate: 'Check the year. You must be 20 or older.',
+  });
   expect(await edit({ phone: '01000080009', password })).toMatchObject({
     phone: '010-0008-0009',
     phoneConfirmed: false,
@@ -146,10 +137,16 @@ test('a child with active enrollments cannot be deleted; pending ones go with th
     await addFamily(academy);
   const active = [
     await join(),
-    await join('2027-01', await academy.addClass(branch, { title: 'Bears' })),
+    await join(
+      '2027-01',
+      await academy.addClass(branch, { title: 'Bears', weekday: 5 }),
+    ),
   ];
   const { enrollment: pending } = (
-    await enroll('2027-02', await academy.addClass(branch, { title: 'Wolves' }))
+    await enroll(
+      '2027-02',
+      await academy.addClass(branch, { title: 'Wolves', weekday: 6 }),
+    )
   ).body;
   const remove = () => parent.delete(`/children/${child.id}`);
 
@@ -171,25 +168,25 @@ test('a child with active enrollments cannot be deleted; pending ones go with th
   expect((await enroll()).status).toBe(404);
 });
 
-test('an account stays if the password is wrong or a plan cannot be cancelled', async () => {
+test('an account stays if the password is wrong or a subscription cannot be cancelled', async () => {
   const { parent, join, standing } = await addFamily(academy);
   const enrollment = await join();
   expect((await deleteAccount(parent, 'not the one')).body.code).toBe(
     'wrong_password',
   );
-  const [plan] =
+  const [subscription] =
     await academy.sql`select id from subscriptions where enrollment_id = ${enrollment.id}`;
-  stuck.add(plan.id);
+  stuck.add(subscription.id);
   expect((await deleteAccount(parent)).body.code).toBe('autopay_not_cancelled');
   expect(await standing(enrollment)).toMatchObject({
     status: 'active',
-    plan: 'active',
+    subscription: 'active',
   });
   expect((await parent.get('/me')).body.phone).toBe(parent.phone);
 });
 
 test('a deleted account leaves payments without names, and its number starts afresh', async () => {
-  const { branch, parent, child, offer, join, reach, standing } =
+  const { branch, parent, child, academyClass, join, reach, standing } =
     await addFamily(academy, {
       parent: {
         name: 'Secret parent',
@@ -206,8 +203,8 @@ test('a deleted account leaves payments without names, and its number starts afr
   const personal = `secret|-07-09|${parent.phone}`;
   const coach = await academy.addAdmin(branch);
   const enrollment = await join();
-  const missed = await academy.sessionOf(offer, '2027-01-21');
-  const coming = await academy.sessionOf(offer, '2027-01-28');
+  const missed = await academy.sessionOf(academyClass, '2027-01-21');
+  const coming = await academy.sessionOf(academyClass, '2027-01-28');
   await save(coach, missed, [mark(child, 'absent')]);
   await save(coach, coming, [ride(child)]);
   const target = await academy.sessionOf(
@@ -228,9 +225,9 @@ test('a deleted account leaves payments without names, and its number starts afr
   });
   await academy.sql`insert into operator_actions (command, parent_id, reason, done_by, done_at)
     values ('recover', ${parent.id}, 'Secret call', 'operator', now())`;
-  await academy.sql`insert into refunds (payment_id, amount, reason, recorded_by, created_at)
-    select id, 1, 'Secret move', ${coach.id}, now() from payments where parent_id = ${parent.id}`;
-  expect(await tablesHolding(personal)).toEqual(
+  await academy.sql`insert into refunds (payment_id, invoice_id, of_price, amount, reason, recorded_by, created_at)
+    select id, invoice_id, 1, 1, 'Secret move', ${coach.id}, now() from payments where parent_id = ${parent.id}`;
+  expect(await tablesHolding(academy, personal)).toEqual(
     expect.arrayContaining([
       'parents',
       'children',
@@ -243,11 +240,16 @@ test('a deleted account leaves payments without names, and its number starts afr
   );
 
   expect((await deleteAccount(parent)).status).toBe(204);
-  expect(await tablesHolding(personal)).toEqual([]);
+  // The child's name and the number wait for the month's refund.
+  expect(await tablesHolding(academy, 'secret(?! child)|-07-09')).toEqual([]);
+  const [due] = (await coach.get(`/branches/${branch.id}/payment-status`)).body
+    .waiting;
+  await coach.post(`/invoices/${due.id}/refunds`, { reason: 'Secret refund' });
+  expect(await tablesHolding(academy, personal)).toEqual([]);
   expect((await parent.get('/me')).status).toBe(401);
   expect(await storedMarks(coach, coming)).toEqual({});
   expect(
-    await academy.sql`select amount, status, new_plan->>'cardLabel' as card from payments where parent_id = ${parent.id}`,
+    await academy.sql`select amount, status, new_subscription->>'cardLabel' as card from payments where parent_id = ${parent.id}`,
   ).toEqual([{ amount: 160_000, status: 'succeeded', card: null }]);
 
   const { body } = await academy.anyone.post('/auth/signup', {
@@ -272,7 +274,7 @@ test('a deleted account leaves payments without names, and its number starts afr
   expect(await standing(enrollment)).toEqual({
     status: 'cancelled',
     invoices: ['2027-01 paid'],
-    plan: 'cancelled',
+    subscription: 'cancelled',
   });
 });
 

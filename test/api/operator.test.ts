@@ -70,6 +70,8 @@ test('a role is granted, moved and revoked at once, announced and recorded', asy
   expect(await desk()).toBe(200);
   await operator('add-branch --name 분당 --district 분당구');
   await operator(`grant-admin --account ${parent.phone} --branch 분당`);
+  expect(await desk()).toBe(200);
+  await operator(`revoke-admin --account ${parent.phone} --branch Gangnam`);
   expect(await desk()).toBe(403);
   expect(await operator('list')).toContain(`분당 (분당구)\n  ${parent.phone}`);
 
@@ -79,12 +81,43 @@ test('a role is granted, moved and revoked at once, announced and recorded', asy
   expect((await parent.get('/me')).body.role).toBe('parent');
   expect(await inboxOf(parent)).toEqual([
     'You are no longer an administrator',
+    'You are no longer on the staff of Gangnam branch',
     'You are now an administrator of 분당',
     'You are now an administrator of Gangnam',
   ]);
   expect(await operator('history')).toMatch(
     new RegExp(`2027-01-21 15:.*revoke-admin  ${parent.phone}  분당$`),
   );
+});
+
+test('the first owner is named here, and needs no terminal after that', async () => {
+  const owner = await academy.addParent(branch);
+  await operator(`grant-owner --account ${owner.phone}`);
+  const { body: mapo } = await owner.post('/branches', {
+    name: 'Mapo',
+    district: 'Mapo-gu',
+  });
+  const invitation = await owner.post(
+    `/branches/${mapo.id}/staff-invitations`,
+    {
+      phone: '010-0003-0009',
+      duty: 'manager',
+    },
+  );
+  expect(invitation.body.code).toBeTypeOf('string');
+  expect(invitation.status).toBeLessThan(300);
+
+  await expect(
+    operator(`revoke-admin --account ${owner.phone} --branch Mapo`),
+  ).rejects.toThrow('leave out --branch');
+  await operator(`revoke-admin --account ${owner.phone}`);
+  expect((await owner.get('/me')).body).toMatchObject({
+    role: 'parent',
+    workplaces: [],
+  });
+  expect(
+    await academy.sql`select from invitations where branch_id = ${mapo.id}`,
+  ).toEqual([]);
 });
 
 test('an invitation to the wrong address is taken back by inviting again', async () => {

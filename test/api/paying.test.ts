@@ -14,11 +14,13 @@ beforeEach(async () => {
   family = await enrolledFamily(academy);
 });
 
-test('a card pays the amount of the invoice, whatever the caller says', async () => {
-  const { body } = await family.parent.post(
-    `/invoices/${family.invoice.id}/pay`,
-    { cardToken: 'test_ok', amount: 1 },
-  );
+test('a card pays the amount of the invoice, and the caller cannot name another', async () => {
+  const other = await family.parent.post(`/invoices/${family.invoice.id}/pay`, {
+    cardToken: 'test_ok',
+    amount: 1,
+  });
+  expect(other.status).toBe(422);
+  const { body } = await family.pay();
   expect(body.invoice).toMatchObject({
     status: 'paid',
     paymentId: body.payment.id,
@@ -31,7 +33,7 @@ test('a decline says why, leaves the invoice unpaid and allows another card', as
   const { status, body } = await family.pay('test_decline');
   expect(status).toBe(402);
   expect(body.message).toContain('The balance or limit is too low.');
-  expect(await family.bills()).toEqual(['2027-01 unpaid 160000']);
+  expect(await family.invoices()).toEqual(['2027-01 unpaid 160000']);
   expect(await family.seat()).toBe('pending');
   expect((await family.pay()).status).toBe(200);
   expect(await family.charges()).toEqual(['failed', 'succeeded']);
@@ -64,7 +66,7 @@ describe('exactly one charge', () => {
     expect((await family.pay('test_lost_reply')).body.code).toBe(
       'payment_checking',
     );
-    expect(await family.latestBill()).toMatchObject({
+    expect(await family.latestInvoice()).toMatchObject({
       status: 'unpaid',
       checking: true,
     });
@@ -105,7 +107,7 @@ describe('exactly one charge', () => {
       const answer = clientFor(server.url, family.parent.accessToken)
         .post(`/invoices/${family.invoice.id}/pay`, { cardToken: 'test_ok' })
         .catch(() => 'none');
-      await patiently(family.latestBill).toMatchObject({ checking: true });
+      await patiently(family.latestInvoice).toMatchObject({ checking: true });
       const allowRecord = await hold(
         sql`select from enrollments where id = ${family.enrollment.id} for update`,
       );
@@ -118,12 +120,12 @@ describe('exactly one charge', () => {
       await server.kill();
     }
 
-    expect(await family.latestBill()).toMatchObject({
+    expect(await family.latestInvoice()).toMatchObject({
       status: 'unpaid',
       checking: true,
     });
     expect((await family.pay()).body.code).toBe('nothing_owed');
-    expect(await family.bills()).toEqual(['2027-01 paid 160000']);
+    expect(await family.invoices()).toEqual(['2027-01 paid 160000']);
     expect(await family.charges()).toEqual(['succeeded']);
   });
 });

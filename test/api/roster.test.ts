@@ -123,11 +123,11 @@ test.each([
 test('a later day takes riders and excused only, and a cancelled session nothing', async () => {
   const {
     coach,
-    offer,
+    academyClass,
     session,
     children: [a, b],
   } = await academy.addRoster(['A', 'B']);
-  const later = await academy.sessionOf(offer, '2027-01-28');
+  const later = await academy.sessionOf(academyClass, '2027-01-28');
   expect((await save(coach, later, [mark(a, 'present')])).status).toBe(422);
   expect((await save(coach, later, [ride(a), mark(b, 'excused')])).status).toBe(
     200,
@@ -142,7 +142,7 @@ test('a session is done exactly while everyone is marked, and unmarked ones are 
   const {
     branch,
     coach,
-    offer,
+    academyClass,
     session,
     children: [a],
   } = await academy.addRoster(['A']);
@@ -152,7 +152,7 @@ test('a session is done exactly while everyone is marked, and unmarked ones are 
   const sibling = await academy.addChild(a.parent, { name: 'B' });
   await a.parent.post('/enrollments', {
     childId: sibling.id,
-    classId: offer.id,
+    classId: academyClass.id,
     startMonth: '2027-01',
   });
   expect(
@@ -162,7 +162,7 @@ test('a session is done exactly while everyone is marked, and unmarked ones are 
     (await coach.get(`/sessions/${session.id}/roster`)).body.items,
   ).toMatchObject([{ unpaid: false }, { unpaid: true }]);
 
-  const lastWeek = await academy.sessionOf(offer, '2027-01-14');
+  const lastWeek = await academy.sessionOf(academyClass, '2027-01-14');
   expect(await storedMarks(coach, lastWeek)).toEqual({ A: 'unmarked' });
   await save(coach, lastWeek, [mark(a, 'absent')]);
   expect(
@@ -171,10 +171,10 @@ test('a session is done exactly while everyone is marked, and unmarked ones are 
 });
 
 test('a session at which everyone was excused beforehand is done when its day comes', async () => {
-  const { coach, offer, children } = await academy.addRoster(['A', 'B']);
+  const { coach, academyClass, children } = await academy.addRoster(['A', 'B']);
   const days = ['2027-01-28', '2027-02-04', '2027-02-11'];
   const sessions = () =>
-    Promise.all(days.map(day => academy.sessionOf(offer, day)));
+    Promise.all(days.map(day => academy.sessionOf(academyClass, day)));
   const excused = children.map(child => mark(child, 'excused'));
   const [all, some, later] = await sessions();
   await save(coach, all, excused);
@@ -193,11 +193,11 @@ test('a session at which everyone was excused beforehand is done when its day co
 test("the last session's method and riders are offered again", async () => {
   const {
     coach,
-    offer,
+    academyClass,
     session,
     children: [a, b],
   } = await academy.addRoster(['A', 'B']);
-  const earlier = await academy.sessionOf(offer, '2027-01-07');
+  const earlier = await academy.sessionOf(academyClass, '2027-01-07');
   await showCode(coach, earlier);
   await save(coach, earlier, [mark(a, 'present'), ride(b)]);
   expect(
@@ -248,10 +248,10 @@ test('a save reaches colleagues, the shuttle list and the parent, and nobody els
 });
 
 test('sessions stay eight weeks ahead, with no gap after downtime', async () => {
-  const { offer } = await academy.addRoster([]);
+  const { academyClass } = await academy.addRoster([]);
   await academy.setClock('2027-06-30T23:30:00+09:00');
   await Promise.all([academy.runJobs(), academy.runJobs()]);
   expect(
-    await academy.sql`select count(*), max(date) from sessions where class_id = ${offer.id} and date > '2027-03-31'`,
+    await academy.sql`select count(*), max(date) from sessions where class_id = ${academyClass.id} and date > '2027-03-31'`,
   ).toEqual([{ count: 22, max: '2027-08-26' }]);
 });

@@ -61,8 +61,11 @@ test('no interleaving of saves and scans loses an acknowledged change', async ()
         const state = Object.fromEntries(
           children.map(({ id }) => [id, { status: null, shuttle: false }]),
         );
-        const events =
-          await academy.sql`select changes, idempotency_key as key from roster_events where session_id = ${session.id} order by id`;
+        const events = await academy.sql`select changes, (
+            select 'key-' || n from generate_series(0, ${sent.length}::int) n join requests r
+              on r.key = encode(sha256(convert_to(${`PATCH /sessions/${session.id}/roster\nkey-`} || n, 'UTF8')), 'hex')
+            where r.record_id = roster_events.id::text) as key
+          from roster_events where session_id = ${session.id} order by id`;
         for (const { changes, key } of events) {
           for (const { childId, ...fields } of changes) {
             for (const [name, { from, to }] of Object.entries(fields)) {

@@ -2,7 +2,12 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 import { runStatement } from '../../dev/server/database';
 import { createDatabase } from '../support/database';
 import { clientFor } from '../support/http';
-import { DEV_API, runProgram, spawnServer } from '../support/serverProcess';
+import {
+  compiled,
+  DEV_API,
+  runProgram,
+  spawnServer,
+} from '../support/serverProcess';
 
 let database;
 beforeEach(async () => {
@@ -47,7 +52,7 @@ test('the dev server seeds once, stops cleanly, and production refuses what it s
   );
   await second.kill();
 
-  const production = ['--import', 'tsx', 'backend/src/main.ts'];
+  const production = [compiled('server')];
   expect(
     await refusal(production, {
       JWT_SECRET: '9f2b7c41d8e06a53bb17c4e2a90d6f38',

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { managedBranch, NEEDS_A_SLOT } from '../support/management';
+import { managedBranch, NEEDS_A_SLOT } from '../support/classes';
 import { classFields } from '../support/records';
 import { mark, ride, save } from '../support/roster';
 import { sharedAcademy } from '../support/sharedAcademy';
@@ -17,7 +17,7 @@ test('capacity cannot drop below the seats taken, even as a family enrolls', asy
     it.edit({ capacity: 2 }),
     chan.parent.post('/enrollments', {
       childId: chan.id,
-      classId: it.offer.id,
+      classId: it.academyClass.id,
       startMonth: '2027-01',
     }),
   ]);
@@ -75,7 +75,7 @@ test('however often the day changes, each week has one session', async () => {
   const weeks = await academy.sql`
     select count(s.id) as sessions
     from generate_series('2027-01-04'::date, '2027-04-19', '7 days') monday
-    left join sessions s on s.class_id = ${it.offer.id} and s.date - monday::date between 0 and 6
+    left join sessions s on s.class_id = ${it.academyClass.id} and s.date - monday::date between 0 and 6
     group by monday`;
   expect(weeks.map(week => week.sessions)).toEqual(Array(16).fill(1));
 });

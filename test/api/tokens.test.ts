@@ -1,9 +1,10 @@
+import { endDuties } from '@hoopbell/backend/services/staff/duties';
 import { lock } from '@hoopbell/backend/db/locks';
 import { transaction } from '@hoopbell/backend/db/transaction';
 import {
   CLOSE_SIGNED_OUT,
   DAY,
-  familyApi,
+  familiesApi,
   MINUTE,
   securityApi,
 } from '@hoopbell/domain';
@@ -46,6 +47,34 @@ test('a refresh can be repeated until its successor is used; a replay then ends 
   expect(await statusOf(otherDevice)).toBe(200);
 });
 
+test('refreshing is limited for each device, which signs nobody out and shields no replay', async () => {
+  const [eager, copied] = [
+    await academy.addParent(branch),
+    await academy.addParent(branch),
+  ];
+  let newest = copied;
+  for (let round = 0; round < 20; round++) {
+    expect((await refresh(eager)).status).toBe(200);
+    newest = (await refresh(newest)).body;
+  }
+  expect((await refresh(eager)).status).toBe(429);
+  expect((await refresh(copied)).status).toBe(401);
+  expect(await statusOf(newest)).toBe(401);
+  await academy.advance(15 * MINUTE);
+  expect((await refresh(eager)).status).toBe(200);
+});
+
+test('made-up tokens are limited for each address, and good ones from there still work', async () => {
+  // Earlier than the other tests, so that this one's count has lapsed for them.
+  await academy.advance(-DAY);
+  await academy.sql`delete from throttles`;
+  const parent = await academy.addParent(branch);
+  const madeUp = () => refresh({ refreshToken: 'made up' });
+  for (let round = 0; round < 300; round++) await madeUp();
+  expect((await madeUp()).status).toBe(429);
+  expect((await refresh(parent)).status).toBe(200);
+});
+
 test('a sign-in ends after 30 idle days, or 180 in all', async () => {
   const idle = await academy.addParent(branch);
   let busy = await academy.addParent(branch);
@@ -75,7 +104,7 @@ test('signing out takes effect at once and closes the socket', async () => {
 test('a lost role takes effect at once and closes the socket', async () => {
   const admin = await academy.addAdmin(branch);
   const socket = await socketFor(academy.url, admin.accessToken);
-  await academy.sql`update parents set role = 'parent', admin_branch_id = null where id = ${admin.id}`;
+  await endDuties(academy.context, academy.db, admin.id);
   expect(await socket.closed).toBe(CLOSE_SIGNED_OUT);
   expect((await admin.get(`/branches/${branch.id}/sessions`)).status).toBe(403);
 });
@@ -120,7 +149,7 @@ test.each([
   ],
   [
     'a new e-mail',
-    familyApi.editAccount,
+    familiesApi.editAccount,
     ({ name, phone, birthDate, password }) => ({
       name,
       phone,
@@ -129,7 +158,7 @@ test.each([
       email: 'other@example.com',
     }),
   ],
-  ['a deletion', familyApi.deleteAccount, ({ password }) => ({ password })],
+  ['a deletion', familiesApi.deleteAccount, ({ password }) => ({ password })],
 ])(
   '%s that is under way loses to a reset that signs its device out',
   async (_, { method, path }, bodyOf) => {

@@ -1,4 +1,4 @@
-import { inviteAdmin } from '@hoopbell/backend/operator/admins';
+import { inviteAdmin, setUp } from '@hoopbell/backend/operator/inviting';
 import { expect, test } from '../support/browser';
 
 const LABELS = {
@@ -36,3 +36,31 @@ for (const [language, labels] of Object.entries(LABELS)) {
     ).toBeVisible();
   });
 }
+
+test("an owner's link sets her password, and her empty academy leads her on", async ({
+  academy,
+  open,
+}) => {
+  const email = 'mira@example.com';
+  const options = `--branch Daechi --district Gangnam-gu --name Mira --phone 01000030001 --email ${email} --language en`;
+  await setUp.parse(options.split(' '))({
+    ...academy.context,
+    publicUrl: 'https://hoopbell.example.com',
+    command: 'set-up',
+  });
+  const [letter] = await academy.sentTo(email);
+
+  const phone = await open(undefined, { path: letter.match(/\/app\/\S+/)[0] });
+  await phone.fill('Mobile number or e-mail', email);
+  await phone.fill('New password', 'full court press');
+  await phone.tap('Save and sign in');
+  await expect(phone.text('0 of 5 done')).toBeVisible();
+  await phone.tap('Start');
+  await phone.fill('Bank', 'KB');
+  await phone.fill('Account number', '123456-01-234567');
+  await phone.fill('Account holder', 'Mira');
+  await phone.tap('Save');
+  await expect(phone.text('1 of 5 done')).toBeVisible();
+  await phone.tap('Start');
+  await expect(phone.role('heading', 'Legal details')).toBeVisible();
+});

@@ -37,7 +37,7 @@ test('a family enrolls and pays, a coach saves marks and a rider, and both outla
 
   await academy.restart();
 
-  await parent.page.reload();
+  await parent.relaunch();
   await parent.tab('Attendance');
   await expect(parent.button('Thu 21 Jan: Present, Shuttle')).toBeVisible();
   const other = await open(jiho.parent);

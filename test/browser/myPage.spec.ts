@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { expect, test } from '../support/browser';
 import { addFamily } from '../support/family';
 import { onDisk } from '../support/phone';
@@ -37,6 +38,7 @@ test('a parent changes branch, adds and edits a child, and deletes one after can
   await phone.tap('Delete Minjun');
   await phone.tap('Delete');
   await expect(phone.text('still enrolled in Tigers')).toBeVisible();
+  await expect(phone.text('is due back to you')).toBeHidden();
   await phone.tap('See enrollments');
   await phone.tap('End');
   await phone.choose('March');
@@ -46,19 +48,29 @@ test('a parent changes branch, adds and edits a child, and deletes one after can
   await phone.tap('Stay enrolled after all');
   await phone.tap('End');
   await phone.choose('Right now');
-  await expect(phone.text('Refunds go through the branch')).toBeVisible();
+  await expect(phone.text('The seat is given up now')).toBeVisible();
   await phone.tap('Cancel enrollment');
   await expect(phone.role('group', 'Minjun, Tigers')).toContainText(
     'Cancelled',
   );
   await phone.tap('Back');
+  const asked = new Promise<Route>(resolve =>
+    phone.page.route('**/children/*/deletion', resolve, { times: 1 }),
+  );
   await phone.tap('Delete Minjun');
+  const quote = await asked;
+  // The quote from before cancelling does not stand in for the new one.
+  await expect(
+    phone.page.getByRole('dialog').getByRole('progressbar'),
+  ).toBeVisible();
+  await quote.continue();
+  await expect(phone.text('₩160,000 is due back to you')).toBeVisible();
   await phone.tap('Delete');
   await expect(phone.button(/^Jiho/)).toBeVisible();
   await expect(phone.button(/^Minjun/)).toBeHidden();
   expect(await standing(enrollment)).toMatchObject({
     status: 'cancelled',
-    plan: 'cancelled',
+    subscription: 'cancelled',
   });
 });
 
@@ -71,10 +83,10 @@ test.describe(() => {
         ...ports,
         billing: {
           ...billing,
-          cancelAutopay: (...plan) =>
+          cancelAutopay: (...subscription) =>
             providerDown
               ? Promise.reject(new Error('down'))
-              : billing.cancelAutopay(...plan),
+              : billing.cancelAutopay(...subscription),
         },
       }),
     },

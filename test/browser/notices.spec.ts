@@ -25,7 +25,7 @@ test('permission is asked at the bell, and a tap on an alert opens its screen', 
 }) => {
   const {
     coach,
-    offer,
+    academyClass,
     children: [a],
   } = await academy.addRoster(['Aram']);
   const parent = await open(a.parent, answering('granted'));
@@ -36,7 +36,7 @@ test('permission is asked at the bell, and a tap on an alert opens its screen', 
   await parent.tap('Back');
   await parent.tab('Classes');
 
-  await save(coach, await academy.sessionOf(offer, '2027-01-07'), [
+  await save(coach, await academy.sessionOf(academyClass, '2027-01-07'), [
     mark(a, 'absent'),
   ]);
   await expect(parent.page).toHaveTitle('(1) HoopBell');
@@ -77,12 +77,12 @@ test('with permission refused, the badge alone tells of a notice', async ({
 });
 
 test('every kind of link opens its screen', async ({ academy, open }) => {
-  const { branch, coach, offer } = await academy.addRoster([]);
+  const { branch, coach, academyClass } = await academy.addRoster([]);
   const child = await academy.addChild(coach);
   const { invoice } = (
     await coach.post('/enrollments', {
       childId: child.id,
-      classId: offer.id,
+      classId: academyClass.id,
       startMonth: '2027-01',
     })
   ).body;
@@ -94,16 +94,17 @@ test('every kind of link opens its screen', async ({ academy, open }) => {
     invoiceId: invoice.id,
     paymentId: payment.id,
     branchId: branch.id,
+    excerpt: 'Closed for Seollal',
     at: NOW,
   });
   const links = [
     ['invoice_issued', /^Tuition is due/, 'Pay'],
     ['refund_recorded', /^Refund recorded/, 'Receipt'],
     ['fee_consent_needed', /^Auto-pay needs/, 'Auto-pay'],
-    ['transfer_reported', /^A transfer/, 'Payment status'],
+    ['transfer_reported', /transfer to confirm/i, 'Invoice'],
     ['seat_released', /^An unpaid seat/, 'Enrollment history'],
     ['password_changed', /^Your password/, /security/i],
-    ['message_reported', /^A message was/, /Reports/],
+    ['message_reported', /^A message was/, /Reported messages/],
     ['news_pinned', /^Pinned news/, 'News'],
   ];
   for (const [kind] of links)

@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@hoopbell/domain';
 import { expect, test } from '../support/browser';
-import { onDisk, signIn } from '../support/phone';
+import { isApi, onDisk, signIn } from '../support/phone';
 import { mark, save } from '../support/roster';
 
 test('a whole password reset, through the SMTP inbox', async ({
@@ -102,7 +102,7 @@ test('an offline start with an expired token shows cached data; a refused refres
   await expect.poll(() => onDisk(phone)).toContain('not_recorded');
 
   await academy.advance(20 * MINUTE);
-  await phone.page.route('**/api/**', route => route.abort());
+  await phone.page.route(isApi, route => route.abort());
   await phone.page.reload();
   await phone.tab('Attendance');
   await expect(phone.button('Thu 21 Jan: Present')).toBeVisible();
@@ -151,4 +151,25 @@ test('when A signs out with a request in flight and B signs in, nothing of A rem
   const everything = (await onDisk(phone)) + (await phone.page.content());
   for (const trace of ['Aram', a.id, a.parent.id, a.parent.phone])
     expect(everything).not.toContain(trace);
+});
+
+test('signing out others names them, and one that has already left is no error', async ({
+  academy,
+  open,
+}) => {
+  const parent = await academy.addParent(await academy.addBranch());
+  const phone = await open(parent);
+  await phone.tab('My page');
+  await phone.tap(/^Security/);
+  await phone.tap('Sign out all other devices');
+  await expect(phone.text('Signing out: Another device.')).toBeVisible();
+  await phone.tap('Not now');
+
+  await phone.tap('Sign out Another device');
+  await academy.anyone.post('/auth/logout', {
+    refreshToken: parent.refreshToken,
+  });
+  await phone.tap('Sign out');
+  await expect(phone.text('Signed out there.')).toBeVisible();
+  await expect(phone.text('Another device')).toBeHidden();
 });

@@ -49,14 +49,14 @@ test('a parent starts auto-pay later, replaces a failing card and agrees to a hi
   await expect(phone.text('1 April 2027')).toBeVisible();
 
   await family.skipTo('2027-03-15');
-  await changeFee(academy, family.offer, 175_000);
+  await changeFee(academy, family.academyClass, 175_000);
   await expect(phone.text('The fee is now ₩175,000')).toBeVisible();
   await family.liveTo('2027-04-01');
   await phone.tap('Review the new fee');
   await expect(phone.text('Charged now')).toBeVisible();
   await phone.tap('Agree');
   await expect(phone.text('Auto-pay goes on at the new fee')).toBeVisible();
-  expect((await family.bills()).slice(2)).toEqual([
+  expect((await family.invoices()).slice(2)).toEqual([
     '2027-03 paid 160000',
     '2027-04 paid 175000',
   ]);

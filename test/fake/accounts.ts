@@ -2,11 +2,11 @@ import {
   ACCESS_TOKEN_LIFE_MS,
   after,
   authApi,
-  birthDateFaults,
+  signUpFaults,
   CODE_LENGTH,
   CODE_LIFE_MS,
   CODE_RESEND_MS,
-  familyApi,
+  familiesApi,
   Problem,
   securityApi,
   serverApi,
@@ -43,7 +43,7 @@ const accountOf = ({ parents }, identifier) =>
   );
 
 function signUp(state, input) {
-  const fields = birthDateFaults(input, state.today());
+  const fields = signUpFaults(input, state.today());
   const [fault] = Object.values(fields);
   if (fault) throw new Problem(fault, { fields });
   if (accountOf(state, input.parent.phone))
@@ -81,7 +81,7 @@ function completeReset(state, { identifier, code, password }) {
 export const accountRoutes = [
   [serverApi.health, () => ({ status: 'ok' })],
   [serverApi.capabilities, () => ({ sms: true, email: true, cards: true })],
-  [familyApi.signUp, signUp],
+  [familiesApi.signUp, signUp],
   [authApi.signIn, withPassword],
   [authApi.requestResetCode, requestResetCode],
   [authApi.completeReset, completeReset],

@@ -1,21 +1,33 @@
 import {
   assertScannable,
   attendanceApi,
+  careApi,
   calendarStatus,
   clashesSchema,
+  doorState,
+  isIdleRider,
   isOwed,
+  isRider,
+  judgeScan,
   mergeSave,
   monthOf,
   Problem,
   progressOf,
-  scanResult,
   withChange,
+  withRevision,
 } from '@hoopbell/domain';
 import { randomBytes } from 'node:crypto';
 import { notify } from './notices';
 import { assertAdminOf, byId, childrenOf, sortedBy } from './state';
 
-const UNMARKED = { status: null, shuttle: false, scanned: false };
+const UNMARKED = {
+  status: null,
+  shuttle: false,
+  scanned: false,
+  lateScanAt: null,
+  namesakeHint: null,
+  revisions: { status: 0, shuttle: 0 },
+};
 
 const earlier = ({ sessions }, { classId, date }) =>
   sessions.filter(each => each.classId === classId && each.date < date);
@@ -77,8 +89,14 @@ function roster(state, { id }) {
 function record(state, session, change, method) {
   const { childId, status, shuttle } = change;
   const child = byId(state.children, childId);
+  session.revision =
+    1 + Math.max(...state.sessions.map(each => each.revision ?? 0));
   session.marks[childId] = {
-    ...withChange(session.marks[childId] ?? UNMARKED, change),
+    ...withRevision(
+      withChange(session.marks[childId] ?? UNMARKED, change),
+      change,
+      session.revision,
+    ),
     ...(status && {
       by: state.caller.name,
       at: state.now().toISOString(),
@@ -108,10 +126,11 @@ function saveRoster(state, { id, changes }) {
     changes,
     state.today(),
   );
-  const details = clashes.map(({ row, mine }) => ({
+  const details = clashes.map(({ row, ...clash }) => ({
     ...row,
-    mine,
-    theirs: row.status,
+    ...clash,
+    revision: row.revisions[clash.field],
+    theirs: row[clash.field],
   }));
   if (details.length > 0)
     throw new Problem('roster_clash', {
@@ -135,19 +154,10 @@ function checkIn(state, { qrToken, childId }) {
   if (!session) throw new Problem('qr_unknown');
   assertScannable(session, state.now());
   const family = () =>
-    rowsOf(state, session).filter(row => row.parent === state.caller);
-  const [row, sibling] = family().filter(
-    each => !childId || each.childId === childId,
-  );
-  if (sibling)
-    return {
-      ...session,
-      result: 'choose_child',
-      childId: null,
-      children: family(),
-    };
-  if (!row) throw new Problem('not_on_roster');
-  const result = scanResult(session, row, state.now());
+    rowsOf(state, session)
+      .filter(row => row.parent === state.caller)
+      .map(row => ({ ...row, state: doorState(session, row, state.now()) }));
+  const { result, row } = judgeScan(session, family(), childId, state.now());
   if (result === 'checked_in')
     record(
       state,
@@ -155,7 +165,12 @@ function checkIn(state, { qrToken, childId }) {
       { childId: row.childId, status: { to: 'present' } },
       'qr',
     );
-  return { ...session, result, childId: row.childId, children: family() };
+  return {
+    ...session,
+    result,
+    childId: row?.childId ?? null,
+    children: family(),
+  };
 }
 
 function calendar(state, { id, month = state.month() }) {
@@ -170,7 +185,11 @@ function calendar(state, { id, month = state.month() }) {
         each => each.child === child && each.missed === session,
       )?.status ?? null,
   }));
-  return { items: items.filter(({ date }) => monthOf(date) === month) };
+  return {
+    items: items.filter(({ date }) => monthOf(date) === month),
+    enrolledFrom:
+      state.enrollments.find(seat => seat.child === child)?.firstDay ?? null,
+  };
 }
 
 function summaries(state, branchId) {
@@ -184,7 +203,9 @@ function summaries(state, branchId) {
         children: rows.length,
         marked: rows.filter(row => row.status).length,
         present: rows.filter(row => row.status === 'present').length,
-        riders: rows.filter(row => row.shuttle).length,
+        riders: rows.filter(isRider).length,
+        idleRiders: rows.filter(isIdleRider).length,
+        lateScans: [],
       };
     });
 }
@@ -195,6 +216,7 @@ function desk(state, { id }) {
     unmarked: summaries(state, id)
       .filter(each => each.date < state.today() && each.marked < each.children)
       .reverse(),
+    lateScanned: [],
     branchName: byId(state.branches, id).name,
     pendingMakeups: here(state.makeups).filter(
       ({ status }) => status === 'pending',
@@ -209,7 +231,7 @@ const sessionsOn = (state, { id, date = state.today() }) => ({
 
 const listRiders = (state, input) => ({
   items: sessionsOn(state, input)
-    .items.filter(session => session.riders > 0)
+    .items.filter(session => session.riders + session.idleRiders > 0)
     .map(session => ({
       ...session,
       riders: rowsOf(state, session).filter(row => row.shuttle),
@@ -217,6 +239,18 @@ const listRiders = (state, input) => ({
 });
 
 export const attendanceRoutes = [
+  // Every phone of the staff asks for these as it starts.
+  [
+    careApi.note,
+    (state, { id }) => ({
+      ...byId(state.children, id),
+      childId: id,
+      childName: byId(state.children, id).name,
+      allergies: '',
+      conditions: '',
+    }),
+  ],
+  [careApi.ofDay, () => ({ items: [] })],
   [attendanceApi.sessions, sessionsOn],
   [attendanceApi.shuttle, listRiders],
   [attendanceApi.desk, desk],

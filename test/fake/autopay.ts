@@ -4,19 +4,20 @@ import {
   Problem,
   retryDay,
   shiftMonth,
+  totalOf,
   tuitionApi,
 } from '@hoopbell/domain';
 import { cardLabel } from '../../dev/cards';
-import { byId, ofFamily, sumOf } from './state';
+import { byId, ofFamily } from './state';
 import {
   about,
   charge,
-  closePlan,
+  closeSubscription,
   declined,
   invoicesOf,
   isRunning,
   issue,
-  planOf,
+  subscriptionOf,
 } from './tuition';
 
 const firstUnbilled = (state, enrollment) =>
@@ -28,17 +29,20 @@ function quote(state, { id }) {
   return {
     ...about(enrollment),
     months,
-    total: sumOf(months),
+    total: totalOf(months),
     nextChargeDate: firstDayOf(firstUnbilled(state, enrollment)),
     endMonth: null,
-    bar: planOf(state, enrollment) ? 'autopay_running' : null,
+    bar: subscriptionOf(state, enrollment) ? 'autopay_running' : null,
   };
 }
 
-const withArrears = (state, plan) => ({
-  ...plan,
-  overdue: sumOf(invoicesOf(state, plan.enrollment).filter(isOwed)),
+const withArrears = (state, subscription) => ({
+  ...subscription,
+  overdue: totalOf(invoicesOf(state, subscription.enrollment).filter(isOwed)),
   awaitingConsent: 0,
+  paused: false,
+  otherPayer: null,
+  owed: invoicesOf(state, subscription.enrollment).filter(isOwed),
 });
 
 function start(state, { id, cardToken }) {
@@ -48,7 +52,7 @@ function start(state, { id, cardToken }) {
   const payments = months.map(invoice =>
     charge(state, invoice, 'autopay', true),
   );
-  const plan = state.add('plans', {
+  const subscription = state.add('subscriptions', {
     ...terms,
     status: 'active',
     failureCount: 0,
@@ -57,21 +61,29 @@ function start(state, { id, cardToken }) {
     renews: cardToken !== 'test_decline_renewal',
   });
   return {
-    subscription: withArrears(state, plan),
+    subscription: withArrears(state, subscription),
+    charged: months.map((invoice, at) => ({
+      ...invoice,
+      paymentId: payments[at].id,
+    })),
     paymentId: payments.at(-1)?.id ?? null,
   };
 }
 
-function renew(state, plan) {
-  for (const invoice of invoicesOf(state, plan.enrollment).filter(isOwed)) {
-    if (charge(state, invoice, 'autopay', plan.renews)) continue;
+function renew(state, subscription) {
+  for (const invoice of invoicesOf(state, subscription.enrollment).filter(
+    isOwed,
+  )) {
+    if (charge(state, invoice, 'autopay', subscription.renews)) continue;
     invoice.status = 'failed';
-    const nextChargeDate = retryDay(++plan.failureCount, state.today());
+    const nextChargeDate = retryDay(++subscription.failureCount, state.today());
     return nextChargeDate
-      ? Object.assign(plan, { status: 'past_due', nextChargeDate })
-      : closePlan(plan);
+      ? Object.assign(subscription, { status: 'past_due', nextChargeDate })
+      : closeSubscription(subscription);
   }
-  plan.nextChargeDate = firstDayOf(firstUnbilled(state, plan.enrollment));
+  subscription.nextChargeDate = firstDayOf(
+    firstUnbilled(state, subscription.enrollment),
+  );
 }
 
 export function billMonth(state) {
@@ -81,32 +93,35 @@ export function billMonth(state) {
       firstUnbilled(state, seat) <= state.month()
     )
       issue(state, seat, firstUnbilled(state, seat));
-  for (const plan of state.plans)
-    if (isRunning(plan) && plan.nextChargeDate <= state.today())
-      renew(state, plan);
+  for (const subscription of state.subscriptions)
+    if (isRunning(subscription) && subscription.nextChargeDate <= state.today())
+      renew(state, subscription);
 }
 
-const listPlans = (state, { status }) => ({
-  items: ofFamily(state, state.plans)
-    .filter(plan => !status || isRunning(plan))
-    .map(plan => withArrears(state, plan))
+const listSubscriptions = (state, { status }) => ({
+  items: ofFamily(state, state.subscriptions)
+    .filter(subscription => !status || isRunning(subscription))
+    .map(subscription => withArrears(state, subscription))
     .reverse(),
 });
 
 const listOffers = state => ({
   items: ofFamily(state, state.enrollments)
-    .filter(seat => seat.status === 'active' && !planOf(state, seat))
+    .filter(seat => seat.status === 'active' && !subscriptionOf(state, seat))
     .map(about),
 });
 
 export const autopayRoutes = [
   [tuitionApi.autopayQuote, quote],
   [tuitionApi.startAutopay, start],
-  [tuitionApi.subscriptions, listPlans],
+  [tuitionApi.subscriptions, listSubscriptions],
   [tuitionApi.autopayOffers, listOffers],
   [
     tuitionApi.cancelAutopay,
     (state, { id }) =>
-      withArrears(state, closePlan(byId(ofFamily(state, state.plans), id))),
+      withArrears(
+        state,
+        closeSubscription(byId(ofFamily(state, state.subscriptions), id)),
+      ),
   ],
 ];

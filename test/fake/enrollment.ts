@@ -1,42 +1,72 @@
 import {
   endOf,
   enrollmentApi,
-  enrollmentBar,
+  enrollmentRefusal,
   firstDayOf,
   isOwed,
   isSeated,
   monthOf,
+  priceMonth,
   Problem,
   seatHeldUntil,
   shiftDay,
   startMonths,
 } from '@hoopbell/domain';
 import { byId, childrenOf, ofFamily, recordsIn, sortedBy } from './state';
-import { closePlan, invoicesOf, issue, namesOf, planOf } from './tuition';
+import {
+  closeSubscription,
+  invoicesOf,
+  issue,
+  namesOf,
+  subscriptionOf,
+} from './tuition';
 
-function withSeats(state, offer) {
+function withSeats(state, academyClass) {
   const seats = state.enrollments.filter(
-    seat => seat.offer === offer && isSeated(seat),
+    seat => seat.academyClass === academyClass && isSeated(seat),
   );
   return {
-    ...offer,
-    seatsLeft: offer.capacity - seats.length,
+    ...academyClass,
+    seatsLeft: academyClass.capacity - seats.length,
+    laterSeats: [],
     enrolledChildIds: ofFamily(state, seats).map(seat => seat.childId),
+    startMonths: startMonths(state.today()),
   };
 }
 
-const listClasses = (state, { id }) => ({
-  items: sortedBy(state.classes, offer => offer.weekday + offer.startTime)
-    .filter(offer => offer.branchId === id)
-    .map(offer => withSeats(state, offer)),
+const familyOf = state => ({
+  barred: false,
+  seats: entries(state).filter(isSeated).reverse(),
 });
 
-function readOffer(state, { id }) {
+const listClasses = (state, { id }) => ({
+  family: familyOf(state),
+  items: sortedBy(
+    state.classes,
+    academyClass => academyClass.weekday + academyClass.startTime,
+  )
+    .filter(academyClass => academyClass.branchId === id)
+    .map(academyClass => withSeats(state, academyClass)),
+});
+
+function readClassToEnroll(state, { id }) {
+  const fee = byId(state.classes, id).monthlyFee;
   const coming = state.sessions.filter(
     session => session.classId === id && state.now() < endOf(session),
   );
   return {
     ...withSeats(state, byId(state.classes, id)),
+    family: familyOf(state),
+    covered: [],
+    prices: childrenOf(state).flatMap(child =>
+      startMonths(state.today()).map(month => ({
+        childId: child.id,
+        month,
+        lines: priceMonth({ fee }).lines,
+        creditUsed: 0,
+        toPay: fee,
+      })),
+    ),
     starts: startMonths(state.today()).map(month => ({
       month,
       sessionsLeft: coming.filter(({ date }) => monthOf(date) === month).length,
@@ -46,18 +76,18 @@ function readOffer(state, { id }) {
 
 function enroll(state, { childId, classId, startMonth }) {
   const child = byId(childrenOf(state), childId);
-  const offer = byId(state.classes, classId);
+  const academyClass = byId(state.classes, classId);
   if (!startMonths(state.today()).includes(startMonth))
     throw Problem.at('startMonth', 'bad_start_month');
-  const seats = withSeats(state, offer);
-  const bar = enrollmentBar(
+  const seats = withSeats(state, academyClass);
+  const refusal = enrollmentRefusal(
     child,
     seats,
     startMonth,
     seats.enrolledChildIds.includes(childId),
   );
-  if (bar) throw new Problem(bar);
-  const enrollment = recordsIn(state).addEnrollment(child, offer, {
+  if (refusal) throw new Problem(refusal);
+  const enrollment = recordsIn(state).addEnrollment(child, academyClass, {
     status: 'pending',
     startMonth,
     firstDay: [firstDayOf(startMonth), state.today()].sort()[1],
@@ -68,23 +98,33 @@ function enroll(state, { childId, classId, startMonth }) {
 function entryOf(state, enrollment) {
   const invoices = invoicesOf(state, enrollment);
   return {
-    ...enrollment.offer,
+    ...enrollment.academyClass,
     ...enrollment,
     ...namesOf(enrollment),
     latestEndMonth: null,
+    classLastMonth: null,
+    endLimit: null,
+    byStaff: false,
+    transferReport: null,
+    owed: invoices.filter(isOwed),
+    leaving: { owed: [], dropped: invoices.filter(isOwed), refundDue: [] },
+    seatHeldUntil:
+      enrollment.status === 'pending'
+        ? seatHeldUntil(enrollment.createdAt).toISOString()
+        : null,
     lastPaidMonth:
       invoices.findLast(({ status }) => status === 'paid')?.month ?? null,
     oldestOwed: invoices.find(isOwed) ?? null,
-    autopay: Boolean(planOf(state, enrollment)),
+    autopay: Boolean(subscriptionOf(state, enrollment)),
   };
 }
 
 export function releaseSeat(state, enrollment) {
-  const plan = planOf(state, enrollment);
-  if (plan) closePlan(plan);
+  const subscription = subscriptionOf(state, enrollment);
+  if (subscription) closeSubscription(subscription);
   if (enrollment.status === 'pending')
     for (const invoice of invoicesOf(state, enrollment))
-      invoice.status = 'void';
+      Object.assign(invoice, { status: 'void', balance: 0 });
   Object.assign(enrollment, {
     status: 'cancelled',
     lastDay: shiftDay(state.today(), -1),
@@ -115,7 +155,7 @@ const entries = state =>
 
 export const enrollmentRoutes = [
   [enrollmentApi.classes, listClasses],
-  [enrollmentApi.offer, readOffer],
+  [enrollmentApi.academyClass, readClassToEnroll],
   [enrollmentApi.enroll, enroll],
   [
     enrollmentApi.enrollments,

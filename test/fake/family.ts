@@ -1,9 +1,10 @@
 import {
+  branchesApi,
   endOf,
-  familyApi,
+  familiesApi,
+  findBranches,
   gradeIn,
   isSeated,
-  matchesSearch,
   pinsOf,
   Problem,
   schoolYearOf,
@@ -13,7 +14,7 @@ import { placesOf } from './attendance';
 import { releaseSeat } from './enrollment';
 import { messagesIn } from './news';
 import { byId, childrenOf, ofFamily, recordsIn, sortedBy } from './state';
-import { owedBills } from './tuition';
+import { invoicesOwedBy } from './tuition';
 
 const seatsOf = state => ofFamily(state, state.enrollments).filter(isSeated);
 
@@ -33,7 +34,7 @@ function deleteChild(state, { id }) {
   const seats = seatsOf(state).filter(seat => seat.child === child);
   const classes = seats
     .filter(seat => seat.status === 'active')
-    .map(seat => seat.offer.title)
+    .map(seat => seat.academyClass.title)
     .sort()
     .join(', ');
   if (classes) throw new Problem('child_enrolled', { values: { classes } });
@@ -60,8 +61,10 @@ function nextSession(state, child) {
     ...session,
     ...row,
     branchName: session.branch.name,
+    status: row.status,
     checkedIn: row.status === 'present',
     manual: session.attendanceMethod === 'manual',
+    sessionId: session.id,
   };
 }
 
@@ -69,6 +72,7 @@ function home(state) {
   const { currentBranchId } = state.caller;
   const children = childrenOf(state).map(child => ({
     ...child,
+    incomplete: false,
     next: nextSession(state, child),
   }));
   return {
@@ -76,14 +80,15 @@ function home(state) {
     children: sortedBy(children, ({ next }) =>
       next ? next.date + next.startTime : 'never',
     ),
-    bills: owedBills(state),
+    bills: invoicesOwedBy(state),
     pin: pinsOf(messagesIn(state, currentBranchId))[0] ?? null,
   };
 }
 
 const searchBranches = ({ branches }, { q = '' }) => ({
-  items: sortedBy(branches, branch => branch.name).filter(
-    ({ name, district }) => matchesSearch(q, name, district),
+  items: findBranches(
+    q,
+    sortedBy(branches, branch => branch.name),
   ),
 });
 
@@ -93,24 +98,24 @@ const listDistricts = ({ branches, classes }) => ({
   ].sort(),
 });
 
-export const familyRoutes = [
-  [familyApi.home, home],
-  [familyApi.branches, searchBranches],
-  [familyApi.districts, listDistricts],
+export const familiesRoutes = [
+  [familiesApi.home, home],
+  [branchesApi.branches, searchBranches],
+  [branchesApi.districts, listDistricts],
   [
-    familyApi.setBranch,
+    familiesApi.setBranch,
     ({ caller }, { branchId }) =>
       Object.assign(caller, { currentBranchId: branchId }),
   ],
-  [familyApi.children, listChildren],
+  [familiesApi.children, listChildren],
   [
-    familyApi.addChild,
+    familiesApi.addChild,
     (state, child) => recordsIn(state).addChild(state.caller, child),
   ],
   [
-    familyApi.editChild,
+    familiesApi.editChild,
     (state, child) => Object.assign(byId(childrenOf(state), child.id), child),
   ],
-  [familyApi.deleteChild, deleteChild],
-  [familyApi.deleteAccount, deleteAccount],
+  [familiesApi.deleteChild, deleteChild],
+  [familiesApi.deleteAccount, deleteAccount],
 ];

@@ -1,5 +1,6 @@
 import {
   endpointName,
+  isForStaff,
   languageOf,
   parseInput,
   Problem,
@@ -9,8 +10,9 @@ import axios from 'axios';
 import { accountRoutes, authenticate } from './accounts';
 import { attendanceRoutes } from './attendance';
 import { autopayRoutes, billMonth } from './autopay';
+import { withBlanks } from './blanks';
 import { enrollmentRoutes, releaseUnpaidSeats } from './enrollment';
-import { familyRoutes } from './family';
+import { familiesRoutes } from './family';
 import { makeupRoutes } from './makeups';
 import { newsRoutes } from './news';
 import { noticeRoutes } from './notices';
@@ -24,7 +26,7 @@ export const fakeRoutes = [
   ...attendanceRoutes,
   ...autopayRoutes,
   ...enrollmentRoutes,
-  ...familyRoutes,
+  ...familiesRoutes,
   ...makeupRoutes,
   ...newsRoutes,
   ...noticeRoutes,
@@ -53,20 +55,21 @@ export function fakeAcademy() {
     );
     requests.push(endpoint);
     const caller =
-      endpoint.access === 'public'
+      endpoint.action === 'public'
         ? undefined
         : authenticate(
             state,
             config.headers.Authorization?.replace('Bearer ', ''),
           );
-    if (endpoint.access === 'admin' && !caller.adminBranchId)
+    if (isForStaff(endpoint.action) && !caller.adminBranchId)
       throw new Problem('forbidden');
     const input = parseInput(endpoint.input, {
       ...Object.fromEntries(url.searchParams),
       ...JSON.parse(config.data ?? '{}'),
       ...params,
     });
-    return endpoint.output.parse(handle({ ...state, caller, language }, input));
+    const answer = handle({ ...state, caller, language }, input);
+    return endpoint.output.parse(withBlanks(endpoint.output, answer));
   }
 
   async function adapter(config) {

@@ -1,9 +1,9 @@
 import {
-  absenceBar,
+  absenceRefusal,
   endOf,
   makeupsApi,
   Problem,
-  slotBar,
+  slotRefusal,
   startOf,
 } from '@hoopbell/domain';
 import { rowsOf } from './attendance';
@@ -19,7 +19,7 @@ const rowOf = (state, session, child) =>
   rowsOf(state, session).find(row => row.childId === child.id);
 
 const barOf = (state, child, session) =>
-  slotBar(
+  slotRefusal(
     child,
     {
       ...withSeats(state, session),
@@ -38,22 +38,43 @@ const shown = (state, makeup) => ({
   target: withSeats(state, makeup.target),
 });
 
+const requestFor = (state, child, missed) =>
+  state.makeups.find(each => each.child === child && each.missed === missed);
+
+function refusalOf(state, child, missed) {
+  const row = rowOf(state, missed, child);
+  return absenceRefusal(
+    { ...missed, absent: row?.status === 'absent', makeup: row?.makeup },
+    state.today(),
+  );
+}
+
+const unrequested = state => ({
+  items: sortedBy(state.sessions, each => each.date).flatMap(missed =>
+    childrenOf(state)
+      .filter(
+        child =>
+          !requestFor(state, child, missed) && !refusalOf(state, child, missed),
+      )
+      .map(child => ({
+        ...missed,
+        missedSessionId: missed.id,
+        childId: child.id,
+        childName: child.name,
+      })),
+  ),
+});
+
 function slots(state, { childId, missedSessionId }) {
   const child = byId(childrenOf(state), childId);
   const missed = byId(state.sessions, missedSessionId);
-  const row = rowOf(state, missed, child);
-  const made = state.makeups.find(
-    each => each.child === child && each.missed === missed,
-  );
-  const bar = made
+  const made = requestFor(state, child, missed);
+  const refusal = made
     ? made.status !== 'pending' && 'makeup_settled'
-    : absenceBar(
-        { ...missed, absent: row?.status === 'absent', makeup: row?.makeup },
-        state.today(),
-      );
-  if (bar) throw new Problem(bar);
+    : refusalOf(state, child, missed);
+  if (refusal) throw new Problem(refusal);
   return {
-    ...namesOf({ child, offer: missed }),
+    ...namesOf({ child, academyClass: missed }),
     missed,
     request: made ? shown(state, made) : null,
     items: sortedBy(state.sessions, each => each.date + each.startTime)
@@ -67,11 +88,12 @@ function slots(state, { childId, missedSessionId }) {
 function request(state, choice) {
   const absence = slots(state, choice);
   const target = byId(state.sessions, choice.targetSessionId);
-  const bar =
+  const refusal =
     target.branchId === absence.branchId
       ? barOf(state, absence.child, target)
       : 'slot_elsewhere';
-  if (bar || absence.request) throw new Problem(bar ?? 'makeup_requested');
+  if (refusal || absence.request)
+    throw new Problem(refusal ?? 'makeup_requested');
   const makeup = {
     ...absence,
     ...choice,
@@ -89,9 +111,9 @@ const decide =
     const makeup = byId(state.makeups, id);
     assertAdminOf(state, makeup.branchId);
     if (makeup.status !== 'pending') throw new Problem('makeup_settled');
-    const bar =
+    const refusal =
       status === 'approved' && barOf(state, makeup.child, makeup.target);
-    if (bar) throw new Problem(bar);
+    if (refusal) throw new Problem(refusal);
     return shown(
       state,
       Object.assign(makeup, { status, declineReason: reason }),
@@ -121,6 +143,7 @@ export const makeupRoutes = [
         .reverse(),
     }),
   ],
+  [makeupsApi.unrequested, unrequested],
   [makeupsApi.ofBranch, ofBranch],
   [makeupsApi.approve, decide('approved')],
   [makeupsApi.decline, decide('declined')],

@@ -21,7 +21,13 @@ const revisionOf = messages =>
 const isMember = ({ enrollments }, caller, branchId) =>
   [caller.currentBranchId, caller.adminBranchId].includes(branchId) ||
   ofFamily({ caller }, enrollments).some(
-    seat => isSeated(seat) && seat.offer.branchId === branchId,
+    seat => isSeated(seat) && seat.academyClass.branchId === branchId,
+  );
+
+const isVisitor = (state, branchId) =>
+  state.caller.adminBranchId !== branchId &&
+  !ofFamily(state, state.enrollments).some(
+    seat => seat.status === 'active' && seat.academyClass.branchId === branchId,
   );
 
 export function enterRoom(state, branchId) {
@@ -51,6 +57,7 @@ export function post(state, { branchId, body, clientId = null }) {
     authorId: caller.id,
     authorName: caller.name,
     staff: caller.adminBranchId === branchId,
+    visitor: isVisitor(state, branchId),
     pinned: false,
     pinnedAt: null,
     removedAt: null,
@@ -68,6 +75,7 @@ export function setPin(state, id, pinned) {
     const data = {
       branchId,
       branchName: byId(state.branches, branchId).name,
+      messageId: id,
       excerpt: excerptOf(body),
     };
     for (const parent of state.parents)
@@ -96,6 +104,7 @@ function listRooms(state) {
         unread,
         lastSeq: messages[0]?.seq ?? 0,
         muted: false,
+        visitor: isVisitor(state, id),
         reports: 0,
       };
     });

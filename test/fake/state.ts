@@ -41,7 +41,7 @@ export function createState() {
     enrollments: [],
     invoices: [],
     payments: [],
-    plans: [],
+    subscriptions: [],
     makeups: [],
     messages: [],
     notices: [],
@@ -55,9 +55,6 @@ export const byId = (records, id) =>
 
 export const sortedBy = (records, keyOf) =>
   [...records].sort((a, b) => keyOf(a).localeCompare(keyOf(b)));
-
-export const sumOf = records =>
-  records.reduce((sum, { amount }) => sum + amount, 0);
 
 export const childrenOf = ({ children, caller }) =>
   sortedBy(
@@ -77,29 +74,46 @@ export const recordsIn = ({ add, month, sessions }) => ({
   addBranch: values =>
     add('branches', { phone: null, address: null, ...values }),
 
-  addParent: (branch, values) =>
-    add('parents', {
+  addParent(branch, values) {
+    const parent = add('parents', {
       authId: randomUUID(),
       phoneConfirmed: false,
       emailConfirmed: false,
       currentBranchId: branch.id,
       role: 'parent',
       adminBranchId: null,
+      workplaces: [],
       password: PASSWORD,
       readSeqs: {},
       ...values,
-    }),
+    });
+    return Object.assign(parent, {
+      families: [{ id: parent.id, access: 'full' }],
+    });
+  },
+
+  addAdmin(branch, values) {
+    const duty = 'manager';
+    const staff = {
+      role: 'admin',
+      duty,
+      adminBranchId: branch.id,
+      workplaces: [{ id: branch.id, name: branch.name, duty }],
+    };
+    return this.addParent(branch, { ...values, ...staff });
+  },
 
   addChild: (parent, values) =>
     add('children', {
       parent,
       parentId: parent.id,
+      familyId: parent.id,
       schoolYear: schoolYearOf(month()),
       ...values,
     }),
 
   addClass(branch, values) {
-    const offer = add('classes', {
+    const academyClass = add('classes', {
       branch,
       branchId: branch.id,
       district: null,
@@ -109,10 +123,12 @@ export const recordsIn = ({ add, month, sessions }) => ({
     const days = [-2, -1, 0, 1, 2].flatMap(by =>
       daysOf(shiftMonth(month(), by)),
     );
-    for (const date of days.filter(day => weekdayOf(day) === offer.weekday))
+    for (const date of days.filter(
+      day => weekdayOf(day) === academyClass.weekday,
+    ))
       add('sessions', {
-        ...offer,
-        classId: offer.id,
+        ...academyClass,
+        classId: academyClass.id,
         date,
         status: 'scheduled',
         cancelReason: null,
@@ -120,15 +136,15 @@ export const recordsIn = ({ add, month, sessions }) => ({
         qrToken: null,
         marks: {},
       });
-    return offer;
+    return academyClass;
   },
 
-  addEnrollment: (child, offer, values = {}) =>
+  addEnrollment: (child, academyClass, values = {}) =>
     add('enrollments', {
       child,
       childId: child.id,
-      offer,
-      classId: offer.id,
+      academyClass,
+      classId: academyClass.id,
       status: 'active',
       startMonth: month(),
       endMonth: null,
@@ -137,6 +153,8 @@ export const recordsIn = ({ add, month, sessions }) => ({
       ...values,
     }),
 
-  sessionOf: (offer, date) =>
-    sessions.find(each => each.classId === offer.id && each.date === date),
+  sessionOf: (academyClass, date) =>
+    sessions.find(
+      each => each.classId === academyClass.id && each.date === date,
+    ),
 });

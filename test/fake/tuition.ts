@@ -1,26 +1,30 @@
 import {
   isOwed,
   isSeated,
+  priceMonth,
   Problem,
   seatHeldUntil,
+  senderName,
+  totalOf,
   tuitionApi,
   tuitionWords,
 } from '@hoopbell/domain';
-import { assertAdminOf, byId, ofFamily, sortedBy, sumOf } from './state';
+import { assertAdminOf, byId, ofFamily, sortedBy } from './state';
 
-export const namesOf = ({ child, offer }) => ({
+export const namesOf = ({ child, academyClass }) => ({
   child,
   childName: child.name,
   parentId: child.parent.id,
+  familyId: child.familyId,
   parentName: child.parent.name,
   parentPhone: child.parent.phone,
-  classId: offer.id,
-  classTitle: offer.title,
-  monthlyFee: offer.monthlyFee,
-  branchId: offer.branchId,
-  branchName: offer.branch.name,
-  branchPhone: offer.branch.phone,
-  branchAddress: offer.branch.address,
+  classId: academyClass.id,
+  classTitle: academyClass.title,
+  monthlyFee: academyClass.monthlyFee,
+  branchId: academyClass.branchId,
+  branchName: academyClass.branch.name,
+  branchPhone: academyClass.branch.phone,
+  branchAddress: academyClass.branch.address,
 });
 
 export const about = enrollment => ({
@@ -32,48 +36,66 @@ export const about = enrollment => ({
 export const invoicesOf = ({ invoices }, enrollment) =>
   invoices.filter(invoice => invoice.enrollment === enrollment);
 
-export const isRunning = plan => plan.status !== 'cancelled';
+export const isRunning = subscription => subscription.status !== 'cancelled';
 
-export const planOf = ({ plans }, enrollment) =>
-  plans.find(plan => plan.enrollment === enrollment && isRunning(plan));
+export const subscriptionOf = ({ subscriptions }, enrollment) =>
+  subscriptions.find(
+    subscription =>
+      subscription.enrollment === enrollment && isRunning(subscription),
+  );
 
-export const closePlan = plan =>
-  Object.assign(plan, { status: 'cancelled', cardLabel: null });
+export const closeSubscription = subscription =>
+  Object.assign(subscription, { status: 'cancelled', cardLabel: null });
 
-export const issue = ({ add }, enrollment, month) =>
-  add('invoices', {
+export function issue({ add }, enrollment, month) {
+  const price = priceMonth({ fee: enrollment.academyClass.monthlyFee });
+  return add('invoices', {
     ...about(enrollment),
     month,
-    amount: enrollment.offer.monthlyFee,
+    ...price,
+    balance: price.amount,
+    billed: price.amount,
+    creditUsed: 0,
     status: 'unpaid',
     paidAt: null,
     paymentId: null,
     declineReason: null,
   });
+}
 
-function billOf(state, { enrollment, ...invoice }) {
+function invoiceEntryOf(state, { enrollment, ...invoice }) {
   const pending = enrollment.status === 'pending';
   return {
     ...invoice,
     seatHeldUntil: pending
       ? seatHeldUntil(enrollment.createdAt).toISOString()
       : null,
-    autopayOffered: isSeated(enrollment) && !planOf(state, enrollment),
+    autopayOffered: isSeated(enrollment) && !subscriptionOf(state, enrollment),
     bank: null,
+    senderName: senderName(invoice.childName, invoice.parentPhone),
+    dueOn: null,
+    creditFrom: null,
+    reported: [],
     checking: false,
     claimOpen: false,
     claimedAt: null,
     remindedOn: null,
     refundOwed: 0,
+    refunded: 0,
+    writtenOff: 0,
+    rejectedAt: null,
+    graceUntil: null,
+    accountDeleted: false,
+    autopay: Boolean(subscriptionOf(state, enrollment)),
   };
 }
 
-const billsOf = state =>
+const familyInvoices = state =>
   sortedBy(ofFamily(state, state.invoices), invoice => invoice.month).map(
-    invoice => billOf(state, invoice),
+    invoice => invoiceEntryOf(state, invoice),
   );
 
-export const owedBills = state => billsOf(state).filter(isOwed);
+export const invoicesOwedBy = state => familyInvoices(state).filter(isOwed);
 
 export const declined = ({ language }, reason) =>
   new Problem('card_declined', {
@@ -81,7 +103,7 @@ export const declined = ({ language }, reason) =>
     details: { reason },
   });
 
-export function charge({ add, payments }, invoice, method, passes) {
+export function charge({ add, payments, today }, invoice, method, passes) {
   const number = payments.length + 1;
   const payment = add('payments', {
     ...invoice,
@@ -91,14 +113,24 @@ export function charge({ add, payments }, invoice, method, passes) {
     providerRef: `local_${number}`,
     status: passes ? 'succeeded' : 'failed',
     surplus: false,
+    paidOn: today(),
+    balance: 0,
+    credited: 0,
+    creditLeft: 0,
+    refundable: invoice.amount,
+    together: [],
     refunded: 0,
     refunds: [],
+    refundOwed: 0,
+    undone: null,
+    undoneRefunds: [],
     recordedBy: null,
   });
   invoice.declineReason = passes ? null : 'insufficient_funds';
   if (!passes) return undefined;
   Object.assign(invoice, {
     status: 'paid',
+    balance: 0,
     paidAt: payment.createdAt,
     paymentId: payment.id,
   });
@@ -117,7 +149,7 @@ function pay(state, { id, cardToken }) {
     cardToken !== 'test_decline',
   );
   if (!payment) throw declined(state, invoice.declineReason);
-  return { invoice: billOf(state, invoice), payment };
+  return { invoice: invoiceEntryOf(state, invoice), payment };
 }
 
 const paymentsOf = (state, status) =>
@@ -128,22 +160,28 @@ const paymentsOf = (state, status) =>
 function paymentStatus(state, { id, month = state.month() }) {
   assertAdminOf(state, id);
   const invoices = state.invoices.filter(invoice => invoice.branchId === id);
-  const classes = state.classes.flatMap(offer => {
+  const classes = state.classes.flatMap(academyClass => {
     const billed = invoices.filter(
       each =>
-        each.classId === offer.id &&
+        each.classId === academyClass.id &&
         each.month === month &&
         each.status !== 'void',
     );
-    const open = billed.filter(isOwed).map(invoice => billOf(state, invoice));
+    const open = billed
+      .filter(isOwed)
+      .map(invoice => invoiceEntryOf(state, invoice));
     const takings = {
-      billed: sumOf(billed),
-      owed: sumOf(open),
-      collected: sumOf(billed) - sumOf(open),
+      billed: totalOf(billed),
+      owed: totalOf(open),
+      collected: totalOf(billed) - totalOf(open),
       refunded: 0,
+      received: totalOf(billed) - totalOf(open),
+      returned: 0,
+      refundOwed: 0,
+      writtenOff: 0,
     };
     return billed.length
-      ? { ...offer, ...takings, open, openCount: open.length }
+      ? { ...academyClass, ...takings, open, openCount: open.length }
       : [];
   });
   const openMonths = invoices
@@ -155,6 +193,10 @@ function paymentStatus(state, { id, month = state.month() }) {
       classes,
       each => `${!each.openCount}${each.weekday}${each.startTime}`,
     ),
+    waiting: [],
+    toRemind: 0,
+    credit: 0,
+    toRemind: new Set(invoices.filter(isOwed).map(each => each.familyId)).size,
     otherMonths: [...new Set(openMonths)].map(other => ({
       month: other,
       openCount: openMonths.filter(each => each === other).length,
@@ -164,16 +206,18 @@ function paymentStatus(state, { id, month = state.month() }) {
 
 export const tuitionRoutes = [
   [
-    tuitionApi.bills,
+    tuitionApi.invoices,
     (state, { status }) => ({
-      items: (status ? owedBills : billsOf)(state).reverse(),
+      items: (status ? invoicesOwedBy : familyInvoices)(state).reverse(),
     }),
   ],
-  [tuitionApi.bill, (state, { id }) => byId(billsOf(state), id)],
+  [tuitionApi.invoice, (state, { id }) => byId(familyInvoices(state), id)],
   [tuitionApi.pay, pay],
   [
     tuitionApi.payments,
-    (state, { status }) => ({ items: paymentsOf(state, status) }),
+    (state, { status }) => ({
+      items: paymentsOf(state, status?.replace('receipted', 'succeeded')),
+    }),
   ],
   [
     tuitionApi.receipt,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { fonts } from '../../mobile/src/theme';
-import { assertExist, filesIn, named, read } from './files';
+import { assertExist, assertHolds, filesIn, named, read } from './files';
 
 const MAIN = 'android/app/src/main';
 const PERMISSION =
@@ -79,20 +79,56 @@ function checkPermissions(manifest, libraries) {
   }
 }
 
-export function checkAndroid(dependencies) {
-  const manifest = read(MAIN, 'AndroidManifest.xml');
-  const gradle = read('android/app/build.gradle');
+function checkOldestAndroid(source) {
+  const [level] = named(
+    source('android/build.gradle'),
+    /minSdkVersion = (\d+)/g,
+  );
+  assert.ok(
+    level >= 26,
+    "Below minSdk 26, not every phone trusts Let's Encrypt",
+  );
+}
+
+function checkMlKitIsDisclosed(source, libraries) {
+  if (
+    libraries.some(({ sourceDir }) =>
+      filesIn(sourceDir, /^build\.gradle/).some(file =>
+        read(file).includes('com.google.mlkit'),
+      ),
+    )
+  )
+    assertHolds(source, '../domain/src/legal/text.ts', [
+      /ML Kit sends Google/,
+      /ML Kit는.+Google LLC/,
+    ]);
+}
+
+/** `source` reads the files that hold settings, so that a test can take one out. */
+export function checkAndroid({ dependencies }, source = read) {
+  const libraries = Object.values(dependencies).map(
+    ({ platforms }) => platforms.android,
+  );
+  const manifest = source(`${MAIN}/AndroidManifest.xml`);
+  const gradle = source('android/app/build.gradle');
   checkGradlePaths();
   const [, library, script] = /project\(":(.+?)"\).* \+ "\/(.+)"/.exec(gradle);
   assertExist(dependencies[library].platforms.android.sourceDir, [script]);
   checkResources(manifest);
-  checkPermissions(
-    manifest,
-    Object.values(dependencies).map(({ platforms }) => platforms.android),
-  );
-  assert.match(manifest, /allowBackup="false"/);
-  assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
-  assert.match(gradle, /release {\s+signingConfig signingConfigs\.release/);
+  checkPermissions(manifest, libraries);
+  checkOldestAndroid(source);
+  checkMlKitIsDisclosed(source, libraries);
+  assertHolds(source, `${MAIN}/AndroidManifest.xml`, [
+    /allowBackup="false"/,
+    /dataExtractionRules=/,
+    /usesCleartextTraffic="\${usesCleartextTraffic}"/,
+    /windowSoftInputMode="adjustResize"/,
+  ]);
+  assertHolds(source, 'android/app/build.gradle', [
+    /minSdkVersion rootProject\.ext\.minSdkVersion/,
+    /release {\s+signingConfig signingConfigs\.release/,
+    /dependsOn checkReleaseSettings/,
+  ]);
 }
 
 export const androidDebugEntry = () =>

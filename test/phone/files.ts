@@ -23,3 +23,8 @@ export function assertExist(folder, files) {
   const missing = files.filter(file => !existsSync(at(folder, file)));
   assert.deepEqual(missing, [], `Missing from ${folder}: ${missing}`);
 }
+
+export function assertHolds(source, file, patterns) {
+  for (const pattern of patterns)
+    assert.ok(pattern.test(source(file)), `${file} must match ${pattern}`);
+}

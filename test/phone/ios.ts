@@ -2,16 +2,27 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { assertExist, at, filesIn, named, read } from './files';
+import { assertExist, assertHolds, at, filesIn, named, read } from './files';
 
-const project = read('ios/HoopBell.xcodeproj/project.pbxproj');
-const podfile = read('ios/Podfile');
-const info = read('ios/HoopBell/Info.plist');
+const PROJECT = 'ios/HoopBell.xcodeproj/project.pbxproj';
+const PODFILE = 'ios/Podfile';
+const INFO = 'ios/HoopBell/Info.plist';
+
+/** App Store Connect wants these texts from an app that links the call, even if it never makes it. */
+const USAGE_TEXTS = {
+  Camera: /AVCaptureDevice/,
+  Contacts: /CNContactStore/,
+  LocationWhenInUse: /CLLocationManager/,
+  Microphone: /requestRecordPermission/,
+  PhotoLibraryAdd: /PHPhotoLibrary/,
+  PhotoLibrary: /PHPhotoLibrary/,
+};
 
 /** `pod install` writes these. */
 const GENERATED = /^(Target Support Files|\.xcode\.env\.local)/;
 
-function checkPaths(reactNativePath) {
+function checkPaths(source, reactNativePath) {
+  const project = source(PROJECT);
   assertExist(
     'ios',
     [
@@ -24,7 +35,7 @@ function checkPaths(reactNativePath) {
   );
   assertExist(reactNativePath, [
     ...named(project, /\$REACT_NATIVE_PATH\/([^"\\]+)/g),
-    ...named(podfile, /"react-native\/(.+)"/g),
+    ...named(source(PODFILE), /"react-native\/(.+)"/g),
   ]);
 
   const [scheme] = filesIn('ios/HoopBell.xcodeproj', /\.xcscheme$/);
@@ -33,7 +44,7 @@ function checkPaths(reactNativePath) {
     assert.ok(objects.includes(id), `The Xcode project has no object ${id}`);
 }
 
-function checkResources() {
+function checkResources(source) {
   const catalog = 'ios/HoopBell/Images.xcassets';
   for (const set of filesIn(catalog, /(icon|image)set.Contents\.json$/))
     assertExist(path.dirname(set), named(read(set), /"filename" ?: "(.+)"/g));
@@ -43,31 +54,87 @@ function checkResources() {
     `${named(launch, /<namedColor name="(\w+)"/g)}.colorset`,
   ]);
   assert.deepEqual(
-    named(info, /<string>(.+\.[ot]tf)</g).map(font => `src/assets/${font}`),
+    named(source(INFO), /<string>(.+\.[ot]tf)</g).map(
+      font => `src/assets/${font}`,
+    ),
     filesIn('src/assets', /\.[ot]tf$/).sort(),
   );
 }
 
-function checkPermissions() {
-  const translations = ['en', 'ko'].map(language =>
-    read(`ios/HoopBell/${language}.lproj/InfoPlist.strings`),
+function checkUsageTexts(source, podspecPaths) {
+  const linked = podspecPaths
+    .flatMap(podspec => filesIn(path.dirname(podspec), /\.(swift|mm?)$/))
+    .map(file => read(file))
+    .join();
+  const needed = Object.keys(USAGE_TEXTS).filter(name =>
+    USAGE_TEXTS[name].test(linked),
   );
-  for (const texts of [info, ...translations])
-    assert.deepEqual(named(texts, /NS(\w+)UsageDescription/g), ['Camera']);
-  assert.doesNotMatch(info, /NSAppTransportSecurity/);
+  for (const [file, pattern] of [
+    [INFO, /NS(\w+)UsageDescription<\/key>\s*<string>\w/g],
+    [
+      'ios/HoopBell/en.lproj/InfoPlist.strings',
+      /^"NS(\w+)UsageDescription" = "\w.+";$/gm,
+    ],
+    [
+      'ios/HoopBell/ko.lproj/InfoPlist.strings',
+      /^"NS(\w+)UsageDescription" = ".*[가-힣].*";$/gm,
+    ],
+  ])
+    assert.deepEqual(
+      named(source(file), pattern),
+      needed,
+      `${file} must have the usage texts for exactly ${needed.join(', ')}`,
+    );
 }
 
-function checkDeploymentTarget(dependencies) {
-  const [target] = named(podfile, /platform :ios, '(.+)'/g);
+/** With no manifest the app is stopped at launch; with a window outside the scene it stays blank. */
+function checkScene(source) {
+  const [delegate] = named(
+    source(INFO),
+    /UIApplicationSceneManifest<.+UISceneConfigurations<.+UIWindowSceneSessionRoleApplication<.+UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</gs,
+  );
+  assertHolds(source, PROJECT, [
+    new RegExp(`${delegate}\\.swift in Sources \\*/,`),
+  ]);
+  assertHolds(source, `ios/HoopBell/${delegate}.swift`, [
+    new RegExp(`class ${delegate}: UIResponder, UIWindowSceneDelegate`),
+    /UIWindow\(windowScene:/,
+    new RegExp(
+      `startReactNative\\(\\s*withModuleName: "${JSON.parse(read('app.json')).name}"`,
+    ),
+  ]);
+}
+
+function checkPrivacy(source, podspecs) {
+  assert.ok(
+    !/MLKit/.test(podspecs),
+    'The privacy notice says that iOS has no ML Kit: unlink it in react-native.config.cjs',
+  );
+  assert.ok(
+    !source(INFO).includes('NSAppTransportSecurity'),
+    'Only network.sh may allow plain HTTP',
+  );
+  assertHolds(source, PODFILE, [/^\$RNFANoPrivacyAPI = true$/m]);
+  assertHolds(source, PROJECT, [
+    /InfoPlist\.strings in Resources \*\/,/,
+    /PrivacyInfo\.xcprivacy in Resources \*\/,/,
+  ]);
+}
+
+function checkDeploymentTarget(source, podspecs) {
+  const [target] = named(source(PODFILE), /^oldest_ios = '(.+)'/gm);
+  assertHolds(source, PODFILE, [
+    /^platform :ios, oldest_ios$/m,
+    // Every target of the Pods project, so resource bundles too.
+    /^ +installer\.pods_project\.targets\.flat_map\(&:build_configurations\)/m,
+    /^ +build\.build_settings\['IPHONEOS_DEPLOYMENT_TARGET'\] = oldest_ios$/m,
+  ]);
   assert.deepEqual(
-    new Set(named(project, /DEPLOYMENT_TARGET = (.+);/g)),
+    new Set(named(source(PROJECT), /DEPLOYMENT_TARGET = (.+);/g)),
     new Set([target]),
   );
-  const podspecs = Object.values(dependencies).map(({ platforms }) =>
-    read(platforms.ios.podspecPath),
-  );
   const needed = named(
-    podspecs.join(),
+    podspecs,
     /ios(?: =>|:|,|\.deployment_target +=) ["']?(\d+\.\d)/g,
   );
   assert.ok(
@@ -76,7 +143,7 @@ function checkDeploymentTarget(dependencies) {
   );
 }
 
-function checkReleaseNeedsTls(scratch) {
+export function checkReleaseNeedsTls(scratch) {
   const SRCROOT = path.join(scratch, 'project');
   mkdirSync(SRCROOT);
   const statuses = ['', 'http://a.example', 'https://a.example'].map(url => {
@@ -87,12 +154,18 @@ function checkReleaseNeedsTls(scratch) {
   assert.deepEqual(statuses, [1, 1, 0]);
 }
 
-export function checkIos({ reactNativePath, dependencies }, scratch) {
-  checkPaths(reactNativePath);
-  checkResources();
-  checkPermissions();
-  checkDeploymentTarget(dependencies);
-  checkReleaseNeedsTls(scratch);
+/** `source` reads the files that hold settings, so that a test can take one out. */
+export function checkIos({ reactNativePath, dependencies }, source = read) {
+  const podspecPaths = Object.values(dependencies).flatMap(
+    ({ platforms }) => platforms.ios?.podspecPath ?? [],
+  );
+  const podspecs = podspecPaths.map(file => read(file)).join();
+  checkPaths(source, reactNativePath);
+  checkResources(source);
+  checkScene(source);
+  checkPrivacy(source, podspecs);
+  checkDeploymentTarget(source, podspecs);
+  checkUsageTexts(source, podspecPaths);
 }
 
 export const iosDebugEntry = () =>

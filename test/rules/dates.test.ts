@@ -12,8 +12,10 @@ import {
   shiftDay,
   weekdayOf,
 } from '@hoopbell/domain';
+import allNumbers from 'libphonenumber-js/min/metadata';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { koreanNumbers } from '../../domain/src/core/koreanNumbers';
 import { anyDay, anyInstant, holds } from '../support/properties';
 
 test("a day and time are Seoul's, whatever the local zone", () => {
@@ -73,7 +75,15 @@ test.each([
   '010-123-456',
   '010-1234-56789',
   '+1 212 555 0100',
+  '001 1 212 555 0100',
+  '+800 1234 5678',
   'call 010-1234-5678',
 ])('%j is no mobile number', typed => {
   expect(normalizeMobile(typed)).toBeUndefined();
+});
+
+test("the copy of Korea's numbering plan is the library's", () => {
+  expect(allNumbers).toMatchObject(koreanNumbers);
+  for (const typed of ['+82 10-1234-5678', '001 82 10 1234 5678', '1012345678'])
+    expect(normalizeMobile(typed)).toBe('010-1234-5678');
 });

@@ -1,8 +1,8 @@
 import {
-  absenceBar,
+  absenceRefusal,
   after,
   shiftDay,
-  slotBar,
+  slotRefusal,
   startOf,
 } from '@hoopbell/domain';
 import fc from 'fast-check';
@@ -25,14 +25,17 @@ const january = new Date('2027-01-21');
 test('an absence earns a makeup through day 30 and no later', () => {
   holds(anyDay, fc.integer({ min: 27, max: 33 }), (date, days) =>
     expect(
-      absenceBar({ date, absent: true, makeup: false }, shiftDay(date, days)),
+      absenceRefusal(
+        { date, absent: true, makeup: false },
+        shiftDay(date, days),
+      ),
     ).toBe(days <= 30 ? null : 'makeup_too_late'),
   );
 });
 
 test('a slot is offered until the instant at which it starts', () => {
-  expect(slotBar(boy, slot, after(startOf(slot), -1))).toBeNull();
-  expect(slotBar(boy, slot, startOf(slot))).toBe('slot_passed');
+  expect(slotRefusal(boy, slot, after(startOf(slot), -1))).toBeNull();
+  expect(slotRefusal(boy, slot, startOf(slot))).toBe('slot_passed');
 });
 
 test('a slot is offered exactly when it suits the child on its date, is free to them and has a seat', () => {
@@ -49,7 +52,7 @@ test('a slot is offered exactly when it suits the child on its date, is free to 
   });
   holds(facts, given => {
     const gradeThen = given.date === '2027-03-01' ? 5 : 4;
-    expect(slotBar(boy, { ...slot, ...given }, january) === null).toBe(
+    expect(slotRefusal(boy, { ...slot, ...given }, january) === null).toBe(
       given.gradeMin <= gradeThen &&
         gradeThen <= given.gradeMax &&
         given.gender !== 'F' &&

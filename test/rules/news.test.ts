@@ -1,4 +1,4 @@
-import { excerptOf, mergeMessages, unreadIn } from '@hoopbell/domain';
+import { excerptOf, maskName, mergeMessages, unreadIn } from '@hoopbell/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { holds } from '../support/properties';
@@ -43,3 +43,15 @@ test("the unread count adds what was heard after the server's count, and drops w
 test('an excerpt is one line and never splits an emoji', () => {
   expect(excerptOf('가\n\n🏀🏀🏀', 4)).toBe('가 🏀🏀…');
 });
+
+test.each([
+  ['이서영', '이*영'],
+  ['이솔', '이*'],
+  ['남궁하늘', '남**늘'],
+  ['Kim Mina', 'K***a'],
+  ['𠮷田花子', '𠮷**子'],
+  ['솔', '*'],
+  ['', ''],
+])('a visitor sees "%s" as "%s"', (name, masked) =>
+  expect(maskName(name)).toBe(masked),
+);

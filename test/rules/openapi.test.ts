@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { openApi } from '../support/openApi';
 
-// `npm run test:api -- openapi -u` rewrites the file.
+// `npm run generate` rewrites the file.
 test('docs/openapi.json is what the schemas give', async () => {
   await expect(openApi()).toMatchFileSnapshot('../../docs/openapi.json');
 });

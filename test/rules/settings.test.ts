@@ -10,6 +10,7 @@ const filled = {
   ...example,
   DATABASE_URL: 'postgres://db.example/hoopbell',
   JWT_SECRET: '9f2b7c41d8e06a53bb17c4e2a90d6f38',
+  PUBLIC_URL: 'https://hoopbell.example',
   SMTP_URL: 'smtps://user:p%23ss@smtp.example:465',
   MAIL_FROM: 'HoopBell <hello@example.com>',
 };

@@ -1,19 +1,41 @@
+import { absencesScenes } from './absences';
 import { attendanceScenes } from './attendance';
 import { authScenes } from './auth';
+import { booksScenes } from './books';
+import { browserScenes } from './browser';
+import { classesScenes } from './classes';
+import { depositsScenes } from './deposits';
 import { enrollmentScenes } from './enrollment';
-import { familyScenes } from './family';
+import { familiesScenes } from './families';
+import { guardiansScenes } from './guardians';
+import { importsScenes } from './imports';
+import { laptopScenes } from './laptop';
 import { makeupsScenes } from './makeups';
-import { managementScenes } from './management';
 import { newsScenes } from './news';
+import { reportsScenes } from './reports';
+import { shuttleScenes } from './shuttle';
+import { staffScenes } from './staff';
+import { termScenes } from './term';
 import { tuitionScenes } from './tuition';
 
 export const scenesByArea = {
   auth: authScenes,
+  browser: browserScenes,
   attendance: attendanceScenes,
-  management: managementScenes,
+  absences: absencesScenes,
+  shuttle: shuttleScenes,
+  classes: classesScenes,
   news: newsScenes,
   makeups: makeupsScenes,
   tuition: tuitionScenes,
+  deposits: depositsScenes,
+  books: booksScenes,
   enrollment: enrollmentScenes,
-  family: familyScenes,
+  term: termScenes,
+  families: familiesScenes,
+  imports: importsScenes,
+  staff: staffScenes,
+  guardians: guardiansScenes,
+  reports: reportsScenes,
+  laptop: laptopScenes,
 };

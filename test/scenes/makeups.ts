@@ -1,15 +1,16 @@
-import { adminText } from '../../mobile/src/i18n/admin';
+import { sessionsText } from '../../mobile/src/i18n/sessions';
 import { attendanceText } from '../../mobile/src/i18n/attendance';
 import { commonText } from '../../mobile/src/i18n/common';
 import { homeText } from '../../mobile/src/i18n/home';
 import { inboxText } from '../../mobile/src/i18n/inbox';
 import { makeupsText } from '../../mobile/src/i18n/makeups';
-import { tab, tap } from './stage';
+import { absentDay } from './attendance';
+import { confirm, enter, press, tab, tap, withAClass } from './stage';
 
 const bell = ({ phone, say }) =>
   phone.tap(new RegExp(`^${say(inboxText, 'notices')}`));
 const makeups = tap(homeText, 'Makeups');
-const approvals = tap(adminText, 'makeups');
+const approvals = tap(sessionsText, 'makeups');
 
 /** One request in each state that has a look of its own, for the login's classes of two to four weeks ago. */
 const addRequests = ({ academy, account, language }) => academy.sql`
@@ -19,7 +20,7 @@ const addRequests = ({ academy, account, language }) => academy.sql`
      where branch_id = ${account.currentBranchId} and s.date = target and s.start_time = '17:30'),
     status, slot_lost, reason, '', date
   from places
-  join children on children.id = child_id and parent_id = ${account.id}
+  join children on children.id = child_id and family_id = ${account.id}
   join (values
     ('2027-01-14'::date, null::date, 'pending', 'slot_full', null),
     ('2027-01-11', '2027-01-30', 'approved', null, null),
@@ -35,10 +36,15 @@ export const makeupsScenes = [
     as: 'parent',
     steps: [
       tab(commonText, 'Attendance'),
-      tap(attendanceText, 'absent'),
+      absentDay,
       tap(attendanceText, 'requestMakeup'),
     ],
     reads: true,
+    commit: [
+      ({ phone }) => phone.role('radio', /left$/).first().click(),
+      press('Send request'),
+    ],
+    success: 'Request sent',
   },
   {
     name: 'makeups',
@@ -56,12 +62,46 @@ export const makeupsScenes = [
       ({ phone, say }) => phone.text(say(makeupsText, 'needsSlot')).waitFor(),
     ],
   },
+  {
+    name: 'makeup-withdraw',
+    as: 'parent',
+    arrange: addRequests,
+    steps: [makeups, tap(makeupsText, 'withdraw')],
+    commit: [confirm('Withdraw')],
+    success: 'The makeup is withdrawn',
+  },
   { name: 'makeups-empty', as: 'newcomer', steps: [makeups] },
-  { name: 'approvals', as: 'admin', steps: [approvals], reads: true },
+  {
+    name: 'approvals-another-slot',
+    as: 'admin',
+    steps: [approvals, tap(makeupsText, 'another')],
+    commit: [
+      enter('Reason', 'The class is at a match'),
+      confirm('Ask for another slot'),
+      tab(makeupsText, 'history'),
+      press('Offer that slot again'),
+    ],
+    success: 'waiting for approval again',
+  },
+  {
+    name: 'approvals',
+    as: 'admin',
+    steps: [approvals],
+    reads: true,
+    commit: [press(/^Approve /)],
+    success: 'is on the roster',
+  },
   {
     name: 'approvals-decline',
     as: 'admin',
     steps: [approvals, tap(makeupsText, 'decline')],
+    commit: [enter('Reason', 'The class is at a match'), confirm('Decline')],
+    success: 'Declined. The parent has been told',
   },
-  { name: 'approvals-empty', as: 'newAdmin', steps: [approvals] },
+  {
+    name: 'approvals-empty',
+    as: 'newAdmin',
+    arrange: withAClass,
+    steps: [approvals],
+  },
 ];

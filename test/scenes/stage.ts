@@ -2,16 +2,29 @@ import { SERVER_TIME_HEADER, Problem } from '@hoopbell/domain';
 import { expect } from '@playwright/test';
 import { LOGINS } from '../../dev/logins';
 import { i18n } from '../../mobile/src/i18n';
+import { branchText } from '../../mobile/src/i18n/branch';
+import { sessionsText } from '../../mobile/src/i18n/sessions';
+import { isApi } from '../support/phone';
 
 /*
  * A scene is the way to one view of the seeded academy, in either language:
  *   name     the file name of its picture
- *   as       'parent' or 'admin' (the test logins), or 'newcomer' (one child and
+ *   as       'parent', 'admin' or a duty (the test logins), or 'newcomer' (one child and
  *            nothing else), 'childless' or 'newAdmin' (at an empty branch); none is signed out
  *   arrange  adds records first; it runs again for each state, on the same database
  *   steps    what to do on the phone
  *   reads    the last step opens a screen that reads data, so it has the states below too
+ *   commit   further steps, in English, that save what is in view. Screenshots stop before them;
+ *            finish.spec goes on, and the area's later scenes then see what was saved
+ *   success  the English text that shows once the scene has saved
  */
+export const LAPTOP = 1280;
+const HEIGHTS = { 320: 640, 1024: 700, [LAPTOP]: 760 };
+
+/** The windows in which an area is shown: the usual one, and the narrowest. */
+export const widthsOf = area =>
+  area === 'laptop' ? [LAPTOP, 1024] : [390, 320];
+
 export const STATES = ['loading', 'error', 'offline'];
 
 /** Steps that press the button or tab whose name holds one of the app's texts. */
@@ -30,10 +43,39 @@ export const tab =
   ({ phone, say }) =>
     phone.tab(say(texts, key));
 
+/** Steps to a screen under Manage branch > More. */
+export const underMore = (texts, key) => [
+  tap(sessionsText, 'manageBranch'),
+  tap(branchText, 'moreHint'),
+  tap(texts, key),
+];
+
+/** Steps of a commit, by English names. */
+export const press =
+  name =>
+  ({ phone }) =>
+    phone.tap(name);
+export const enter =
+  (label, text) =>
+  ({ phone }) =>
+    phone.fill(label, text);
+export const confirm =
+  name =>
+  ({ phone }) =>
+    phone.page.getByRole('dialog').locator(phone.role('button', name)).click();
+export const ownPassword = ({ phone, account }) =>
+  phone.fill('Current password', account.password);
+
+/** Arranges a class for a `newAdmin`: a branch with none has its first steps in place of the tiles. */
+export const withAClass = ({ academy, account }) =>
+  academy.addClass({ id: account.adminBranchId });
+
 async function accountFor(academy, role, language) {
   const korean = language === 'ko';
   const login = LOGINS.find(
-    each => each.role === role && each.branch === (korean ? '강남' : 'Songdo'),
+    each =>
+      [each.role, each.duty].includes(role) &&
+      (role === 'owner' || each.branch === (korean ? '강남' : 'Songdo')),
   );
   if (login)
     return academy.db
@@ -61,15 +103,19 @@ async function accountFor(academy, role, language) {
   return parent;
 }
 
+export const serverFault = (academy, language) => ({
+  status: 500,
+  json: new Problem('server_fault').body(language),
+  headers: {
+    [SERVER_TIME_HEADER]: academy.context.clock.now().toISOString(),
+  },
+});
+
 function breakReads({ context }, academy, state, language) {
-  const fault = {
-    status: 500,
-    json: new Problem('server_fault').body(language),
-    headers: {
-      [SERVER_TIME_HEADER]: academy.context.clock.now().toISOString(),
-    },
-  };
-  return context.route('**/api/**', route => {
+  const fault = serverFault(academy, language);
+  // A phone is wiped from /health, which must still open.
+  const isRead = url => isApi(url) && url.pathname !== '/health';
+  return context.route(isRead, route => {
     if (route.request().method() !== 'GET') return route.continue();
     return state === 'error' ? route.fulfill(fault) : undefined;
   });
@@ -78,10 +124,10 @@ function breakReads({ context }, academy, state, language) {
 const settled = ({ page }) =>
   expect(page.getByRole('progressbar')).toHaveCount(0);
 
-/** Plays a scene to its end, and returns the phone that shows it. */
+/** Plays a scene up to its picture. Returns the phone that shows it, and `goOn` for further steps. */
 export async function play(
   scene,
-  { academy, open, language, width, state = undefined },
+  { academy, open, language, width, state = undefined, network = undefined },
 ) {
   const account = scene.as && (await accountFor(academy, scene.as, language));
   const say = (texts, key, values?) =>
@@ -92,20 +138,21 @@ export async function play(
   const beforeLoad =
     breaks && steps.length === 0
       ? context => breakReads({ context }, academy, state, language)
-      : undefined;
+      : network;
   const phone = await open(account, {
     language,
     width,
-    height: width < 360 ? 640 : 844,
+    height: HEIGHTS[width] ?? 844,
     beforeLoad,
   });
+  const stage = { phone, say, academy, account, language, arranged };
 
   await phone.page.getByRole('heading').first().waitFor();
   for (const step of steps) {
     await settled(phone);
     if (breaks && step === steps.at(-1))
       await breakReads(phone, academy, state, language);
-    await step({ phone, say, academy, account, language, arranged });
+    await step(stage);
   }
   if (state !== 'loading') await settled(phone);
   await phone.page.evaluate(() => document.fonts.ready);
@@ -113,5 +160,13 @@ export async function play(
     await phone.context.setOffline(true);
     await phone.page.getByRole('status').first().waitFor();
   }
-  return phone;
+  return {
+    ...phone,
+    async goOn(further) {
+      for (const step of further) {
+        await settled(phone);
+        await step(stage);
+      }
+    },
+  };
 }

@@ -2,6 +2,7 @@ import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { View } from 'react-native';
 import { App } from '../../mobile/src/App';
+import { loadScreens } from '../../mobile/src/screens/system/onDemand';
 import { fakeAcademy } from '../fake';
 import { memoryDisk } from '../support/memoryDisk';
 import {
@@ -29,6 +30,7 @@ export const fill = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 let academy;
+beforeAll(loadScreens);
 afterEach(() => expect(academy.faults).toEqual([]));
 
 /** A small fake academy, and a phone on which to run the whole app against it. */
@@ -61,6 +63,7 @@ export async function stage() {
               CardCheckout,
               watchNetwork: () => () => {},
               setIconBadge: async () => {},
+              keepAwake: () => () => {},
               deviceName: 'iPhone',
               deviceLanguage: 'en',
               ...otherPorts,

@@ -36,7 +36,7 @@ test("a second branch's news is counted on the tab, after a drop too, and is one
   await act(() => say({ type: 'message', body: 'And a towel' }, 'message'));
   await control('tab', '2');
 
-  await tap('Switch room');
+  await tap('Switch room, 2 new');
   await tap('Gangnam branch', 'radio');
   await sees('Bring water');
   expect(await control('tab', 'News')).toHaveTextContent('News');

@@ -38,7 +38,7 @@ test('an expired token is renewed unseen, and an expired sign-in returns to Welc
   await sees('Today, 16:00');
   academy.setClock('2027-01-21T18:00:00+09:00');
   await tap('Classes', 'tab');
-  await sees('See Open classes');
+  await sees('No team needed: children of any district play together.');
 
   academy.setClock('2027-03-01T09:00:00+09:00');
   await tap('Attendance', 'tab');
@@ -60,6 +60,21 @@ test('a crash shows the recovery screen, is reported, and signs nobody out', asy
   await tap('Scan to check in');
   await sees('Something went wrong');
   expect(reported).toEqual([fault]);
+  log.mockRestore();
+  await tap('Start again');
+  await sees('Today, 16:00');
+});
+
+test('starting again forgets the answer that caused the crash', async () => {
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { academy, launch, parent } = await stage();
+  const { response } = academy.ports.http.interceptors;
+  const spoiling = response.use(answer =>
+    answer.config.url === '/home' ? { ...answer, data: {} } : answer,
+  );
+  await launch(parent);
+  await sees('Something went wrong');
+  response.eject(spoiling);
   log.mockRestore();
   await tap('Start again');
   await sees('Today, 16:00');

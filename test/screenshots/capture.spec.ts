@@ -1,7 +1,8 @@
 import { LANGUAGES } from '@hoopbell/domain';
 import path from 'node:path';
 import { scenesByArea } from '../scenes';
-import { play, STATES } from '../scenes/stage';
+import { onePhone } from '../scenes/onePhone';
+import { play, STATES, widthsOf } from '../scenes/stage';
 import { test } from '../support/browser';
 import { ROOT } from '../support/serverProcess';
 
@@ -10,8 +11,9 @@ const wanted = new RegExp(process.env.SCENES ?? '');
 
 for (const [area, scenes] of Object.entries(scenesByArea)) {
   for (const language of LANGUAGES) {
-    for (const width of [390, 320]) {
+    for (const width of widthsOf(area)) {
       test(`${area} ${language} ${width}`, async ({ academy, open }) => {
+        const reopen = onePhone(open);
         for (const scene of scenes) {
           for (const state of [undefined, ...(scene.reads ? STATES : [])]) {
             const name = [scene.name, state].filter(Boolean).join('.');
@@ -19,7 +21,7 @@ for (const [area, scenes] of Object.entries(scenesByArea)) {
             await test.step(name, async () => {
               const phone = await play(scene, {
                 academy,
-                open,
+                open: reopen,
                 language,
                 width,
                 state,
@@ -33,7 +35,6 @@ for (const [area, scenes] of Object.entries(scenesByArea)) {
                   `${name}.png`,
                 ),
               });
-              await phone.context.close();
             });
           }
         }

@@ -3,7 +3,8 @@ import base from '../playwright.config';
 export default {
   ...base,
   testDir: '.',
-  globalSetup: '../support/webBuild.ts',
+  projects: undefined,
+  globalSetup: ['../support/databaseRun.ts', '../support/webBuild.ts'],
   outputDir: '../test-results',
   timeout: 600_000,
 };

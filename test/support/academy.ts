@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { seedOnce } from '../../dev/seed';
 import { runStatement } from '../../dev/server/database';
 import { startDevServer } from '../../dev/server/start';
-import { createDatabase } from './database';
+import { createDatabase, filledDatabase } from './database';
 import { clientFor } from './http';
 import { recordsFor } from './records';
 
@@ -10,25 +10,53 @@ import { recordsFor } from './records';
 export const NOW = '2027-01-21T15:48:00+09:00';
 export const TODAY = '2027-01-21';
 
-/** The real server with the dev stand-ins, on a database of its own that is empty unless seeded. */
+const startOn = (DATABASE_URL, env = {}, options = {}) =>
+  startDevServer(
+    {
+      DATABASE_URL,
+      DATABASE_POOL_SIZE: '3',
+      LOG_LEVEL: 'error',
+      PORT: '0',
+      ...env,
+    },
+    { seed: false, sweeps: false, ...options },
+  );
+
+async function databaseFor({ seed, release }) {
+  if (release) {
+    const database = await createDatabase();
+    await runStatement(database.url, release.dump);
+    return database;
+  }
+  return filledDatabase(seed ? 'seeded' : 'empty', async url => {
+    const { context, stop } = await startOn(url);
+    const clock = { now: () => new Date(NOW) };
+    try {
+      if (seed) await seedOnce({ ...context, clock });
+    } finally {
+      await stop();
+    }
+  });
+}
+
+/** The real server with the dev stand-ins, on a database of its own that is empty unless seeded or restored from a release. */
 export async function openAcademy({
   env = {},
   seed = false,
   adjust = undefined,
+  release = undefined,
+  webBuild = undefined,
+  port = 0,
+  connections = 6,
 } = {}) {
-  const database = await createDatabase();
+  const database = await databaseFor({ seed, release });
   const start = PORT =>
-    startDevServer(
-      {
-        DATABASE_URL: database.url,
-        DATABASE_POOL_SIZE: '6',
-        LOG_LEVEL: 'error',
-        PORT,
-        ...env,
-      },
-      { seed: false, sweeps: false, adjust },
+    startOn(
+      database.url,
+      { PORT, DATABASE_POOL_SIZE: String(connections), ...env },
+      { adjust, webBuild },
     );
-  let server = await start('0');
+  let server = await start(String(port));
   const { url } = server;
   const anyone = clientFor(url);
 
@@ -68,13 +96,17 @@ export async function openAcademy({
       (await academy.sentTo(to))
         .findLast(text => /\d{6}/.test(text))
         ?.match(/\d{6}/)[0],
-    cutConnections: () =>
-      runStatement(
+    cutConnections() {
+      // Requests under way are meant to fail.
+      server.context.log.level = 'silent';
+      return runStatement(
         database.url,
         'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and usename = current_user and pid <> pg_backend_pid()',
-      ),
-    async restart() {
+      );
+    },
+    async restart(whileStopped?) {
       await server.stop();
+      await whileStopped?.();
       server = await start(new URL(url).port);
     },
     async close() {
@@ -82,7 +114,6 @@ export async function openAcademy({
       await database.drop();
     },
   };
-  await academy.setClock(NOW);
-  if (seed) await seedOnce(server.context);
+  await academy.setClock(release?.now ?? NOW);
   return Object.assign(academy, recordsFor(academy));
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { sampleSheet } from './sheets';
 
 const nested = depth =>
   Array.from({ length: depth }).reduce(inner => [inner], 1);
@@ -43,4 +44,32 @@ export function* spoiled(input) {
     for (const value of replacements)
       yield Object.assign(structuredClone(input), { [key]: value });
   }
+}
+
+/** Copies that give each field which the input leaves out every odd value that its schema lets through, and one that it does not. */
+export function* withOddExtras(input, shape) {
+  for (const [key, schema] of Object.entries(shape)) {
+    if (key in input) continue;
+    // A query string carries every value as text.
+    const passes = value =>
+      [value, JSON.stringify(value)].some(
+        sent => schema.safeParse(sent).success,
+      );
+    const odd = BAD_VALUES.filter(
+      value => value !== undefined && passes(value),
+    );
+    for (const value of [...odd, { toString: 1 }])
+      yield { ...input, [key]: value };
+  }
+}
+
+/** Real workbooks as a broken download leaves them. */
+export function damagedSheets() {
+  const half = bytes => bytes.subarray(0, bytes.length / 2);
+  const xlsx = sampleSheet('children.xlsx');
+  return {
+    'half an xlsx': half(xlsx),
+    'half an xls': half(sampleSheet('statement-a.xls')),
+    'a hollow xlsx': Buffer.from(xlsx).fill(0, 200, xlsx.length - 1000),
+  };
 }

@@ -68,7 +68,7 @@ export function billingContract({ billing, goodCard, declinedCard }) {
     expect(await outcomeWith(card)).toBe('failed');
   });
 
-  test("dropping a plan's old card leaves its new one", async () => {
+  test("dropping a subscription's old card leaves its new one", async () => {
     const old = await save(await goodCard());
     const card = await save(await goodCard(), old.subscriptionId);
     await billing.cancelAutopay(old.subscriptionId, old.providerRef);

@@ -12,11 +12,15 @@ vi.stubGlobal('WebSocket', WebSocket);
 /** The endpoints that have answered a contract without a refusal. */
 export const exercised = new Set();
 
+/** The fake has no limits on guessing, so it gives no device keys. */
+const withoutDeviceKey = (key, value) =>
+  key === 'deviceKey' ? undefined : value;
+
 /** Takes out what two runs cannot share: ids become numbers in order of appearance, and instants lose their minutes. */
 function comparable(transcript) {
   const ids = new Map();
   return JSON.parse(
-    JSON.stringify(transcript)
+    JSON.stringify(transcript, withoutDeviceKey)
       .replace(/("\w+Token"):"[^"]+"/g, '$1:"token"')
       .replace(/(T\d\d):[\d:.]+Z/g, '$1')
       .replace(

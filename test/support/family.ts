@@ -3,21 +3,21 @@ import { seoulMonth } from '@hoopbell/domain';
 /** A parent and child at a new branch with one class, and the calls that they make. */
 export async function addFamily(
   academy,
-  { offer: intake = {}, parent: person = {}, child: pupil = {} } = {},
+  { academyClass: intake = {}, parent: person = {}, child: pupil = {} } = {},
 ) {
   const branch = await academy.addBranch();
   const parent = await academy.addParent(branch, person);
   const child = await academy.addChild(parent, pupil);
-  const offer = await academy.addClass(branch, intake);
+  const academyClass = await academy.addClass(branch, intake);
   const enroll = (
     startMonth = seoulMonth(academy.context.clock.now()),
-    { id: classId } = offer,
+    { id: classId } = academyClass,
   ) => parent.post('/enrollments', { childId: child.id, classId, startMonth });
   return {
     branch,
     parent,
     child,
-    offer,
+    academyClass,
     enroll,
 
     /** Enrolls on auto-pay, which pays the first month. */
@@ -36,13 +36,13 @@ export async function addFamily(
       await parent.signIn();
     },
 
-    /** An enrollment's status, invoices and plan. */
+    /** An enrollment's status, invoices and subscription. */
     standing: async ({ id }) =>
       (
         await academy.sql`
           select status,
             array(select month || ' ' || status from invoices where enrollment_id = e.id order by month) as invoices,
-            (select status from subscriptions where enrollment_id = e.id) as plan
+            (select status from subscriptions where enrollment_id = e.id) as subscription
           from enrollments e where id = ${id}`
       )[0],
   };

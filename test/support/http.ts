@@ -1,25 +1,51 @@
 import { once } from 'node:events';
+import { globalAgent, request } from 'node:http';
+import { text } from 'node:stream/consumers';
 import WebSocket from 'ws';
 
-/** A plain HTTP client. Each call gives `{status, body, headers}`. */
+const lastAnswers = new WeakMap();
+
+/**
+ * A server hangs up on a connection that has been idle for five seconds. Node's timer
+ * gives it up sooner, but is late when the thread was busy, and the next call is then reset.
+ */
+function dropIdleConnections() {
+  for (const socket of Object.values(globalAgent.freeSockets).flat())
+    if (performance.now() - lastAnswers.get(socket) > 1000) socket.destroy();
+}
+
+/** A plain HTTP client, lighter than `fetch`. Each call gives `{status, body, headers}`. Bytes are sent as they are. */
 export function clientFor(url, accessToken?) {
   const send =
     method =>
     async (path, body?, headers = {}) => {
-      const response = await fetch(url + path, {
+      dropIdleConnections();
+      const call = request(url + path, {
         method,
-        body: body === undefined ? undefined : JSON.stringify(body),
         headers: {
           'content-type': 'application/json',
           ...(accessToken && { authorization: `Bearer ${accessToken}` }),
           ...headers,
         },
       });
-      const isJson = response.headers.get('content-type')?.includes('json');
+      const sent = body instanceof Uint8Array ? body : JSON.stringify(body);
+      if (sent) call.setHeader('content-length', Buffer.byteLength(sent));
+      const response = await new Promise((resolve, reject) =>
+        call.on('response', resolve).on('error', reject).end(sent),
+      );
+      lastAnswers.set(call.socket, performance.now());
+      const answer = await text(response);
+      const isJson = response.headers['content-type']?.includes('json');
       return {
-        status: response.status,
-        headers: response.headers,
-        body: isJson ? await response.json() : await response.text(),
+        status: response.statusCode,
+        get headers() {
+          return new Headers(
+            Object.entries(response.headersDistinct).flatMap(([name, values]) =>
+              values.map(value => [name, value]),
+            ),
+          );
+        },
+        body: isJson ? JSON.parse(answer) : answer,
       };
     };
   return {

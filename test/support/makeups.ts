@@ -3,10 +3,10 @@ import { mark, save } from './roster';
 /** Marks the children absent on Thursday 14 January, and opens a Saturday class that next meets on the 23rd. */
 export async function addAbsences(
   academy,
-  { branch, coach, offer, children },
+  { branch, coach, academyClass, children },
   hostClass = {},
 ) {
-  const missed = await academy.sessionOf(offer, '2027-01-14');
+  const missed = await academy.sessionOf(academyClass, '2027-01-14');
   const marks = children.map(child => mark(child, 'absent'));
   await save(coach, missed, marks);
   const host = await academy.addClass(branch, {

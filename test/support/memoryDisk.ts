@@ -1,4 +1,4 @@
-/** The phone's two stores, in memory. Hand the same one to a second app to restart it. */
+/** The phone's stores, in memory. Hand the same one to a second app to restart it. */
 export function memoryDisk() {
   const items = new Map();
   let secret = null;
@@ -12,6 +12,7 @@ export function memoryDisk() {
         items.delete(key);
       },
     },
+    sharing: { forgetFiles: async () => {} },
     tokens: {
       read: async () => secret,
       write: async value => {

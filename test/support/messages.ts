@@ -27,3 +27,12 @@ export async function addRoom(academy) {
     juno: await academy.addParent(branch, { name: 'Park Juno' }),
   };
 }
+
+/** Gives a parent an active enrollment at the branch, so that she is no visitor there. */
+export async function enrolledAt(academy, branch, parent) {
+  await academy.addEnrollment(
+    await academy.addChild(parent),
+    await academy.addClass(branch),
+  );
+  return parent;
+}

@@ -1,4 +1,10 @@
-import { endpoints, problemSchema } from '@hoopbell/domain';
+import {
+  endpoints,
+  FILE_PASSWORD_HEADER,
+  uploadFields,
+  isForStaff,
+  problemSchema,
+} from '@hoopbell/domain';
 import * as z from 'zod';
 
 function jsonSchema(schema, io) {
@@ -19,18 +25,11 @@ function jsonSchema(schema, io) {
 
 const json = schema => ({ 'application/json': { schema } });
 
-function operation({
-  method,
-  path,
-  access,
-  summary,
-  input,
-  output,
-  idempotent,
-}) {
+function operation({ method, path, action, summary, input, output, upload }) {
   const { properties = {}, required = [] } = jsonSchema(input, 'input');
   const place = name => {
     if (path.split('/').includes(`:${name}`)) return 'path';
+    if (upload) return name in uploadFields ? 'body' : 'query';
     return method === 'GET' ? 'query' : 'body';
   };
   const fields = Object.entries(properties).map(([name, schema]) => ({
@@ -46,21 +45,25 @@ function operation({
     schema: { type: 'string' },
   };
   return {
-    summary: access === 'admin' ? `Administrator: ${summary}` : summary,
-    security: access === 'public' ? [] : undefined,
+    summary: isForStaff(action) ? `Administrator: ${summary}` : summary,
+    'x-action': action,
+    security: action === 'public' ? [] : undefined,
     parameters: [
       ...fields.filter(field => field.in !== 'body'),
-      ...(idempotent ? [header] : []),
+      ...(method === 'GET' ? [] : [header]),
+      ...(upload ? [{ ...header, name: FILE_PASSWORD_HEADER }] : []),
     ],
     requestBody: body.length
       ? {
-          content: json({
-            type: 'object',
-            properties: Object.fromEntries(
-              body.map(field => [field.name, field.schema]),
-            ),
-            required: required.filter(name => place(name) === 'body'),
-          }),
+          content: upload
+            ? { '*/*': {} }
+            : json({
+                type: 'object',
+                properties: Object.fromEntries(
+                  body.map(field => [field.name, field.schema]),
+                ),
+                required: required.filter(name => place(name) === 'body'),
+              }),
         }
       : undefined,
     responses: {

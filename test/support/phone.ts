@@ -1,4 +1,9 @@
+import { signInCookies } from '@hoopbell/backend/routes/signInCookie';
 import { admit } from '@hoopbell/backend/services/auth/tokens';
+import { newProfile } from './profiles';
+
+/** Matches every call to the API, and none of the app's own files. */
+export const isApi = url => !url.pathname.startsWith('/app/');
 
 /** A page with helpers that look only at the screen in front; covered screens stay in the DOM. */
 function handle(page) {
@@ -21,63 +26,73 @@ function handle(page) {
   };
 }
 
+/** Gives a browser the cookies that signing in would. */
+export async function signInByCookie(context, serverUrl, academy, { id }) {
+  const tokens = await admit(academy.context, academy.db, id, 'Web browser');
+  await context.addCookies(
+    signInCookies(tokens, serverUrl).map(({ name, value, httpOnly }) => ({
+      name,
+      value,
+      httpOnly,
+      url: serverUrl,
+    })),
+  );
+}
+
 /** Opens the app in a browser profile of its own, signed in if an account is given. */
-export async function openPhone(
-  browser,
-  webUrl,
+export const openPhone = (browser, serverUrl, academy, account?, options?) =>
+  openInProfile(
+    wanted => newProfile(browser, wanted),
+    serverUrl,
+    academy,
+    account,
+    options,
+  );
+
+/** The same, in the profile that `profileFor` gives. */
+export async function openInProfile(
+  profileFor,
+  serverUrl,
   academy,
   account?,
-  {
-    width = 390,
-    height = 844,
-    language = 'en',
-    beforeLoad = undefined,
-    ...options
-  } = {},
+  { path = '/app/', beforeLoad = undefined, ...wanted } = {},
 ) {
-  const tokens =
-    account &&
-    (await admit(academy.context, academy.db, account.id, 'Web browser'));
-  const context = await browser.newContext({
-    viewport: { width, height },
-    locale: language === 'ko' ? 'ko-KR' : 'en-GB',
-    // Far from Seoul, so that any use of the phone's zone shows.
-    timezoneId: 'America/Los_Angeles',
-    reducedMotion: 'reduce',
-    storageState: tokens && {
-      cookies: [],
-      origins: [
-        {
-          origin: new URL(webUrl).origin,
-          localStorage: [
-            { name: 'hoopbell.tokens', value: JSON.stringify(tokens) },
-          ],
-        },
-      ],
-    },
-    ...options,
-  });
-  context.setDefaultTimeout(15_000);
-  const page = await context.newPage();
+  const { context, page, close } = await profileFor(wanted);
+  if (account) await signInByCookie(context, serverUrl, academy, account);
+  let closed;
   const faults = [];
-  page.on('pageerror', error => faults.push(error.stack));
+  context.on('weberror', fault => faults.push(fault.error().stack));
   // Chromium itself logs every 4xx answer and every connection that a test has cut.
-  page.on(
+  context.on(
     'console',
     message =>
       message.type() === 'error' &&
       !/^(Failed to load resource|WebSocket connection)/.test(message.text()) &&
       faults.push(message.text()),
   );
-  page.on(
+  context.on(
     'request',
     request =>
       !/^(data:|blob:|http:\/\/127\.0\.0\.1:)/.test(request.url()) &&
       faults.push(`Outside request: ${request.url()}`),
   );
   await beforeLoad?.(context);
-  await page.goto(webUrl);
-  return { ...handle(page), context, faults };
+  const go = (tab, address = '/app/') =>
+    tab.goto(new URL(address, serverUrl).href);
+  await go(page, path);
+  return {
+    ...handle(page),
+    context,
+    faults,
+    /** Starts the app afresh at its first screen, where a reload would keep its place. */
+    relaunch: () => go(page),
+    async newTab(address?) {
+      const tab = await context.newPage();
+      await go(tab, address);
+      return handle(tab);
+    },
+    close: () => (closed ??= close()),
+  };
 }
 
 export async function signIn(phone, { phone: identifier, password }) {

@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { expect } from 'vitest';
 import { startSmtpInbox } from '../../dev/server/smtpInbox';
+import { NOW } from './academy';
 import { createDatabase } from './database';
-import { runProgram } from './serverProcess';
+import { runProgramAt } from './serverProcess';
 
-/** The built server and operator's command, with an empty database and an SMTP server that refuses nobody@. */
+/** The built server and operator's command from NOW on, with an empty database and an SMTP server that refuses nobody@. */
 export async function openSite() {
   const database = await createDatabase();
   const mail = [];
@@ -26,8 +27,10 @@ export async function openSite() {
     LOG_LEVEL: 'debug',
   };
   const programs = [];
+  const shift = Date.parse(NOW) - Date.now();
   function run(args, env = {}) {
-    programs.push(runProgram(args, { ...settings, ...env }));
+    const now = new Date(Date.now() + shift);
+    programs.push(runProgramAt(now, args, { ...settings, ...env }));
     return programs.at(-1);
   }
 

@@ -1,4 +1,6 @@
-import { scheduleSessions } from '@hoopbell/backend/services/attendance/schedule';
+import { foundFamily } from '@hoopbell/backend/services/families/records';
+import { grantDuty } from '@hoopbell/backend/services/staff/duties';
+import { scheduleSessions } from '@hoopbell/backend/services/classes/schedule';
 import { hashPassword } from '@hoopbell/backend/services/auth/passwords';
 import { admit } from '@hoopbell/backend/services/auth/tokens';
 import {
@@ -68,6 +70,7 @@ export function recordsFor(academy) {
         createdAt: now(),
         ...overrides,
       });
+      await foundFamily(academy.db, account.id, now());
       account.password = PASSWORD;
       account.signIn = async () => {
         const { accessToken, refreshToken } = await admit(
@@ -84,17 +87,18 @@ export function recordsFor(academy) {
       return account.signIn();
     },
 
-    addAdmin: (branch, overrides = {}) =>
-      records.addParent(branch, {
+    async addAdmin(branch, { duty = 'manager', ...overrides } = {}) {
+      const account = await records.addParent(branch, {
         name: 'Han Sangwoo',
-        role: 'admin',
-        adminBranchId: branch.id,
         ...overrides,
-      }),
+      });
+      await grantDuty(academy.db, account.id, branch.id, duty);
+      return Object.assign(account, { adminBranchId: branch.id });
+    },
 
     addChild: (parent, overrides = {}) =>
       insert('children', {
-        parentId: parent.id,
+        familyId: parent.id,
         name: 'Minjun',
         birthDate: '2016-05-14',
         gender: 'M',
@@ -120,12 +124,12 @@ export function recordsFor(academy) {
     /** Active since the 1st of its start month, this one by default, with no invoice yet. */
     addEnrollment: (
       child,
-      offer,
+      academyClass,
       { startMonth = seoulMonth(now()), ...rest } = {},
     ) =>
       insert('enrollments', {
         childId: child.id,
-        classId: offer.id,
+        classId: academyClass.id,
         status: 'active',
         startMonth,
         firstDay: firstDayOf(startMonth),
@@ -133,11 +137,11 @@ export function recordsFor(academy) {
         ...rest,
       }),
 
-    sessionOf: (offer, date) =>
+    sessionOf: (academyClass, date) =>
       academy.db
         .selectFrom('sessions')
         .selectAll()
-        .where('classId', '=', offer.id)
+        .where('classId', '=', academyClass.id)
         .where('date', '=', date)
         .executeTakeFirstOrThrow(),
 
@@ -145,19 +149,19 @@ export function recordsFor(academy) {
     async addRoster(names) {
       const branch = await records.addBranch();
       const coach = await records.addAdmin(branch);
-      const offer = await records.addClass(branch);
+      const academyClass = await records.addClass(branch);
       const children = [];
       for (const name of names) {
         const parent = await records.addParent(branch, {
           name: `Parent of ${name}`,
         });
         const child = await records.addChild(parent, { name });
-        const enrollment = await records.addEnrollment(child, offer);
+        const enrollment = await records.addEnrollment(child, academyClass);
         // Waived, so that nothing is owed and the monthly run has nothing to say.
         await insert('invoices', {
           enrollmentId: enrollment.id,
           month: enrollment.startMonth,
-          amount: offer.monthlyFee,
+          amount: academyClass.monthlyFee,
           status: 'void',
           createdAt: now(),
         });
@@ -166,9 +170,9 @@ export function recordsFor(academy) {
       return {
         branch,
         coach,
-        offer,
+        academyClass,
         children,
-        session: await records.sessionOf(offer, '2027-01-21'),
+        session: await records.sessionOf(academyClass, '2027-01-21'),
       };
     },
   };

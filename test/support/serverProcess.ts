@@ -35,7 +35,17 @@ export function runProgram(args, env) {
   };
 }
 
-export const DEV_API = ['--import', 'tsx', 'dev/server/main.ts', '--api-only'];
+/** The same, for a program that has only the system's clock, which then runs on from `now`. */
+export const runProgramAt = (now, args, env) =>
+  runProgram(['--import', './test/support/shiftedClock.js', ...args], {
+    ...env,
+    START_AT: now.toISOString(),
+  });
+
+/** One of the programs that the run has compiled, as `runProgram` takes it. */
+export const compiled = name => `${process.env.PROGRAMS}/${name}.js`;
+
+export const DEV_API = [compiled('dev'), '--api-only'];
 
 /** The dev server in a process of its own. It starts from the database's clock, and sweeps by itself. */
 export async function spawnServer(DATABASE_URL, env = {}) {

@@ -46,11 +46,7 @@ export async function fillAcademy(academy) {
     district: 'Mapo-gu',
   });
   const parent = await academy.addParent(branch, account('Lee Jiyoung', 1));
-  const coach = await academy.addParent(branch, {
-    ...account('Han Sangwoo', 2),
-    role: 'admin',
-    adminBranchId: branch.id,
-  });
+  const coach = await academy.addAdmin(branch, account('Han Sangwoo', 2));
   const child = await academy.addChild(parent, MINJUN);
   const tigers = await academy.addClass(branch, weekly('Tigers', 4));
   const bears = await academy.addClass(branch, weekly('Bears', 6));

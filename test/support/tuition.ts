@@ -46,34 +46,35 @@ export function providerLine() {
   return line;
 }
 
-export const changeFee = (academy, offer, to) =>
+export const changeFee = (academy, academyClass, to) =>
   academy.db.transaction().execute(async trx => {
     await trx
       .updateTable('classes')
       .set({ monthlyFee: to })
-      .where('id', '=', offer.id)
+      .where('id', '=', academyClass.id)
       .execute();
-    await recordFeeChange(academy.context, trx, offer.id, {
-      from: offer.monthlyFee,
+    await recordFeeChange(academy.context, trx, academyClass.id, {
+      from: academyClass.monthlyFee,
       to,
     });
-    offer.monthlyFee = to;
+    academyClass.monthlyFee = to;
   });
 
-/** A family with a pending enrollment and its invoice, at a new branch unless `at` gives `{branch, coach, offer}`. */
+/** A family with a pending enrollment and its invoice, at a new branch unless `at` gives `{branch, coach, academyClass}`. */
 export async function enrolledFamily(
   academy,
   { at = undefined, name = 'Minjun', startMonth = undefined } = {},
 ) {
-  const branch = at?.branch ?? (await academy.addBranch(BANK));
+  const branch =
+    at?.branch ?? (await academy.addBranch({ ...BANK, phone: '02-555-0123' }));
   const coach = at?.coach ?? (await academy.addAdmin(branch));
-  const offer = at?.offer ?? (await academy.addClass(branch));
+  const academyClass = at?.academyClass ?? (await academy.addClass(branch));
   const parent = await academy.addParent(branch);
   const child = await academy.addChild(parent, { name });
   const { enrollment, invoice } = (
     await parent.post('/enrollments', {
       childId: child.id,
-      classId: offer.id,
+      classId: academyClass.id,
       startMonth: startMonth ?? seoulMonth(academy.context.clock.now()),
     })
   ).body;
@@ -83,7 +84,7 @@ export async function enrolledFamily(
   const family = {
     branch,
     coach,
-    offer,
+    academyClass,
     parent,
     child,
     enrollment,
@@ -104,16 +105,16 @@ export async function enrolledFamily(
         keyed(key),
       ),
     seat: async () => (await list('/enrollments'))[0].status,
-    plan: async () => (await list('/subscriptions'))[0],
-    latestBill: async () => (await list('/invoices'))[0],
+    subscription: async () => (await list('/subscriptions'))[0],
+    latestInvoice: async () => (await list('/invoices'))[0],
     /** Like '2027-01 paid 160000', oldest first. */
-    bills: async () =>
+    invoices: async () =>
       (await list('/invoices'))
-        .map(bill => `${bill.month} ${bill.status} ${bill.amount}`)
+        .map(each => `${each.month} ${each.status} ${each.amount}`)
         .reverse(),
     /** The statuses of the family's charges, as the provider saw them. */
     async charges() {
-      const ids = (await list('/invoices')).map(bill => bill.id);
+      const ids = (await list('/invoices')).map(each => each.id);
       return (await academy.charges())
         .filter(charge => ids.includes(charge.invoiceId))
         .map(charge => charge.status);

@@ -5,10 +5,12 @@ import type { Db } from './connect';
 const LOCK_ORDER = [
   'branches',
   'parents',
+  'families',
   'children',
   'classes',
   'enrollments',
   'sessions',
+  'runs',
 ] as const;
 
 type Wanted = Partial<Record<(typeof LOCK_ORDER)[number], string | string[]>>;

@@ -1,10 +1,9 @@
 import { runMigrations } from 'graphile-worker';
-import { type Migration, Migrator, sql } from 'kysely';
-import type pg from 'pg';
+import { Kysely, type Migration, Migrator, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
 import type { Logger } from 'pino';
-import { workerLogger } from '../jobs/logger';
+import { workerLogger } from './queueLogger';
 import { reasonOf, StartupError } from '../settings';
-import type { Db } from './connect';
 import { migrations } from './migrations';
 
 /** An arbitrary number, the same on every server. */
@@ -30,9 +29,7 @@ function refusal(cause: unknown) {
   );
 }
 
-/** Brings the schema up to date. Servers that start together take turns. */
-export async function migrate(db: Db, pool: pg.Pool, log: Logger) {
-  await assertUnicode(pool);
+async function runSteps(pool: pg.Pool, log: Logger) {
   const steps = Object.entries(migrations).map(
     ([name, statements]): [string, Migration] => [
       name,
@@ -44,7 +41,7 @@ export async function migrate(db: Db, pool: pg.Pool, log: Logger) {
     ],
   );
   const migrator = new Migrator({
-    db,
+    db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
     provider: { getMigrations: async () => Object.fromEntries(steps) },
   });
   const turn = await pool.connect();
@@ -63,5 +60,20 @@ export async function migrate(db: Db, pool: pg.Pool, log: Logger) {
   } finally {
     // Closing the connection gives up the lock.
     turn.release(true);
+  }
+}
+
+/** Brings the schema up to date. Servers that start together take turns. */
+export async function migrate(connectionString: string, log: Logger) {
+  // An upgrade may take long, so it has connections of its own, without the requests' time limits.
+  const lost = (err: Error) => log.warn({ err }, 'upgrade interrupted');
+  const pool = new pg.Pool({ connectionString })
+    .on('error', lost)
+    .on('connect', client => client.on('error', lost));
+  try {
+    await assertUnicode(pool);
+    await runSteps(pool, log);
+  } finally {
+    await pool.end();
   }
 }

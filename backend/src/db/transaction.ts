@@ -1,24 +1,10 @@
 import pg from 'pg';
 import type { Db } from './connect';
+import { whenUnlocked } from './waits';
 
-const DEADLOCK = '40P01';
-const TRIES = 3;
-
-/** Runs `work` all or nothing. It may run again after a deadlock, so it must call no provider. */
-export async function transaction<T>(
-  db: Db,
-  work: (trx: Db) => Promise<T>,
-): Promise<T> {
-  for (let attempt = 1; ; attempt++) {
-    try {
-      return await db.transaction().execute(work);
-    } catch (error) {
-      const deadlocked =
-        error instanceof pg.DatabaseError && error.code === DEADLOCK;
-      if (!deadlocked || attempt === TRIES) throw error;
-    }
-  }
-}
+/** Runs `work` all or nothing. It may run again when a lock is taken, so it must call no provider. */
+export const transaction = <T>(db: Db, work: (trx: Db) => Promise<T>) =>
+  whenUnlocked(() => db.transaction().execute(work));
 
 /** For `.catch`: turns the violation of one constraint into a refusal. */
 export const onViolation =

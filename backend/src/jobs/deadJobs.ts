@@ -8,3 +8,15 @@ export async function forgetDeadJobs({ db }: Context) {
     db,
   );
 }
+
+/**
+ * No delivery takes a minute, so one that has been held longer went down with its
+ * server. A lost sweep needs no rescue: the next one does its work.
+ */
+export async function rescueLostJobs({ db }: Context) {
+  await sql`select from graphile_worker.force_unlock_workers(array(
+    select distinct locked_by from graphile_worker.jobs
+    where task_identifier <> 'sweep' and locked_at < now() - interval '1 minute'))`.execute(
+    db,
+  );
+}

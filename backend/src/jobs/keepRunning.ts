@@ -1,6 +1,7 @@
 import type { Runner } from 'graphile-worker';
 import { setTimeout } from 'node:timers/promises';
 import type { Logger } from 'pino';
+import { waitAtMost } from '../timeLimit';
 
 const RESTART_MS = 500;
 /** How long jobs under way may hold up a restart or a shutdown. */
@@ -18,10 +19,10 @@ async function runUntilTrouble(runner: Runner, stopping: AbortSignal) {
     if (stopping.aborted) end();
   });
   // Stopping is refused when the runner has already stopped by itself.
-  await Promise.race([
+  await waitAtMost(
+    WIND_DOWN_MS,
     Promise.allSettled([runner.stop(), runner.promise]),
-    setTimeout(WIND_DOWN_MS, undefined, { ref: false }),
-  ]);
+  );
 }
 
 /**

@@ -1,29 +1,57 @@
-import type { Context } from '../context';
+import { forgetOldAuditEntries } from '../audit/forget';
+import type { Context, SweepStep } from '../context';
+import { forgetSettledDebtors } from '../flows/accounts/debtors';
+import { enrollmentDue } from '../flows/enrollment/due';
+import { tickNewSessions } from '../flows/shuttle/followRides';
+import { remindOfReturns } from '../flows/term/comeBack';
+import { offerFreeSeats } from '../flows/term/offers';
+import { addressRoutine } from '../notices/outgoing';
+import { forgetOldNotices } from '../notices/prune';
+import { forgetOldRequests } from '../repeats/journal';
+import { forgetAbsenceNotices } from '../services/absences/records';
 import { finishExcusedSessions } from '../services/attendance/places';
-import { scheduleSessions } from '../services/attendance/schedule';
 import { forgetExpired } from '../services/auth/devices';
-import { enrollmentDue } from '../services/enrollment/due';
+import { applyNextGrades } from '../services/classes/nextGrades';
+import { scheduleSessions } from '../services/classes/schedule';
+import { forgetClassNotices } from '../services/classNotices/send';
+import { forgetOldStatements } from '../services/deposits/forgetting';
+import { forgetClosedPlaces } from '../services/enrollment/waitlist';
+import { forgetDeletedListings } from '../services/families/listings';
+import { forgetOldImportRows } from '../services/imports/records';
+import { forgetExpiredInvitations } from '../services/invitations/records';
 import { makeupsDue } from '../services/makeups/due';
+import { raiseRunAlerts } from '../services/shuttle/alerts';
 import { tuitionDue } from '../services/tuition/due';
-import { forgetDeadJobs } from './deadJobs';
-
-/**
- * Each step asks what is due by the clock. It is safe to repeat and to run on two
- * servers at once, and a long one stops early when `stopping` is aborted.
- */
-export type SweepStep = (
-  context: Context,
-  stopping?: AbortSignal,
-) => Promise<void>;
+import { askAboutCarriedAutopays } from '../services/tuition/moves';
+import { forgetDeadJobs, rescueLostJobs } from './deadJobs';
 
 // Tuition comes before enrollments, so that a last month is billed before its enrollment ends.
 const steps: SweepStep[] = [
+  rescueLostJobs,
+  raiseRunAlerts,
   scheduleSessions,
+  tickNewSessions,
+  applyNextGrades,
+  remindOfReturns,
   ...tuitionDue,
+  askAboutCarriedAutopays,
   ...enrollmentDue,
+  offerFreeSeats,
   ...makeupsDue,
+  addressRoutine,
   finishExcusedSessions,
+  forgetSettledDebtors,
   forgetExpired,
+  forgetExpiredInvitations,
+  forgetClosedPlaces,
+  forgetOldNotices,
+  forgetClassNotices,
+  forgetAbsenceNotices,
+  forgetOldAuditEntries,
+  forgetOldStatements,
+  forgetOldRequests,
+  forgetOldImportRows,
+  forgetDeletedListings,
   forgetDeadJobs,
 ];
 

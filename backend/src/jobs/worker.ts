@@ -1,15 +1,18 @@
-import { run, type TaskList } from 'graphile-worker';
+import { run, type Task } from 'graphile-worker';
 import type pg from 'pg';
 import type { Context } from '../context';
+import { enqueue, type Payloads } from '../db/enqueue';
+import { workerLogger } from '../db/queueLogger';
+import { pushNotices, sendNotice } from '../notices/deliver';
+import { addressUrgent } from '../notices/outgoing';
+import { sendAsOne, sendByDay } from '../notices/sendOutgoing';
 import { sendCode } from '../services/auth/sendCode';
-import { pushNotices, sendNotice } from '../services/notices/deliver';
-import { enqueue, type Payloads } from './enqueue';
 import { keepRunning } from './keepRunning';
-import { workerLogger } from './logger';
+import { createLanes, LANE_WIDTH } from './lanes';
 import { sweep } from './sweep';
 
-/** Enough that a long sweep never holds up a sign-in code. */
-const CONCURRENCY = 4;
+/** Room for every lane at once (codes and alerts by mail and by text, pushes, urgent and routine notices), and for the rest. */
+const CONCURRENCY = 7 * LANE_WIDTH + 2;
 
 export async function startWorker(
   context: Context,
@@ -18,24 +21,35 @@ export async function startWorker(
 ) {
   const stopping = new AbortController();
   let sweeping = false;
+  const lanes = createLanes(context.db);
 
-  const tasks: {
-    [T in keyof Payloads]: (payload: Payloads[T]) => Promise<void>;
-  } = {
+  const tasks: Record<keyof Payloads, Task> = {
     async sweep() {
       if (sweeping) return;
       sweeping = true;
       await sweep(context, stopping.signal).finally(() => (sweeping = false));
     },
-    sendCode: payload => sendCode(context, payload),
-    pushNotices: payload => pushNotices(context, payload),
-    sendNotice: payload => sendNotice(context, payload),
+    addressUrgent: () => addressUrgent(context),
+    sendUrgent: lanes.task('sendUrgent', ({ noticeIds }) =>
+      sendAsOne(context, noticeIds),
+    ),
+    sendRoutine: lanes.task('sendRoutine', ({ noticeIds }) =>
+      sendByDay(context, noticeIds),
+    ),
+    sendCode: lanes.task('sendCode', payload => sendCode(context, payload)),
+    pushNotices: lanes.task('pushNotices', payload =>
+      pushNotices(context, payload),
+    ),
+    sendNotice: lanes.task('sendNotice', payload =>
+      sendNotice(context, payload),
+    ),
   };
 
   const start = () =>
     run({
       pgPool: pool,
-      taskList: tasks as TaskList,
+      taskList: tasks,
+      forbiddenFlags: lanes.full,
       crontab: sweeps ? '* * * * * sweep ?max=1' : '#',
       concurrency: CONCURRENCY,
       noHandleSignals: true,

@@ -1,10 +1,18 @@
 import { languageOf, Problem } from '@hoopbell/domain';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { DatabaseBusy } from '../db/waits';
+import { TooSlow } from '../timeLimit';
+
+const BUSY_RETRY_SECONDS = 2;
 
 /** What to tell the caller about an error. Unexpected ones are logged. */
 export function asProblem(error: unknown, log: Logger, route?: string) {
   if (error instanceof Problem) return error;
+  if (error instanceof DatabaseBusy || error instanceof TooSlow) {
+    log.warn({ err: error, route }, 'request not served');
+    return new Problem('busy', { retryAfter: BUSY_RETRY_SECONDS });
+  }
   // Express and its body parser put a 4xx status on what they cannot read.
   const status =
     error instanceof Error && 'status' in error ? Number(error.status) : 500;

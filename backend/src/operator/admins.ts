@@ -1,6 +1,11 @@
-import { field } from '@hoopbell/domain';
+import { may } from '@hoopbell/domain';
 import { transaction } from '../db/transaction';
-import { notify } from '../services/notices/notify';
+import { reassign } from '../flows/staff/colleagues';
+import { notify } from '../notices/notify';
+import { readAccount } from '../services/auth/accounts';
+import { lockEveryBranch } from '../services/branches/lockAll';
+import { readBranch } from '../services/branches/names';
+import { appoint, dutiesOf, dutyAt } from '../services/staff/duties';
 import { StartupError } from '../settings';
 import { command } from './command';
 import { record } from './history';
@@ -10,100 +15,106 @@ import {
   branchOption,
   lockedAccount,
 } from './lookUp';
-import { withPasswordCode } from './passwordCode';
-
-export const inviteAdmin = command(
-  'Create an administrator, and e-mail a code that sets the password',
-  {
-    branch: branchOption,
-    name: field.line(40).describe("The administrator's name"),
-    phone: field.mobile.describe('Their mobile number'),
-    email: field.email.describe('Where the code goes'),
-    language: field.language.default('ko').describe('ko (the default) or en'),
-  },
-  async (context, { branch: branchName, ...person }) => {
-    const branch = await branchNamed(context.db, branchName);
-    const admin = {
-      ...person,
-      role: 'admin' as const,
-      adminBranchId: branch.id,
-      currentBranchId: branch.id,
-    };
-    await withPasswordCode(context, person.email, async trx => {
-      // Until a password is set, an invitation can be corrected or sent again.
-      const account = await trx
-        .insertInto('parents')
-        .values({ ...admin, createdAt: context.clock.now() })
-        .onConflict(conflict =>
-          conflict
-            .column('phone')
-            .doUpdateSet(admin)
-            .where('parents.passwordHash', 'is', null),
-        )
-        .returning(['id', 'language'])
-        .executeTakeFirst();
-      if (!account) {
-        throw new StartupError(
-          `${person.phone} already has an account; give it the role with grant-admin.`,
-        );
-      }
-      const parentId = account.id;
-      await trx
-        .deleteFrom('devices')
-        .where('parentId', '=', parentId)
-        .execute();
-      await record(context, trx, { parentId, branchId: branch.id });
-      return {
-        account,
-        news: { kind: 'admin_granted', data: { branch: branch.name } },
-      };
-    });
-    return `Invited ${person.name} to ${branch.name}; the code went to ${person.email}.`;
-  },
-);
 
 export const grantAdmin = command(
-  'Make an account an administrator, or move one to another branch',
+  'Make an account a manager of a branch; its other duties stay',
   { account: accountOption, branch: branchOption },
   (context, input) =>
     transaction(context.db, async trx => {
       const branch = await branchNamed(trx, input.branch);
-      const { id, name, adminBranchId } = await lockedAccount(
-        trx,
-        input.account,
-      );
-      if (adminBranchId === branch.id)
+      const { id, name } = await lockedAccount(trx, input.account);
+      if (may(await dutyAt(trx, id, branch.id), 'branch.manage'))
         return `${name} is already an administrator of ${branch.name}.`;
-      await trx
-        .updateTable('parents')
-        .set({ role: 'admin', adminBranchId: branch.id })
-        .where('id', '=', id)
-        .execute();
+      await appoint(context, trx, {
+        parentId: id,
+        branchId: branch.id,
+        duty: 'manager',
+      });
       await record(context, trx, { parentId: id, branchId: branch.id });
       await notify(context, trx, [
-        { parentId: id, kind: 'admin_granted', data: { branch: branch.name } },
+        {
+          to: { parentId: id },
+          kind: 'admin_granted',
+          data: { branch: branch.name },
+        },
       ]);
-      return `${name} is now an administrator of ${branch.name}, and of no other branch.`;
+      const others = (await readAccount(trx, id)).workplaces.flatMap(each =>
+        each.id === branch.id ? [] : each.name,
+      );
+      const besides =
+        others.length > 0
+          ? `, and still works at ${others.join(', ')}; revoke-admin --branch ends that`
+          : '';
+      return `${name} is now an administrator of ${branch.name}${besides}.`;
+    }),
+);
+
+export const grantOwner = command(
+  'Make an account an owner, who runs every branch from the app',
+  { account: accountOption },
+  (context, { account }) =>
+    transaction(context.db, async trx => {
+      await lockEveryBranch(trx);
+      const { id, name, adminBranchId, currentBranchId } = await lockedAccount(
+        trx,
+        account,
+      );
+      const branch = await readBranch(trx, adminBranchId ?? currentBranchId);
+      if ((await dutyAt(trx, id, branch.id)) === 'owner')
+        return `${name} is already an owner.`;
+      await appoint(context, trx, {
+        parentId: id,
+        branchId: branch.id,
+        duty: 'owner',
+      });
+      await record(context, trx, { parentId: id });
+      await notify(context, trx, [
+        {
+          to: { parentId: id },
+          kind: 'duty_changed',
+          data: { branch: branch.name, duty: 'owner' },
+        },
+      ]);
+      return `${name} is now an owner, and can add branches and staff in the app.`;
     }),
 );
 
 export const revokeAdmin = command(
-  'Take the role away at once; the account and its children stay',
-  { account: accountOption },
-  (context, { account }) =>
+  'Take duties away at once; the account and its children stay',
+  {
+    account: accountOption,
+    branch: branchOption.optional().describe('Only at this branch'),
+  },
+  (context, input) =>
     transaction(context.db, async trx => {
-      const { id, name, adminBranchId } = await lockedAccount(trx, account);
-      if (!adminBranchId)
-        throw new StartupError(`${name} is not an administrator.`);
-      await trx
-        .updateTable('parents')
-        .set({ role: 'parent', adminBranchId: null })
-        .where('id', '=', id)
-        .execute();
-      await record(context, trx, { parentId: id, branchId: adminBranchId });
+      await lockEveryBranch(trx);
+      const only = input.branch && (await branchNamed(trx, input.branch));
+      const { id, name } = await lockedAccount(trx, input.account);
+      const there = only ? ` of ${only.name}` : '';
+      const held = (await dutiesOf(trx, id)).filter(
+        ({ branchId }) => !only || branchId === only.id,
+      );
+      const [first] = held;
+      if (!first)
+        throw new StartupError(`${name} is not an administrator${there}.`);
+      if (only && first.duty === 'owner')
+        throw new StartupError(
+          `${name} is an owner, which holds at every branch; leave out --branch.`,
+        );
+      for (const { branchId } of held) {
+        await reassign(context, trx, id, branchId, null);
+        await record(context, trx, { parentId: id, branchId });
+      }
+      const to = { parentId: id };
       await notify(context, trx, [
-        { parentId: id, kind: 'admin_revoked', data: {} },
+        only
+          ? {
+              to,
+              kind: 'duty_ended',
+              data: { branch: only.name, duty: first.duty },
+            }
+          : { to, kind: 'admin_revoked', data: {} },
       ]);
-      return `${name} is no longer an administrator.`;
+      return `${name} is no longer an administrator${there}.`;
     }),
 );

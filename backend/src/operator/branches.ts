@@ -1,32 +1,28 @@
-import { branchSearchText, field } from '@hoopbell/domain';
 import { transaction } from '../db/transaction';
+import { findBranch, storeBranch } from '../services/branches/names';
 import { StartupError } from '../settings';
 import { command } from './command';
 import { record } from './history';
-import { branchOption, findBranch } from './lookUp';
+import { branchOption, districtOption } from './lookUp';
 
 export const addBranch = command(
   'Add a branch',
   {
     name: branchOption,
-    district: field.line(40).describe('Where it is, such as 강남구'),
+    district: districtOption,
   },
   (context, branch) =>
     transaction(context.db, async trx => {
       if (await findBranch(trx, branch.name))
         throw new StartupError(`A branch is already named "${branch.name}".`);
-      const { id } = await trx
-        .insertInto('branches')
-        .values({ ...branch, searchText: branchSearchText(branch) })
-        .returning('id')
-        .executeTakeFirstOrThrow();
+      const id = await storeBranch(context, trx, branch);
       await record(context, trx, { branchId: id });
       return `Added ${branch.name}; give it an administrator with invite-admin.`;
     }),
 );
 
 export const listBranches = command(
-  'Show the branches and their administrators',
+  'Show the branches and their staff',
   {},
   async ({ db }) => {
     const branches = await db
@@ -36,20 +32,28 @@ export const listBranches = command(
       .execute();
     const admins = await db
       .selectFrom('parents')
+      .innerJoin('staff', 'staff.parentId', 'parents.id')
       .selectAll()
-      .where('adminBranchId', 'is not', null)
       .orderBy('name')
       .execute();
     const lines = branches.flatMap(branch => [
       `${branch.name} (${branch.district})`,
       ...admins
-        .filter(admin => admin.adminBranchId === branch.id)
-        .map(({ phone, name, email, passwordHash }) =>
-          [`  ${phone}`, name, email, !passwordHash && '(no password yet)']
+        .filter(admin => admin.branchId === branch.id)
+        .map(({ phone, name, email, duty, passwordHash }) =>
+          [
+            `  ${phone}`,
+            name,
+            duty,
+            email,
+            !passwordHash && '(no password yet)',
+          ]
             .filter(Boolean)
             .join('  '),
         ),
     ]);
-    return lines.join('\n') || 'There is no branch yet; add-branch makes one.';
+    return (
+      lines.join('\n') || 'There is no branch yet; set-up makes the first.'
+    );
   },
 );

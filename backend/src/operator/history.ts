@@ -1,6 +1,6 @@
 import { seoulDay, seoulTime } from '@hoopbell/domain';
-import { userInfo } from 'node:os';
 import type { Db } from '../db/connect';
+import { systemUserName } from '../systemUser';
 import { command, type OperatorContext } from './command';
 
 const ACTIONS_SHOWN = 100;
@@ -16,7 +16,10 @@ export const record = (
     .values({
       ...about,
       command: context.command,
-      doneBy: process.env.SUDO_USER || userInfo().username,
+      doneBy:
+        process.env.SUDO_USER ||
+        systemUserName() ||
+        `uid ${process.getuid?.()}`,
       doneAt: context.clock.now(),
     })
     .execute();

@@ -1,18 +1,17 @@
-import { field, fold, identifierField } from '@hoopbell/domain';
+import { field, identifierField } from '@hoopbell/domain';
 import type { Db } from '../db/connect';
 import { lock } from '../db/locks';
 import { findAccount } from '../services/auth/accounts';
+import { findBranch } from '../services/branches/names';
 import { StartupError } from '../settings';
 
 export const branchOption = field.line(60).describe("The branch's name");
+export const districtOption = field
+  .line(40)
+  .describe('Where it is, such as 강남구');
 export const accountOption = identifierField.describe(
   "The account's mobile number or confirmed e-mail",
 );
-
-export async function findBranch(db: Db, name: string) {
-  const all = await db.selectFrom('branches').select(['id', 'name']).execute();
-  return all.find(branch => fold(branch.name) === fold(name));
-}
 
 export async function branchNamed(db: Db, name: string) {
   const branch = await findBranch(db, name);

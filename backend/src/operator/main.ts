@@ -23,10 +23,10 @@ await runPlainly(async () => {
 
   const settings = readSettings(process.env);
   const log = createLog('silent');
-  const { db, pool } = await connect(settings, log);
+  const { db } = await connect(settings, log);
   try {
     await assertNotSample(db);
-    await migrate(db, pool, log);
+    await migrate(settings.DATABASE_URL, log);
     const context = createContext(settings, providers(settings), db, log);
     console.log(await run({ ...context, command: name }));
   } finally {

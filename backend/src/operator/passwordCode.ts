@@ -1,19 +1,17 @@
 import {
-  after,
   DAY,
   type Language,
   type NoticeContent,
   wordNotice,
 } from '@hoopbell/domain';
-import { randomUUID } from 'node:crypto';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
 import { onViolation, transaction } from '../db/transaction';
-import { type Destination, sendTo } from '../services/auth/channels';
-import { codeHash } from '../services/auth/codes';
-import { WRONG_CODES } from '../services/auth/limits';
+import { linkTo } from '../links';
+import { type Destination, transmit } from '../notices/channels';
+import { storeResetCode } from '../services/auth/issuedCodes';
+import { updateAccount } from '../services/auth/records';
 import { randomCode } from '../services/auth/sendCode';
-import { forgive } from '../services/throttle';
 import { reasonOf, StartupError } from '../settings';
 
 /** The reader is not waiting at the app, and may have yet to install it. The tries stay as few as for any code. */
@@ -29,11 +27,22 @@ const directions: Record<Language, (code: string, to: string) => string> = {
 The code works once, for ${CODE_DAYS} days. After that, tap "Send code" in step 2 for a new one. Never share it.`,
   ko: (code, to) => `비밀번호 설정 인증번호: ${code}
 
-1. HoopBell 앱에서 "로그인"을 누른 뒤 "비밀번호를 잊으셨나요?"를 눌러 주세요.
+1. HoopBell 앱에서 "로그인"을 누른 뒤 "비밀번호 찾기"를 눌러 주세요.
 2. ${to} 주소를 입력하고 "이미 인증번호를 받았어요"를 눌러 주세요.
 3. 인증번호와 새 비밀번호를 입력해 주세요.
 
 인증번호는 ${CODE_DAYS}일 동안 한 번만 사용할 수 있습니다. 기한이 지났다면 2단계에서 "인증번호 받기"를 눌러 주세요. 다른 사람에게 알려 주지 마세요.`,
+};
+
+const shortcut: Record<Language, (link: string) => string> = {
+  en: link => `Open this link to choose your password:
+${link}
+
+Or use the code in the app.`,
+  ko: link => `아래 링크를 열고 비밀번호를 정해 주세요.
+${link}
+
+앱에서 인증번호로 설정하셔도 됩니다.`,
 };
 
 interface Change {
@@ -61,7 +70,6 @@ export async function withPasswordCode(
   }
   const destination: Destination = { channel: 'email', sentTo: email };
   const code = randomCode();
-  const requestId = randomUUID();
 
   const {
     account,
@@ -70,25 +78,13 @@ export async function withPasswordCode(
   } = await transaction(context.db, async trx => {
     const changed = await change(trx);
     const parentId = changed.account.id;
-    await trx
-      .updateTable('parents')
-      .set({ email, emailConfirmed: true })
-      .where('id', '=', parentId)
-      .execute();
-    await forgive({ ...context, db: trx }, WRONG_CODES, parentId);
-    await trx.deleteFrom('codes').where('parentId', '=', parentId).execute();
-    await trx
-      .insertInto('codes')
-      .values({
-        ...destination,
-        parentId,
-        purpose: 'reset',
-        requestId,
-        hash: codeHash(context, requestId, code),
-        tries: 0,
-        expiresAt: after(context.clock.now(), CODE_DAYS * DAY),
-      })
-      .execute();
+    await updateAccount(trx, parentId, { email, emailConfirmed: true });
+    await storeResetCode(
+      { ...context, db: trx },
+      { ...destination, parentId },
+      code,
+      CODE_DAYS * DAY,
+    );
     return changed;
   }).catch(
     onViolation(
@@ -99,13 +95,20 @@ export async function withPasswordCode(
 
   const { title, body } = wordNotice(news, account.language);
   const opening = `${title}\n${body}`;
+  const link = linkTo(context, 'DeskCode', { code });
   // A channel that is really lost may refuse its warning.
-  await Promise.allSettled(warn.map(to => sendTo(context, to, title, opening)));
-  await sendTo(
+  await Promise.allSettled(
+    warn.map(to => transmit(context, to, title, opening)),
+  );
+  await transmit(
     context,
     destination,
     title,
-    `${opening}\n\n${directions[account.language](code, email)}`,
+    [
+      opening,
+      ...(context.publicUrl ? [shortcut[account.language](link)] : []),
+      directions[account.language](code, email),
+    ].join('\n\n'),
   ).catch((cause: unknown) => {
     throw new StartupError(
       `The change was saved, but its e-mail was not sent (${reasonOf(cause)}): check the address and SMTP_URL, then run the command again.`,

@@ -1,7 +1,9 @@
 import { field } from '@hoopbell/domain';
 import * as z from 'zod';
-import { confirmedDestinationsOf } from '../services/auth/channels';
-import { notify } from '../services/notices/notify';
+import { audit } from '../audit/audit';
+import { accountAtDesk, ownBranches } from '../flows/recovery/belonging';
+import { confirmedDestinationsOf } from '../notices/channels';
+import { notify } from '../notices/notify';
 import { StartupError } from '../settings';
 import { command } from './command';
 import { record } from './history';
@@ -35,7 +37,17 @@ export const attachEmail = command(
         data: { at: context.clock.now().toISOString() },
       } as const;
       await record(context, trx, { parentId: account.id, reason });
-      await notify(context, trx, [{ ...news, parentId: account.id }]);
+      await audit(
+        context,
+        trx,
+        ownBranches(await accountAtDesk(trx, account.id)).map(branchId => ({
+          action: 'account.recovered',
+          branchId,
+          parentId: account.id,
+          reason,
+        })),
+      );
+      await notify(context, trx, [{ ...news, to: { parentId: account.id } }]);
       return { account, news, warn: former };
     });
     return `Attached ${email} to ${identifier}, and sent it a code.`;

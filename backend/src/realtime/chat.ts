@@ -1,15 +1,28 @@
-import { type ClientEvent, Problem, type ServerEvent } from '@hoopbell/domain';
+import {
+  asSeenBy,
+  type ClientEvent,
+  FRAME_ACTIONS,
+  maySee,
+  Problem,
+  type Reader,
+  type ServerEvent,
+} from '@hoopbell/domain';
 import type { WebSocket } from 'ws';
+import { authorize } from '../access/authorize';
 import type { CallerContext } from '../context';
-import { hearingOf } from '../services/news/membership';
+import { topic } from '../db/publish';
+import { hearingOf, roomRefusal } from '../services/news/membership';
 import { pinMessage, unpinMessage } from '../services/news/pins';
 import { postMessage, sentBefore } from '../services/news/post';
 import type { Hub } from './hub';
-import { topic } from './publish';
 
 /** One signed-in socket's part in the rooms. */
-export function openChat(context: CallerContext, hub: Hub, socket: WebSocket) {
-  let hearing = new Map<string, string[]>();
+export function openChat(
+  context: Omit<CallerContext, 'scope'>,
+  hub: Hub,
+  socket: WebSocket,
+) {
+  let hearing = new Map<string, Reader>();
   let lastJoined: string | undefined;
 
   async function recheck() {
@@ -24,11 +37,15 @@ export function openChat(context: CallerContext, hub: Hub, socket: WebSocket) {
 
   async function follow(branchId: string) {
     await recheck();
-    if (!hearing.has(branchId)) throw new Problem('not_in_room');
+    if (!hearing.has(branchId))
+      throw await roomRefusal(context.db, context.caller.id, branchId);
     hub.follow(socket, topic.room(branchId), event => {
-      const hidden = hearing.get(branchId);
-      if (!hidden) return false;
-      return !('authorId' in event && hidden.includes(event.authorId));
+      const reader = hearing.get(branchId);
+      if (!reader) return undefined;
+      if (!('authorId' in event)) return event;
+      return event.type === 'unpinned' || maySee(reader, event)
+        ? asSeenBy(reader, event)
+        : undefined;
     });
   }
 
@@ -36,22 +53,29 @@ export function openChat(context: CallerContext, hub: Hub, socket: WebSocket) {
   async function handle(
     event: Exclude<ClientEvent, { type: 'auth' | 'ping' }>,
   ): Promise<ServerEvent | void> {
+    const scope = await authorize(
+      context,
+      context.caller,
+      FRAME_ACTIONS[event.type],
+      event,
+    );
+    const allowed = { ...context, scope };
     switch (event.type) {
       case 'join':
         await follow(event.branchId);
         lastJoined = event.branchId;
         return { type: 'joined', branchId: event.branchId };
       case 'pin':
-        return pinMessage(context, event.id);
+        return pinMessage(allowed, event.id, event.displaces);
       case 'unpin':
-        return unpinMessage(context, event.id);
+        return unpinMessage(allowed, event.id);
       case 'message': {
         const { body, clientId, branchId = lastJoined } = event;
         if (!branchId) throw new Problem('join_first');
         await follow(branchId);
-        const earlier = clientId && (await sentBefore(context, clientId));
+        const earlier = clientId && (await sentBefore(allowed, clientId));
         if (earlier) return { type: 'message', ...earlier };
-        return postMessage(context, { branchId, body, clientId });
+        return postMessage(allowed, { branchId, body, clientId });
       }
     }
   }

@@ -10,11 +10,12 @@ import type { RawData, WebSocket } from 'ws';
 import type { RequestContext } from '../context';
 import { asProblem } from '../middleware/errors';
 import { readAccount } from '../services/auth/accounts';
-import { authenticate } from '../services/auth/authenticate';
+import { authenticate } from '../access/authenticate';
 import { createAllowance } from './allowance';
 import { type Chat, openChat } from './chat';
 import { type Hub, sendFrame } from './hub';
-import { topic } from './publish';
+import { topic } from '../db/publish';
+import type { UnderWay } from '../underWay';
 
 const SIGN_IN_WITHIN_MS = 10_000;
 
@@ -31,6 +32,7 @@ export function serveSocket(
   context: RequestContext,
   hub: Hub,
   socket: WebSocket,
+  underWay: UnderWay,
 ) {
   let { language } = context;
   let chat: Chat | undefined;
@@ -43,25 +45,29 @@ export function serveSocket(
 
   function inTurn(work: () => Promise<void>, frame?: unknown) {
     waiting++;
+    underWay.begin(work);
     queue = queue
       .then(work)
       .catch(error => refuse(frame, error))
-      .finally(() => waiting--);
+      .finally(() => {
+        waiting--;
+        underWay.end(work);
+      });
   }
 
   async function signIn(token: string) {
     const { id, deviceId } = await authenticate(context, token);
     hub.follow(socket, topic.device(deviceId));
     hub.follow(socket, topic.user(id), event => {
-      if (event.type !== 'rooms') return true;
+      if (event.type !== 'rooms') return event;
       // The client is told once the change holds.
       inTurn(async () => chat?.recheck().then(() => send(event)));
-      return false;
+      return undefined;
     });
     // Read again, in case a sign-out was broadcast before the topics were followed.
     const caller = await authenticate(context, token);
-    if (caller.adminBranchId)
-      hub.follow(socket, topic.staff(caller.adminBranchId));
+    for (const branchId of Object.keys(caller.duties))
+      hub.follow(socket, topic.staff(branchId));
     ({ language } = await readAccount(context.db, id));
     chat = openChat({ ...context, language, caller }, hub, socket);
     clearTimeout(deadline);

@@ -1,6 +1,6 @@
 import { CLOSE_SIGNED_OUT, type ServerEvent } from '@hoopbell/domain';
 import type { WebSocket } from 'ws';
-import type { Broadcast } from './publish';
+import type { Broadcast } from '../db/publish';
 
 /** A reader this far behind is dropped. It catches up when it reconnects. */
 const MAX_UNSENT_BYTES = 1024 * 1024;
@@ -10,8 +10,8 @@ export function sendFrame(socket: WebSocket, frame: Buffer | string) {
   else socket.send(frame, { binary: false });
 }
 
-/** Sees each event of a topic first, and decides whether the socket gets it. */
-type Gate = (event: ServerEvent) => boolean;
+/** Sees each event of a topic first, and gives what the socket is to get of it, if anything. */
+type Gate = (event: ServerEvent) => ServerEvent | undefined;
 
 /** Which of this server's sockets follow which topics. */
 export function createHub() {
@@ -19,7 +19,7 @@ export function createHub() {
 
   return {
     /** Follows a topic until the socket closes. */
-    follow(socket: WebSocket, topic: string, gate: Gate = () => true) {
+    follow(socket: WebSocket, topic: string, gate: Gate = event => event) {
       const sockets = followers.get(topic) ?? new Map<WebSocket, Gate>();
       if (socket.readyState !== socket.OPEN || sockets.has(socket)) return;
       followers.set(topic, sockets.set(socket, gate));
@@ -30,12 +30,17 @@ export function createHub() {
     },
 
     deliver({ topics, event }: Broadcast) {
-      // Encoded once, however many sockets get it.
+      // Encoded once, however many sockets get it unchanged.
       const frame = Buffer.from(JSON.stringify(event ?? null));
       for (const topic of topics) {
-        for (const [socket, admits] of followers.get(topic) ?? []) {
+        for (const [socket, gate] of followers.get(topic) ?? []) {
           if (!event) socket.close(CLOSE_SIGNED_OUT);
-          else if (admits(event)) sendFrame(socket, frame);
+          const passed = event && gate(event);
+          if (passed)
+            sendFrame(
+              socket,
+              passed === event ? frame : JSON.stringify(passed),
+            );
         }
       }
     },

@@ -1,8 +1,11 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { type Broadcast, LIVE_CHANNEL } from './publish';
+import { boundedConnection } from '../db/pool';
+import { type Broadcast, LIVE_CHANNEL } from '../db/publish';
 
 const RECONNECT_MS = 500;
+/** A listener sends nothing, so only asking shows that its connection has died. */
+const CHECK_EVERY_MS = 5000;
 
 interface Listener {
   onBroadcast(broadcast: Broadcast): void;
@@ -17,20 +20,28 @@ export async function listen(
   listener: Listener,
 ) {
   let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
+  let timer: NodeJS.Timeout | undefined;
   let stopped = false;
 
+  function later(action: () => unknown, ms: number) {
+    clearTimeout(timer);
+    if (!stopped) timer = setTimeout(action, ms);
+  }
+
   function reopenLater() {
-    clearTimeout(retry);
-    if (!stopped)
-      retry = setTimeout(
-        () => open().then(listener.onGap, reopenLater),
-        RECONNECT_MS,
-      );
+    void client.off('end', reopenLater).end();
+    later(() => open().then(listener.onGap, reopenLater), RECONNECT_MS);
+  }
+
+  function checkLater() {
+    later(
+      () => client.query('select').then(checkLater, reopenLater),
+      CHECK_EVERY_MS,
+    );
   }
 
   async function open() {
-    client = new pg.Client({ connectionString, keepAlive: true });
+    client = new pg.Client(boundedConnection(connectionString));
     client
       .on('error', err => log.warn({ err }, 'live events interrupted'))
       .on('end', reopenLater)
@@ -41,13 +52,14 @@ export async function listen(
       );
     await client.connect();
     await client.query(`listen ${LIVE_CHANNEL}`);
+    checkLater();
   }
 
   await open();
   return {
     stop() {
       stopped = true;
-      clearTimeout(retry);
+      clearTimeout(timer);
       return client.end();
     },
   };

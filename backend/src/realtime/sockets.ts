@@ -2,6 +2,8 @@ import { HEARTBEAT_MS, languageOf, SOCKET_PATH } from '@hoopbell/domain';
 import type { Server } from 'node:http';
 import { type WebSocket, WebSocketServer } from 'ws';
 import type { Context } from '../context';
+import { isFromOtherSite } from '../middleware/otherSites';
+import type { UnderWay } from '../underWay';
 import { serveSocket } from './connection';
 import { createHub } from './hub';
 import { listen } from './listen';
@@ -13,12 +15,15 @@ export async function startRealtime(
   context: Context,
   http: Server,
   databaseUrl: string,
+  underWay: UnderWay,
 ) {
   const hub = createHub();
   const sockets = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
     maxPayload: MAX_FRAME_BYTES,
+    verifyClient: ({ req }, answer) =>
+      answer(!isFromOtherSite(req.headers, context.publicUrl), 403),
   });
   const silent = new WeakSet<WebSocket>();
   const dropAll = () => sockets.clients.forEach(socket => socket.terminate());
@@ -34,7 +39,7 @@ export async function startRealtime(
       socket.on('pong', () => silent.delete(socket));
       const language = languageOf(request.headers['accept-language']);
       const address = request.socket.remoteAddress ?? '';
-      serveSocket({ ...context, language, address }, hub, socket);
+      serveSocket({ ...context, language, address }, hub, socket, underWay);
     }),
   );
 

@@ -1,4 +1,8 @@
 import { makeupsApi } from '@hoopbell/domain';
+import {
+  askAnotherSlot,
+  reconsiderSlot,
+} from '../services/makeups/anotherSlot';
 import { approveMakeup, declineMakeup } from '../services/makeups/decide';
 import { listBranchMakeups, listMakeups } from '../services/makeups/lists';
 import {
@@ -6,9 +10,12 @@ import {
   listSlots,
   requestMakeup,
 } from '../services/makeups/request';
+import { listUnrequested } from '../services/makeups/unrequested';
+import { withdrawMakeup } from '../services/makeups/withdraw';
 import { created, route } from './route';
 
 export const makeupsRoutes = [
+  route(makeupsApi.unrequested, listUnrequested),
   route(makeupsApi.list, listMakeups),
   route(makeupsApi.slots, listSlots),
   route(makeupsApi.request, requestMakeup, created),
@@ -16,4 +23,7 @@ export const makeupsRoutes = [
   route(makeupsApi.ofBranch, listBranchMakeups),
   route(makeupsApi.approve, approveMakeup),
   route(makeupsApi.decline, declineMakeup),
+  route(makeupsApi.withdraw, withdrawMakeup),
+  route(makeupsApi.askAnotherSlot, askAnotherSlot),
+  route(makeupsApi.reconsiderSlot, reconsiderSlot),
 ];

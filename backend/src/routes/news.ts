@@ -1,5 +1,10 @@
 import { newsApi } from '@hoopbell/domain';
 import { blockAuthor, unblockMember } from '../services/news/blocks';
+import {
+  listRemoved,
+  listVisitors,
+  readMember,
+} from '../services/news/members';
 import { listMuted, muteMember, unmuteMember } from '../services/news/mutes';
 import {
   listRooms,
@@ -26,6 +31,9 @@ export const newsRoutes = [
   route(newsApi.reports, listReports),
   route(newsApi.keep, keepMessage),
   route(newsApi.remove, removeMessage),
+  route(newsApi.removed, listRemoved),
+  route(newsApi.visitors, listVisitors),
+  route(newsApi.member, readMember),
   route(newsApi.muted, listMuted),
   route(newsApi.mute, muteMember),
   route(newsApi.unmute, unmuteMember),

@@ -1,78 +1,109 @@
 import {
   type Endpoint,
-  field,
   languageOf,
   type Output,
   type Parsed,
   parseInput,
-  Problem,
 } from '@hoopbell/domain';
-import type { Express, Request, Response } from 'express';
-import * as z from 'zod';
-import type { CallerContext, Context, RequestContext } from '../context';
-import { authenticate } from '../services/auth/authenticate';
+import type { Express, Request } from 'express';
+import { authenticate } from '../access/authenticate';
+import { assertMayTry, authorize } from '../access/authorize';
+import type {
+  Caller,
+  CallerContext,
+  Context,
+  RequestContext,
+} from '../context';
+import { repeatsOf } from '../repeats/answers';
+import type { Journal } from '../repeats/journal';
+import { within } from '../timeLimit';
+import { keyedRequest } from './keyedRequest';
+import { stayOf, withTokenInCookie } from './signInCookie';
+import { receiveFile } from './upload';
+import { writerFor } from './writer';
 
-type ContextFor<E extends Endpoint> = E['access'] extends 'public'
+type ContextFor<E extends Endpoint> = E['action'] extends 'public'
   ? RequestContext
   : CallerContext;
 
-/** Writes a service's result as the answer. */
-type Answer<T> = (response: Response, result: T) => void;
+export const created = 201;
 
-const ok: Answer<unknown> = (response, result) =>
-  result === undefined ? response.status(204).end() : response.json(result);
+/** Inside the app's 15 seconds, so that it hears "busy" rather than nothing. */
+const ANSWER_WITHIN_MS = 14_000;
 
-export const created: Answer<unknown> = (response, result) =>
-  response.status(201).json(result);
-
-const keyHeader = z.object({ 'idempotency-key': field.line(200).optional() });
-
-async function contextFor(
-  endpoint: Endpoint,
+async function callerOf(
+  { action }: Endpoint,
   context: Context,
-  request: Request,
+  { headers }: Request,
 ) {
-  const { headers } = request;
-  const base: RequestContext = {
-    ...context,
-    language: languageOf(headers['accept-language']),
-    address: request.ip ?? '',
-    idempotencyKey: endpoint.idempotent
-      ? parseInput(keyHeader, headers)['idempotency-key']
-      : undefined,
-  };
-  if (endpoint.access === 'public') return base;
+  if (action === 'public') return undefined;
   const caller = await authenticate(
     context,
     headers.authorization?.replace(/^Bearer /i, ''),
   );
-  if (endpoint.access === 'admin' && !caller.adminBranchId)
-    throw new Problem('forbidden');
-  return Object.assign(base, { caller });
+  assertMayTry(caller, action);
+  return caller;
 }
 
-/** Joins an endpoint to its service: check the caller, parse the input, call, answer. */
+/** Joins an endpoint to its service: check the caller, parse the input, check access, call, answer. */
 export function route<E extends Endpoint>(
   endpoint: E,
   service: (context: ContextFor<E>, input: Parsed<E>) => Promise<Output<E>>,
-  answer: Answer<Output<E>> = ok,
+  status = 200,
 ) {
   const method = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
+  const write = writerFor(endpoint.output);
+
+  async function serve(server: Context, request: Request) {
+    const keyed = keyedRequest(endpoint, request);
+    const repeats = keyed && repeatsOf<Output<E>>(server, keyed);
+    let caller: Caller | undefined;
+    try {
+      caller = await callerOf(endpoint, server, request);
+    } catch (refusal) {
+      // The write may itself have ended the sign-in, as deleting an account does.
+      const earlier = await repeats?.answerToSender();
+      if (!earlier) throw refusal;
+      return earlier.result;
+    }
+    const sent: object = method === 'get' ? request.query : request.body;
+    const input = parseInput<E['input']>(endpoint.input, {
+      ...sent,
+      ...request.params,
+    });
+
+    async function call(journal?: Journal) {
+      const context: RequestContext & Partial<CallerContext> = {
+        ...server,
+        language: languageOf(request.headers['accept-language']),
+        address: request.ip ?? '',
+        brief: stayOf(request) === 'brief',
+        journal,
+        caller,
+        scope: caller && (await authorize(server, caller, endpoint, input)),
+      };
+      return service(context as ContextFor<E>, input);
+    }
+    return repeats ? repeats.serve(caller?.id, input, call) : call();
+  }
+
   return {
     endpoint: endpoint as Endpoint,
     mount(app: Express, context: Context) {
-      app[method](endpoint.path, async (request, response) => {
-        const requestContext = (await contextFor(
-          endpoint,
-          context,
-          request,
-        )) as ContextFor<E>;
-        const sent: object = method === 'get' ? request.query : request.body;
-        const input = parseInput<E['input']>(endpoint.input, {
-          ...sent,
-          ...request.params,
+      if (endpoint.upload)
+        app[method](endpoint.path, async (request, response, next) => {
+          // Megabytes are taken in only from someone who may send them.
+          await callerOf(endpoint, context, request);
+          receiveFile(request, response, next);
         });
-        answer(response, await service(requestContext, input));
+      app[method](endpoint.path, async (request, response) => {
+        const result = await within(ANSWER_WITHIN_MS, serve(context, request));
+        if (result === undefined) response.status(204).end();
+        else
+          response
+            .status(status)
+            .setHeader('content-type', 'application/json; charset=utf-8')
+            .end(write(withTokenInCookie(response, result)));
       });
     },
   };

@@ -1,4 +1,5 @@
 import {
+  APP_PATH,
   firstDayOf,
   formats,
   SERVER_TIME_HEADER,
@@ -6,9 +7,9 @@ import {
   seoulMonth,
   shiftMonth,
 } from '@hoopbell/domain';
-import { useEffect, useRef, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import { CARDS } from '../../cards';
-import { LOGINS, PASSWORD } from '../../logins';
+import { LOGIN_GUIDE, PASSWORD } from '../../logins';
 import type { Sent } from '../../server/outbox';
 import './panel.css';
 
@@ -16,7 +17,7 @@ const POLL_MS = 2000;
 const INBOX_SHOWN = 30;
 
 const ask = (method: string, path: string, body?: object) =>
-  fetch(`/api/dev/${path}`, {
+  fetch(`/dev/${path}`, {
     method,
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify(body),
@@ -52,9 +53,12 @@ const Copy = ({ text }: { text: string }) => (
   </button>
 );
 
-/** The app in a phone-sized frame, with what a developer needs beside it. */
+/** The app in a frame the size of a phone or a laptop, with what a developer needs beside it. */
 export function Workbench() {
   const server = useServer();
+  const [device, setDevice] = useState(
+    location.hash === '#laptop' ? 'laptop' : 'phone',
+  );
   const phone = useRef<HTMLIFrameElement>(null);
 
   async function travelTo(now: Date) {
@@ -64,19 +68,41 @@ export function Workbench() {
   }
 
   return (
-    <main className="workbench">
-      <iframe ref={phone} title="HoopBell" src="/" allow="camera" />
+    <main className={`workbench ${device}`}>
+      <nav aria-label="Device">
+        {['phone', 'laptop'].map(each => (
+          <a
+            key={each}
+            href={`#${each}`}
+            aria-current={each === device}
+            onClick={() => setDevice(each)}
+          >
+            {each}
+          </a>
+        ))}
+      </nav>
+      <iframe
+        ref={phone}
+        title="HoopBell"
+        src={`${APP_PATH}/`}
+        allow="camera"
+      />
       <aside>
         <section>
           <h2>Test logins</h2>
-          {LOGINS.map(({ phone: number, role, name, branch }) => (
-            <p key={number}>
-              <Copy text={number} /> <b>{role}</b> {name}, {branch}
-            </p>
-          ))}
           <p>
             <Copy text={PASSWORD} /> is the password of all
           </p>
+          {LOGIN_GUIDE.map(({ heading, logins }) => (
+            <Fragment key={heading}>
+              <h3>{heading}</h3>
+              {logins.map(({ phone: number, kind, name }) => (
+                <p key={number}>
+                  <Copy text={number} /> <b>{kind}</b> {name}
+                </p>
+              ))}
+            </Fragment>
+          ))}
         </section>
         <section>
           <h2>Test cards</h2>

@@ -1,22 +1,47 @@
 .workbench {
   flex: 1;
-  display: flex;
+  display: grid;
+  grid-template: 'app switch' auto 'app panel' minmax(0, 1fr) / auto auto;
   justify-content: center;
-  gap: 32px;
+  gap: 12px 32px;
   padding: 16px;
   background: #e5e7eb;
   color: #0a0a0a;
   font: 14px/1.4 DMSans-Regular;
 
+  nav {
+    grid-area: switch;
+    display: flex;
+    border: 2px solid;
+  }
+
+  a {
+    flex: 1;
+    padding: 8px;
+    background: #fff;
+    color: inherit;
+    font-family: DMSans-Bold;
+    text-align: center;
+    text-decoration: none;
+    text-transform: capitalize;
+  }
+
+  a[aria-current='true'] {
+    background: #024bab;
+    color: #fff;
+  }
+
   iframe {
-    flex: none;
+    grid-area: app;
     width: 390px;
+    height: calc(100% - 4px);
     max-height: 844px;
     border: 2px solid;
     box-shadow: 6px 6px 0;
     background: #fff;
   }
   aside {
+    grid-area: panel;
     width: 440px;
     display: flex;
     flex-direction: column;
@@ -33,6 +58,12 @@
     font: 11px DMSans-Bold;
     letter-spacing: 0.4px;
     text-transform: uppercase;
+  }
+  h3 {
+    margin: 12px 0 4px;
+    font:
+      13px DMSans-Bold,
+      Pretendard-Bold;
   }
   b {
     font-family: DMSans-Bold;
@@ -76,5 +107,31 @@
     border-top: 1px solid #e5e7eb;
     padding-top: 6px;
     overflow-wrap: anywhere;
+  }
+}
+
+/* The laptop takes the window, and the panel goes under it. */
+.workbench.laptop {
+  grid-template: 'switch' auto 'app' calc(100vh - 116px) 'panel' auto / minmax(
+      1028px,
+      1440px
+    );
+  justify-content: safe center;
+  overflow: auto;
+
+  iframe {
+    width: calc(100% - 4px);
+    max-height: none;
+  }
+
+  aside {
+    width: auto;
+    flex-flow: row wrap;
+    align-items: start;
+    overflow: visible;
+  }
+
+  section {
+    flex: 1 1 380px;
   }
 }

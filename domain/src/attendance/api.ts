@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { byId, endpoint, listOf } from '../core/endpoint';
 import * as field from '../core/fields';
+import { DOOR_STATES } from './checkIn';
 import {
   calendarEntrySchema,
+  dayTotalsSchema,
   methodSchema,
   rosterChangeSchema,
   rosterEventSchema,
@@ -21,7 +23,7 @@ export const attendanceApi = {
   sessions: endpoint({
     method: 'GET',
     path: '/branches/:id/sessions',
-    access: 'admin',
+    action: 'roster.take',
     summary: "A day's sessions with their progress; today's by default",
     input: branchDay,
     output: listOf(sessionSummarySchema),
@@ -30,21 +32,54 @@ export const attendanceApi = {
   desk: endpoint({
     method: 'GET',
     path: '/branches/:id/desk',
-    access: 'admin',
+    action: 'roster.take',
     summary: 'What is waiting for the administrators of a branch',
     input: byId,
     output: z.object({
       branchName: z.string(),
       pendingMakeups: z.int(),
       unpaidInvoices: z.int(),
+      changeRequests: z.int().default(0),
+      /** Refunds that are owed to children who have left. */
+      refundsDue: z.int().default(0),
+      /** Children above their class's grades: on 1 March in January and February, and otherwise now. */
+      outgrown: z.int().default(0),
       unmarked: z.array(sessionSummarySchema),
+      lateScanned: z.array(sessionSummarySchema),
+      /** Left out at a branch with no van. */
+      hasVans: z.boolean().optional(),
+      /** A child is waiting for a seat. */
+      hasWaitlists: z.boolean().default(false),
+      hasClassNotices: z.boolean().default(false),
+      /** A bank's file has been uploaded. */
+      hasStatements: z.boolean().default(false),
+      /** What a new branch has done of setting itself up. Left out once a family has joined, or after a month of classes. */
+      firstSteps: z
+        .object({
+          bank: z.boolean(),
+          legal: z.boolean(),
+          classes: z.boolean(),
+          children: z.boolean(),
+          invitations: z.boolean(),
+        })
+        .optional(),
     }),
+    offline: true,
+  }),
+  branchMonth: endpoint({
+    method: 'GET',
+    path: '/branches/:id/attendance',
+    action: 'roster.take',
+    summary:
+      "A month's attendance at a branch, by day; this month's by default",
+    input: byId.extend({ month: field.month.optional() }),
+    output: listOf(dayTotalsSchema),
     offline: true,
   }),
   shuttle: endpoint({
     method: 'GET',
     path: '/branches/:id/shuttle',
-    access: 'admin',
+    action: 'shuttle.run',
     summary: "A day's shuttle riders, by session",
     input: branchDay,
     output: listOf(
@@ -57,7 +92,7 @@ export const attendanceApi = {
   setMethod: endpoint({
     method: 'PUT',
     path: '/sessions/:id/method',
-    access: 'admin',
+    action: 'roster.take',
     summary: 'Choose manual or QR attendance; marks are kept',
     input: byId.extend({ method: methodSchema }),
     output: sessionSchema,
@@ -65,7 +100,7 @@ export const attendanceApi = {
   roster: endpoint({
     method: 'GET',
     path: '/sessions/:id/roster',
-    access: 'admin',
+    action: 'roster.take',
     summary: 'The children of a session, with marks and shuttle riders',
     input: byId,
     output: rosterSchema,
@@ -74,7 +109,7 @@ export const attendanceApi = {
   saveRoster: endpoint({
     method: 'PATCH',
     path: '/sessions/:id/roster',
-    access: 'admin',
+    action: 'roster.take',
     summary: 'Save marks and riders, all or nothing; 409 on a clash',
     input: byId.extend({
       changes: z
@@ -86,14 +121,31 @@ export const attendanceApi = {
             changes.length,
           field.because('child_repeated'),
         ),
+      /** The makeups that the coach has agreed to withdraw. With this list, a save that would withdraw another is refused. */
+      withdrawMakeups: z
+        .array(field.id)
+        .max(MAX_CAPACITY, field.because('too_long'))
+        .optional(),
     }),
     output: rosterSchema,
-    idempotent: true,
+  }),
+  saveOutcome: endpoint({
+    method: 'GET',
+    path: '/sessions/:id/save-outcome',
+    action: 'roster.take',
+    summary:
+      "Whether the caller's save with this Idempotency-Key was stored, and the roster now",
+    input: byId.extend({ key: field.line(200) }),
+    output: z.object({
+      /** The save's revision, or null if it is not stored. */
+      revision: z.int().nullable(),
+      roster: rosterSchema,
+    }),
   }),
   history: endpoint({
     method: 'GET',
     path: '/sessions/:id/history',
-    access: 'admin',
+    action: 'roster.take',
     summary: 'Who changed what on a roster, newest first',
     input: byId.extend({
       cursor: z
@@ -106,7 +158,7 @@ export const attendanceApi = {
   checkIn: endpoint({
     method: 'POST',
     path: '/check-ins',
-    access: 'user',
+    action: 'checkIn.scan',
     summary:
       'Check a child in with a scanned code; without childId, asks which when several are on the roster',
     input: z.object({ qrToken: field.line(200), childId: field.id.optional() }),
@@ -116,17 +168,30 @@ export const attendanceApi = {
       title: z.string(),
       startTime: field.time,
       children: z.array(
-        rosterRowSchema.pick({ childId: true, name: true, scanned: true }),
+        rosterRowSchema
+          .pick({
+            childId: true,
+            name: true,
+            scanned: true,
+            status: true,
+            lateScanAt: true,
+          })
+          .extend({ state: z.enum(DOOR_STATES) }),
       ),
     }),
   }),
   calendar: endpoint({
     method: 'GET',
     path: '/children/:id/attendance',
-    access: 'user',
+    action: 'family.read',
     summary: "A child's sessions in a month; this month by default",
     input: byId.extend({ month: field.month.optional() }),
-    output: listOf(calendarEntrySchema),
+    output: listOf(calendarEntrySchema).extend({
+      /** The first day of the child's earliest pending or active enrollment. */
+      enrolledFrom: field.day.nullable(),
+      /** If the child is on leave that month, when classes resume. */
+      backOn: field.day.nullable().default(null),
+    }),
     offline: true,
   }),
 };

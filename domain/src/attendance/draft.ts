@@ -1,13 +1,28 @@
-import { byChild, type Marks, withChanges } from './merge';
-import type { Clash, RosterChange } from './schemas';
+import {
+  byChild,
+  isChange,
+  isOvertaken,
+  type Marks,
+  type RosterField,
+  withChanges,
+} from './merge';
+import type { RosterChange } from './schemas';
 
-/** A coach's unsaved work on one roster. */
+export interface SentSave {
+  key: string;
+  changes: RosterChange[];
+  withdrawMakeups?: string[];
+  /** The draft's `undo` when this was sent, which a refusal brings back. */
+  undo?: RosterChange[][];
+}
+
+/** A coach's unsaved work on one roster. Phones keep it across upgrades, so new fields are optional. */
 export interface RosterDraft {
   /**
    * A save whose answer has not come. It may have been stored, so it is only
    * ever repeated unchanged, under the same key; later taps go to `edits`.
    */
-  sent: { key: string; changes: RosterChange[] } | null;
+  sent: SentSave | null;
   edits: RosterChange[];
   /** Earlier values of `edits`, oldest first. */
   undo: RosterChange[][];
@@ -15,9 +30,9 @@ export interface RosterDraft {
 
 export const EMPTY_DRAFT: RosterDraft = { sent: null, edits: [], undo: [] };
 
-const UNDO_DEPTH = 50;
+export const UNDO_DEPTH = 50;
 
-export type Tap = Pick<Marks, 'childId'> & Partial<Marks>;
+export type Tap = Pick<Marks, 'childId'> & Partial<Pick<Marks, RosterField>>;
 
 const beneathEdits = <R extends Marks>(rows: R[], draft: RosterDraft) =>
   withChanges(rows, draft.sent?.changes ?? []);
@@ -35,20 +50,30 @@ export const countChanges = (draft: RosterDraft) =>
     .flatMap(change => [change.status, change.shuttle])
     .filter(Boolean).length;
 
-interface Step<T> {
+export interface RosterStep<T> {
   from: T;
   to: T;
+  seen?: number;
 }
 
-/** `from` stays what the coach first saw, so a colleague's save meanwhile still clashes. */
-function step<T>(earlier: Step<T> | undefined, current: T, to: T | undefined) {
+/** `from` and `seen` stay what the coach first saw, so a colleague's save meanwhile still clashes. */
+function step<F extends RosterField>(
+  row: Marks,
+  field: F,
+  earlier: RosterStep<Marks[F]> | undefined,
+  to: Marks[F] | undefined,
+) {
   if (to === undefined) return earlier;
-  return to === current
+  if (!isChange(row, field, to)) return undefined;
+  if (!earlier) return { from: row[field], to, seen: row.revisions[field] };
+  // Taking back one's own tap says nothing against what a colleague has saved beneath it.
+  const takenBack = to === earlier.from || to === null;
+  return takenBack && isOvertaken(row, field, earlier)
     ? undefined
-    : { from: earlier ? earlier.from : current, to };
+    : { ...earlier, to };
 }
 
-const nonEmpty = (changes: Iterable<RosterChange>) =>
+export const nonEmptyChanges = (changes: Iterable<RosterChange>) =>
   [...changes].filter(change => change.status || change.shuttle);
 
 export function editDraft(
@@ -64,72 +89,20 @@ export function editDraft(
     const earlier = edits.get(childId);
     edits.set(childId, {
       childId,
-      status: step(earlier?.status, row.status, status),
-      shuttle: step(earlier?.shuttle, row.shuttle, shuttle),
+      status: step(row, 'status', earlier?.status, status),
+      shuttle: step(row, 'shuttle', earlier?.shuttle, shuttle),
     });
   }
   return {
     ...draft,
-    edits: nonEmpty(edits.values()),
+    edits: nonEmptyChanges(edits.values()),
     undo: [...draft.undo, draft.edits].slice(-UNDO_DEPTH),
   };
 }
 
+/** Past the steps that it remembers, Undo takes back one child at a time. */
 export const undoDraft = (draft: RosterDraft): RosterDraft => ({
   ...draft,
-  edits: draft.undo.at(-1) ?? [],
+  edits: draft.undo.at(-1) ?? draft.edits.slice(0, -1),
   undo: draft.undo.slice(0, -1),
 });
-
-/** Freezes the edits into the next save, unless one is still unanswered. */
-export const sendDraft = (draft: RosterDraft, key: string): RosterDraft =>
-  draft.sent || draft.edits.length === 0
-    ? draft
-    : { ...EMPTY_DRAFT, sent: { key, changes: draft.edits } };
-
-export const draftStored = (draft: RosterDraft): RosterDraft => ({
-  ...draft,
-  sent: null,
-});
-
-function join<T>(first: Step<T> | undefined, second: Step<T> | undefined) {
-  return first && second
-    ? step(first, first.from, second.to)
-    : (first ?? second);
-}
-
-/** The server stored nothing of the save, so it becomes editable again. */
-export function draftRefused(draft: RosterDraft): RosterDraft {
-  const edits = byChild(draft.sent?.changes ?? []);
-  for (const { childId, status, shuttle } of draft.edits) {
-    const first = edits.get(childId);
-    edits.set(childId, {
-      childId,
-      status: join(first?.status, status),
-      shuttle: join(first?.shuttle, shuttle),
-    });
-  }
-  return { ...EMPTY_DRAFT, edits: nonEmpty(edits.values()) };
-}
-
-/** Drops the edits of children who have left the roster since. */
-export function keepToRoster(draft: RosterDraft, rows: Marks[]): RosterDraft {
-  const listed = byChild(rows);
-  return {
-    ...draft,
-    edits: draft.edits.filter(edit => listed.has(edit.childId)),
-  };
-}
-
-export function settleClash(
-  draft: RosterDraft,
-  clash: Pick<Clash, 'childId' | 'mine' | 'theirs'>,
-  keep: 'mine' | 'theirs',
-): RosterDraft {
-  const status =
-    keep === 'mine' ? { from: clash.theirs, to: clash.mine } : undefined;
-  const edits = draft.edits.map(edit =>
-    edit.childId === clash.childId ? { ...edit, status } : edit,
-  );
-  return { ...draft, edits: nonEmpty(edits) };
-}

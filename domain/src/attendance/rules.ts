@@ -22,7 +22,7 @@ export const endOf = (slot: Slot) =>
 export const scheduleHorizon = (today: string) =>
   lastDayOf(shiftMonth(monthOf(today), 2));
 
-const MAKEUP_WINDOW_DAYS = 30;
+export const MAKEUP_WINDOW_DAYS = 30;
 
 /** The last day on which a makeup can be requested for an absence. */
 export const makeupDeadline = (missedOn: string) =>
@@ -35,9 +35,24 @@ export const isCheckInCode = (text: string) => /^[0-9a-f]{32}$/.test(text);
 export const canMark = (mark: Mark | null, date: string, today: string) =>
   date <= today || mark === null || mark === 'excused';
 
+type Ticked = Pick<CalendarEntry, 'shuttle'> & {
+  status: CalendarEntry['status'] | null;
+  absenceNotice?: CalendarEntry['absenceNotice'];
+};
+
+/** A child who turns up after all keeps their ride home. */
+export const isRider = ({ shuttle, status, absenceNotice }: Ticked) =>
+  shuttle &&
+  (absenceNotice
+    ? status === 'present'
+    : status !== 'absent' && status !== 'excused');
+
+/** What "Rest present" gives an unmarked child. It is never Excused, which would cost the family its makeup. */
+export const expectedMark = (row: Pick<RosterRow, 'absenceNotice'>): Mark =>
+  row.absenceNotice ? 'absent' : 'present';
+
 /** A child ticked for the shuttle who is not coming. */
-export const isIdleRider = (row: Pick<RosterRow, 'status' | 'shuttle'>) =>
-  row.shuttle && (row.status === 'absent' || row.status === 'excused');
+export const isIdleRider = (row: Ticked) => row.shuttle && !isRider(row);
 
 export function progressOf(
   rows: Pick<RosterRow, 'status'>[],

@@ -1,12 +1,15 @@
 import * as z from 'zod';
 import * as field from '../core/fields';
 import { classSchema } from '../enrollment/schemas';
+import { tripSchema } from '../shuttle/trips';
 
 export const MARKS = ['present', 'absent', 'excused'] as const;
 export type Mark = (typeof MARKS)[number];
 
 /** Null while the child is unmarked. */
 const status = z.enum(MARKS).nullable();
+
+const revision = z.int().min(0);
 
 export const methodSchema = z.enum(['manual', 'qr']);
 export type AttendanceMethod = z.infer<typeof methodSchema>;
@@ -36,23 +39,45 @@ export const sessionSummarySchema = sessionSchema.extend({
   children: z.int(),
   marked: z.int(),
   present: z.int(),
+  /** Ticked for the shuttle, and neither absent nor excused. */
   riders: z.int(),
+  /** Ticked for the shuttle, but absent or excused. */
+  idleRiders: z.int(),
+  /** Scans made after the session's end that no coach has settled. */
+  lateScans: z.array(
+    z.object({ childId: field.id, name: z.string(), at: field.instant }),
+  ),
 });
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;
+
+/** The family's word that the child cannot come, or null. It is not a mark. */
+export const absenceNoticeSchema = z
+  .object({ reason: z.string().nullable(), at: field.instant })
+  .nullable();
 
 export const rosterRowSchema = z.object({
   childId: field.id,
   name: z.string(),
+  /** What tells the child from another of that name on this roster. */
+  namesakeHint: z.string().nullable(),
   school: z.string(),
   grade: z.int(),
   parentName: z.string(),
   parentPhone: z.string().nullable(),
-  unpaid: z.boolean(),
+  /** No screen shows it, since children read a roster too. An attendant's rows lack it. */
+  unpaid: z.boolean().optional(),
   makeup: z.boolean(),
   status,
   shuttle: z.boolean(),
   scanned: z.boolean(),
+  /** When a scan after the session's end gave this mark; null once a coach has settled it. */
+  lateScanAt: field.instant.nullable(),
   rodeLastTime: z.boolean(),
+  absenceNotice: absenceNoticeSchema,
+  /** Left out at a branch with no van. */
+  trips: z.array(tripSchema).optional(),
+  /** The history entry that last changed each value, or 0. Later entries are higher. */
+  revisions: z.object({ status: revision, shuttle: revision }),
 });
 export type RosterRow = z.infer<typeof rosterRowSchema>;
 
@@ -62,27 +87,57 @@ export const rosterSchema = z.object({
 });
 export type Roster = z.infer<typeof rosterSchema>;
 
-/** `from` is the value that the coach last saw. */
+/**
+ * `from` is the value that the coach last saw, and `seen` its revision. Only
+ * `seen` reveals a value that a colleague has changed and changed back.
+ */
+const stepOf = <T extends z.ZodType>(value: T) =>
+  z.object({ from: value, to: value, seen: revision.optional() });
+
 export const rosterChangeSchema = z.object({
   childId: field.id,
-  status: z.object({ from: status, to: status }).optional(),
-  shuttle: z.object({ from: z.boolean(), to: z.boolean() }).optional(),
+  status: stepOf(status).optional(),
+  shuttle: stepOf(z.boolean()).optional(),
 });
 export type RosterChange = z.infer<typeof rosterChangeSchema>;
 
-/** The `details` of a roster_clash problem. */
+const namedChild = z.object({ childId: field.id, name: z.string() });
+export type NamedChild = z.infer<typeof namedChild>;
+
+const clash = namedChild.extend({
+  revision,
+  by: z.string().nullable(),
+  at: field.instant.nullable(),
+  method: methodSchema.nullable(),
+});
+
+/** The `details` of a roster_clash refusal. */
 export const clashesSchema = z.array(
-  z.object({
-    childId: field.id,
-    name: z.string(),
-    mine: status,
-    theirs: status,
-    by: z.string().nullable(),
-    at: field.instant.nullable(),
-    method: methodSchema.nullable(),
-  }),
+  z.discriminatedUnion('field', [
+    clash.extend({ field: z.literal('status'), mine: status, theirs: status }),
+    clash.extend({
+      field: z.literal('shuttle'),
+      mine: z.boolean(),
+      theirs: z.boolean(),
+    }),
+  ]),
 );
 export type Clash = z.infer<typeof clashesSchema>[number];
+
+/** The `details` of a left_roster refusal. The name is empty if it was erased, or never this branch's to know. */
+export const departedSchema = z.array(namedChild);
+
+/** The `details` of a makeup_at_stake refusal. */
+export const makeupsAtStakeSchema = z.array(
+  namedChild.extend({
+    id: field.id,
+    approved: z.boolean(),
+    slot: sessionSchema
+      .pick({ title: true, date: true, startTime: true })
+      .nullable(),
+  }),
+);
+export type MakeupAtStake = z.infer<typeof makeupsAtStakeSchema>[number];
 
 export const rosterEventSchema = z.object({
   id: z.int(),
@@ -102,6 +157,7 @@ export const calendarEntrySchema = z.object({
   status: z.enum([...MARKS, 'upcoming', 'cancelled', 'not_recorded']),
   shuttle: z.boolean(),
   cancelReason: z.string().nullable(),
+  absenceNotice: absenceNoticeSchema,
   /** The child attends this session as a makeup. */
   makeup: z.boolean(),
   /** Where the request to make up for this session stands. */
@@ -110,3 +166,15 @@ export const calendarEntrySchema = z.object({
     .nullable(),
 });
 export type CalendarEntry = z.infer<typeof calendarEntrySchema>;
+
+/** What the sessions of one day at a branch add up to. Cancelled ones count for nothing else. */
+export const dayTotalsSchema = z.object({
+  date: field.day,
+  sessions: z.int(),
+  cancelled: z.int(),
+  present: z.int(),
+  absent: z.int(),
+  excused: z.int(),
+  unmarked: z.int(),
+});
+export type DayTotals = z.infer<typeof dayTotalsSchema>;

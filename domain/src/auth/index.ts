@@ -1,4 +1,5 @@
 export * from './api';
+export * from './browser';
 export * from './rules';
 export * from './schemas';
 export * from './securityApi';

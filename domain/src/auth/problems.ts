@@ -21,6 +21,11 @@ export const authProblems = {
     'Use 8 to 128 characters.',
     '8자 이상 128자 이하로 입력해 주세요.',
   ],
+  password_untypable: [
+    422,
+    'Use English letters, digits and symbols. Hangul cannot be typed while a password is hidden.',
+    '비밀번호는 영문, 숫자, 기호로 입력해 주세요. 한글은 사용할 수 없습니다.',
+  ],
   password_common: [
     422,
     'That password is too common. Choose one that is harder to guess.',
@@ -39,10 +44,45 @@ export const authProblems = {
   wrong_code: [401, ...WRONG_CODE],
   // For a signed-in caller, a 401 would mean that the sign-in has ended.
   wrong_confirmation: [422, ...WRONG_CODE],
+  code_spent: [
+    401,
+    'This code is spent after five wrong tries. Get a new one. Your password still works.',
+    '5회 잘못 입력해 이 인증번호는 더 이상 쓸 수 없습니다. 새로 받아 주세요. 비밀번호로는 계속 로그인할 수 있습니다.',
+  ],
+  confirmation_spent: [
+    422,
+    'This code is spent after five wrong tries. Get a new one.',
+    '5회 잘못 입력해 이 인증번호는 더 이상 쓸 수 없습니다. 새로 받아 주세요.',
+  ],
+  code_just_sent: [
+    429,
+    'A code was asked for less than a minute ago. Enter that one.',
+    '방금 요청한 인증번호를 입력해 주세요.',
+  ],
+  codes_locked: [
+    429,
+    'After too many wrong codes, none is sent or accepted for now. Your password still works.',
+    '인증번호를 여러 번 잘못 입력해 발송과 확인이 일시 중단되었습니다. 비밀번호로는 계속 로그인할 수 있습니다.',
+  ],
+  too_many_codes: [
+    429,
+    'No code was sent, because the limit for one day has been reached. Your password still works.',
+    '하루 발송 한도를 넘어 인증번호를 보내지 못했습니다. 비밀번호로는 계속 로그인할 수 있습니다.',
+  ],
+  contact_replaced: [
+    409,
+    'This was changed on another device, so no code was sent. Check it and try again.',
+    '다른 기기에서 연락처가 변경되어 인증번호를 보내지 않았습니다. 확인 후 다시 시도해 주세요.',
+  ],
   channel_unavailable: [
     409,
     'A code cannot be sent there. Please contact your branch.',
     '인증번호를 보낼 수 없습니다. 지점에 문의해 주세요.',
+  ],
+  other_site: [
+    403,
+    'Open HoopBell at its own address to do this.',
+    'HoopBell 주소에서 직접 열어 이용해 주세요.',
   ],
   email_taken: [
     409,

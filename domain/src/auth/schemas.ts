@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DUTIES, GUARDIAN_KINDS } from '../access';
 import * as field from '../core/fields';
 import { normalizeMobile } from '../core/phone';
 import { characterCount } from '../core/text';
@@ -24,6 +25,12 @@ export const newPasswordField = passwordField.refine(
   field.because('password_length'),
 );
 
+/** A hidden password field takes only ASCII, so the app lets nobody choose anything else. */
+export const typablePasswordField = newPasswordField.regex(
+  /^[ -~]*$/,
+  field.because('password_untypable'),
+);
+
 /** The digits of a code, whether typed, spaced out or pasted with its whole message. */
 export function codeDigits(typed: string) {
   const text = typed.normalize('NFKC');
@@ -36,6 +43,9 @@ export const codeField = field.typed(text => {
   return digits.length === CODE_LENGTH ? digits : undefined;
 }, 'bad_code');
 
+/** From `POST /auth/number-claim/verify`. With it, a new number counts as confirmed. */
+export const phoneProofField = z.string().max(200).optional();
+
 export const channelSchema = z.enum(['sms', 'email']);
 export type Channel = z.infer<typeof channelSchema>;
 
@@ -43,6 +53,7 @@ export const parentSchema = z.object({
   id: field.id,
   authId: z.string(),
   name: z.string(),
+  /** Empty after its number was freed for someone else, until it gives its own. */
   phone: z.string(),
   email: z.string().nullable(),
   phoneConfirmed: z.boolean(),
@@ -52,18 +63,28 @@ export const parentSchema = z.object({
   language: field.language,
   currentBranchId: field.id,
   role: z.enum(['parent', 'admin']),
+  /** The branch being worked at, and the duty there. The sign-in that 1.0.0 stored names no duty. */
   adminBranchId: field.id.nullable(),
+  duty: z.enum(DUTIES).nullable().default(null),
+  /** Every branch at which it has a duty, by name. */
+  workplaces: z
+    .array(z.object({ id: field.id, name: z.string(), duty: z.enum(DUTIES) }))
+    .default([]),
+  /** Those that the account is a guardian of, oldest first. */
+  families: z
+    .array(z.object({ id: field.id, access: z.enum(GUARDIAN_KINDS) }))
+    .default([]),
   createdAt: field.instant,
 });
 export type Parent = z.infer<typeof parentSchema>;
 
-const tokensSchema = z.object({
+export const signedInSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
+  parent: parentSchema,
+  /** Kept through sign-out and shown at the next sign-in. Missing from what 1.0.0 stored on phones. */
+  deviceKey: z.string().optional(),
 });
-export type Tokens = z.infer<typeof tokensSchema>;
-
-export const signedInSchema = tokensSchema.extend({ parent: parentSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const deviceSchema = z.object({

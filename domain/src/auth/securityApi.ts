@@ -6,24 +6,44 @@ import {
   channelSchema,
   codeField,
   deviceSchema,
+  identifierField,
   newPasswordField,
   parentSchema,
   passwordField,
+  phoneProofField,
 } from './schemas';
 
 export const securityApi = {
   account: endpoint({
     method: 'GET',
     path: '/me',
-    access: 'user',
+    action: 'account.use',
     summary: 'The signed-in account',
     input: noInput,
+    output: parentSchema,
+  }),
+  changeAccount: endpoint({
+    method: 'PATCH',
+    path: '/me',
+    action: 'account.use',
+    summary:
+      'Change only the details given; a new number or e-mail needs the password',
+    input: z
+      .object({
+        name: field.line(40),
+        phone: field.mobile,
+        email: field.blankable(field.email),
+        birthDate: field.blankable(field.birthDay),
+        password: field.blankable(passwordField),
+        phoneProof: phoneProofField,
+      })
+      .partial(),
     output: parentSchema,
   }),
   setLanguage: endpoint({
     method: 'PUT',
     path: '/me/language',
-    access: 'user',
+    action: 'account.use',
     summary: 'Choose the language of pushes, texts and e-mail',
     input: z.object({ language: field.language }),
     output: parentSchema,
@@ -31,7 +51,7 @@ export const securityApi = {
   changePassword: endpoint({
     method: 'PUT',
     path: '/me/password',
-    access: 'user',
+    action: 'account.use',
     summary: 'Change the password and sign out every other device',
     input: z.object({
       currentPassword: passwordField,
@@ -42,15 +62,19 @@ export const securityApi = {
   requestConfirmation: endpoint({
     method: 'POST',
     path: '/me/channels/:channel/code',
-    access: 'user',
+    action: 'account.use',
     summary: "Send a code to the account's own number or e-mail",
-    input: z.object({ channel: channelSchema }),
+    input: z.object({
+      channel: channelSchema,
+      /** What the screen showed. Refused if the account has replaced it since. */
+      address: identifierField.optional(),
+    }),
     output: codeSentSchema,
   }),
   confirmChannel: endpoint({
     method: 'POST',
     path: '/me/channels/:channel/confirm',
-    access: 'user',
+    action: 'account.use',
     summary: 'Confirm a number or e-mail, so that it can receive sign-in codes',
     input: z.object({ channel: channelSchema, code: codeField }),
     output: parentSchema,
@@ -58,7 +82,7 @@ export const securityApi = {
   devices: endpoint({
     method: 'GET',
     path: '/me/devices',
-    access: 'user',
+    action: 'account.use',
     summary: 'The signed-in devices',
     input: noInput,
     output: listOf(deviceSchema),
@@ -66,7 +90,7 @@ export const securityApi = {
   signOutDevice: endpoint({
     method: 'DELETE',
     path: '/me/devices/:id',
-    access: 'user',
+    action: 'account.use',
     summary: 'Sign out one device',
     input: byId,
     output: noOutput,
@@ -74,7 +98,7 @@ export const securityApi = {
   signOutOthers: endpoint({
     method: 'DELETE',
     path: '/me/devices',
-    access: 'user',
+    action: 'account.use',
     summary: 'Sign out every device but this one',
     input: noInput,
     output: noOutput,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { ProblemCode } from '../problems';
 import { LANGUAGES } from './language';
 import { normalizeMobile } from './phone';
-import { characterCount, hasUnprintable, tidy } from './text';
+import { characterCount, hasUnprintable, isBlank, tidy, visible } from './text';
 
 // The rules of each kind of input, shared by forms and the server. A message is
 // a problem code, which either side turns into the reader's language.
@@ -18,11 +18,11 @@ export const typed = <T>(
     .string()
     .max(320, because('too_long'))
     .transform((text, context) => {
-      const value = read(text);
+      const value = read(visible(text));
       if (value !== undefined) return value;
       context.addIssue({
         code: 'custom',
-        message: text.trim() ? code : 'required',
+        message: isBlank(text) ? 'required' : code,
       });
       return z.NEVER;
     });
@@ -38,7 +38,14 @@ export const line = (max: number) =>
 
 /** Free text that may be empty and keeps its line breaks. */
 export const paragraph = (max: number) =>
-  printable(z.string().normalize('NFC').trim(), max);
+  printable(
+    z
+      .string()
+      .overwrite(text => (isBlank(text) ? '' : text))
+      .normalize('NFC')
+      .trim(),
+    max,
+  );
 
 export const id = z.uuid().toLowerCase();
 export const day = z.iso
@@ -61,24 +68,32 @@ export const email = typed(
   'bad_email',
 );
 
-/** 19850312, 1985.3.12, 1985-03-12 or 1985년 3월 12일. The year comes first, in full. */
-export const typedDay = typed(text => {
+/** Reads a date typed year first. `fullYear` may complete a year of two digits. */
+function readDay(text: string, fullYear = (year: string) => year) {
   const clean = text.normalize('NFKC').trim();
-  const parts =
-    /^(\d{4})(\d{2})(\d{2})$/.exec(clean) ??
-    /^(\d{4})[-./년\s]+(\d{1,2})[-./월\s]+(\d{1,2})\s*[.일]?$/.exec(clean);
+  const [, year = '', ...rest] =
+    /^(\d{4}|\d{2})(\d{2})(\d{2})$/.exec(clean) ??
+    /^(\d{4}|\d{2})[-./년\s]+(\d{1,2})[-./월\s]+(\d{1,2})\s*[.일]?$/.exec(
+      clean,
+    ) ??
+    [];
   return day.safeParse(
-    parts
-      ?.slice(1)
-      .map(part => part.padStart(2, '0'))
-      .join('-'),
+    [fullYear(year), ...rest.map(part => part.padStart(2, '0'))].join('-'),
   ).data;
-}, 'bad_date');
+}
+
+/** 19850312, 1985.3.12, 1985-03-12 or 1985년 3월 12일. The year comes first, in full. */
+export const typedDay = typed(readDay, 'bad_date');
+
+const birthYear = (year: string) => year.padStart(4, year < '40' ? '20' : '19');
+
+/** A typed day, or 850312 as on a resident card, where the year is one of 1940 to 2039. */
+export const birthDay = typed(text => readDay(text, birthYear), 'bad_date');
 
 /** A field that may be left out or left empty; both give null. */
 export const blankable = <T>(schema: z.ZodType<T, string>) =>
   z
     .string()
     .nullish()
-    .transform(text => (text?.trim() ? text : null))
+    .transform(text => (text && !isBlank(text) ? text : null))
     .pipe(schema.nullable());

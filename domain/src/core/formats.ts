@@ -16,6 +16,9 @@ import type { Language } from './language';
 
 const A_SUNDAY = '2023-01-01';
 
+/** A name that already says what it is. 병점, of two syllables, is a place. */
+const SAYS_BRANCH = /(..점|본점|센터|캠퍼스|\b(branch|center|centre|campus))$/i;
+
 function koreanGrade(grade: number) {
   if (grade <= 6) return `초${grade}`;
   return grade <= 9 ? `중${grade - 6}` : `고${grade - 9}`;
@@ -27,10 +30,13 @@ function formatsFor(language: Language) {
   const pattern = (english: string, korean: string) => (day: string) =>
     format(localNoon(day), pick(english, korean), { locale: pick(enUS, ko) });
   const shortDate = pattern('d MMM', 'M월 d일');
-  const grade = (value: number) =>
-    value > 12
+  const weekdays: string[] = [];
+  function grade(value: number) {
+    if (value < 1) return pick('Starting school', '예비 초1');
+    return value > 12
       ? pick('Graduated', '졸업')
       : pick(`Grade ${value}`, koreanGrade(value));
+  }
 
   return {
     /** 21 Jan */
@@ -45,12 +51,17 @@ function formatsFor(language: Language) {
     longDay: pattern('EEE, d MMMM', 'M월 d일 EEEE'),
     /** January */
     month: (month: string) => pattern('MMMM', 'M월')(firstDayOf(month)),
+    /** Jan */
+    shortMonth: (month: string) => pattern('MMM', 'M월')(firstDayOf(month)),
     /** January 2027 */
     monthYear: (month: string) =>
       pattern('MMMM yyyy', 'yyyy년 M월')(firstDayOf(month)),
     /** Thu */
     weekday: (weekday: number) =>
-      pattern('EEE', 'EEE')(shiftDay(A_SUNDAY, weekday)),
+      (weekdays[weekday] ??= pattern(
+        'EEE',
+        'EEE',
+      )(shiftDay(A_SUNDAY, weekday))),
     /** Thursday */
     longWeekday: (weekday: number) =>
       pattern('EEEE', 'EEEE')(shiftDay(A_SUNDAY, weekday)),
@@ -67,6 +78,9 @@ function formatsFor(language: Language) {
       const digits = String(amount).replace(/\B(?=(\d{3})+$)/g, ',');
       return pick(`₩${digits}`, `${digits}원`);
     },
+    /** Gangnam branch; 대치점 stays as it is */
+    branch: (name: string) =>
+      SAYS_BRANCH.test(name) ? name : `${name} ${pick('branch', '지점')}`,
     /** Grade 4 */
     grade,
     /** Grades 3–4 */

@@ -1,9 +1,14 @@
+export * from './addresses';
 export * from './dates';
 export * from './endpoint';
 export * as field from './fields';
+export * from './files';
 export * from './formats';
 export * from './language';
+export * from './lists';
 export type { NoticeLink } from './notice';
 export * from './phone';
 export * from './text';
 export * from './push';
+export * from './search';
+export * from './typing';

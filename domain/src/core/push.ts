@@ -5,6 +5,7 @@ export interface PushMessage {
   title: string;
   body: string;
   link: NoticeLink;
+  workplaceId?: string;
 }
 
 /** The server calls `notify`; the app calls the other two. */

@@ -1,3 +1,5 @@
 export * from './api';
+export * from './refusal';
 export * from './rules';
 export * from './schemas';
+export * from './unpaidSeatsApi';

@@ -32,6 +32,16 @@ export const enrollmentProblems = {
     'Start this month or in one of the next two.',
     '이번 달부터 두 달 뒤까지만 시작할 수 있습니다.',
   ],
+  no_sessions_left: [
+    422,
+    'This class has no sessions left in that month. Start in a later one.',
+    '그 달에는 남은 수업이 없습니다. 다른 달을 선택해 주세요.',
+  ],
+  too_many_unpaid_seats: [
+    409,
+    'Your family already holds {most} unpaid seats. Pay for one or cancel one first.',
+    '결제하지 않은 수강 신청이 {most}건 있습니다. 먼저 결제하거나 취소해 주세요.',
+  ],
   enrollment_over: [
     409,
     'This enrollment is already over.',
@@ -49,8 +59,8 @@ export const enrollmentProblems = {
   ],
   enrollment_changed: [
     409,
-    'Auto-pay was started a moment ago. Please try again.',
-    '방금 자동 결제가 등록되었습니다. 다시 시도해 주세요.',
+    'This enrollment has just changed. Check it and try again.',
+    '방금 수강 정보가 바뀌었습니다. 확인 후 다시 시도해 주세요.',
   ],
   end_too_early: [
     422,

@@ -11,6 +11,8 @@ const noticeSchema = z.object({
   title: z.string(),
   body: z.string(),
   link: noticeLinkSchema,
+  /** Of a notice to staff: the branch at which its link opens. */
+  workplaceId: field.id.optional(),
   createdAt: field.instant,
   read: z.boolean(),
 });
@@ -20,7 +22,7 @@ export const inboxApi = {
   notices: endpoint({
     method: 'GET',
     path: '/notices',
-    access: 'user',
+    action: 'account.use',
     summary: "The caller's notices, newest first, in the request's language",
     input: z.object({ cursor: z.coerce.number().int().positive().optional() }),
     output: listOf(noticeSchema),
@@ -29,7 +31,7 @@ export const inboxApi = {
   unread: endpoint({
     method: 'GET',
     path: '/notices/unread',
-    access: 'user',
+    action: 'account.use',
     summary: `How many notices are unread, up to ${MOST_UNREAD_NOTICES}`,
     input: noInput,
     output: z.object({ count: z.int() }),
@@ -38,7 +40,7 @@ export const inboxApi = {
   markRead: endpoint({
     method: 'POST',
     path: '/notices/read',
-    access: 'user',
+    action: 'account.use',
     summary: 'Mark a notice as read, alone or with all before it',
     input: noticeSchema
       .pick({ id: true })

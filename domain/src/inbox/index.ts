@@ -1,1 +1,3 @@
 export * from './api';
+export * from './outgoing';
+export * from './settingsApi';

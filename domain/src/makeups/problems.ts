@@ -28,8 +28,18 @@ export const makeupsProblems = {
   ],
   makeup_moved: [
     409,
-    'This request is no longer for that slot.',
-    '신청한 보강 시간이 마감되었거나 변경되었습니다.',
+    'This request is no longer for that slot. Look at it again before you decide.',
+    '신청한 보강 시간이 변경되었습니다. 신청 내용을 다시 확인해 주세요.',
+  ],
+  makeup_taken: [
+    409,
+    'This makeup has already started.',
+    '이미 시작된 보강입니다.',
+  ],
+  slot_turned_down: [
+    409,
+    'The branch has asked for another slot than this one.',
+    '지점에서 다른 시간을 요청한 수업입니다.',
   ],
   slot_elsewhere: [
     422,
@@ -53,8 +63,8 @@ export const makeupsProblems = {
   ],
   slot_joined: [
     409,
-    'The child already has a class or a makeup at that time.',
-    '그 시간에는 이미 수업이나 신청한 보강이 있습니다.',
+    'The child already has {title} at that time.',
+    '그 시간에는 이미 {title} 수업이 있습니다.',
   ],
   slot_full: [
     409,

@@ -26,20 +26,23 @@ export const makeupSlotSchema = makeupSessionSchema.extend({
 export type MakeupSlot = z.infer<typeof makeupSlotSchema>;
 
 /** Why a session cannot be, or has stopped being, a child's makeup slot. */
-const slotBarSchema = z.enum([
+const slotRefusalSchema = z.enum([
   'slot_cancelled',
   'slot_passed',
   'slot_unsuited',
   'slot_joined',
   'slot_full',
+  'slot_on_leave',
 ]);
-export type SlotBar = z.infer<typeof slotBarSchema>;
+export type SlotRefusal = z.infer<typeof slotRefusalSchema>;
 
 export const makeupSchema = z.object({
   id: field.id,
   childId: field.id,
   childName: z.string(),
-  parentId: field.id,
+  familyId: field.id,
+  /** The family's first guardian; null until one has joined. */
+  parentId: field.id.nullable(),
   parentName: z.string(),
   parentPhone: z.string().nullable(),
   branchId: field.id,
@@ -48,9 +51,14 @@ export const makeupSchema = z.object({
   /** Null on a pending request until the parent picks another slot. */
   targetSessionId: field.id.nullable(),
   target: makeupSessionSchema.extend({ seatsLeft: z.int() }).nullable(),
-  slotLost: slotBarSchema.nullable(),
+  slotLost: slotRefusalSchema.nullable(),
+  /** The slot in place of which staff have asked for another, and why. */
+  turnedDownSessionId: field.id.nullable(),
+  turnedDownReason: z.string().nullable(),
   note: z.string(),
   status: z.enum(['pending', 'approved', 'declined', 'withdrawn']),
+  /** Otherwise a withdrawn request went with its absence. */
+  withdrawnByFamily: z.boolean(),
   declineReason: z.string().nullable(),
   createdAt: field.instant,
 });

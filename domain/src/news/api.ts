@@ -4,19 +4,23 @@ import * as field from '../core/fields';
 import {
   chatMemberSchema,
   chatMessageSchema,
+  memberStandingSchema,
+  mutedMemberSchema,
   reportedMessageSchema,
   reportReasonSchema,
   roomSchema,
+  visitorSchema,
 } from './schemas';
 
 const pageOfBranch = byId.extend({ cursor: field.id.optional() });
+const pageOrOne = pageOfBranch.extend({ only: field.id.optional() });
 const memberOfBranch = byId.extend({ memberId: field.id });
 
 export const newsApi = {
   rooms: endpoint({
     method: 'GET',
     path: '/rooms',
-    access: 'user',
+    action: 'news.use',
     summary: "The caller's rooms with unread counts, and whom they block",
     input: noInput,
     output: listOf(roomSchema).extend({ blocked: z.array(chatMemberSchema) }),
@@ -25,18 +29,19 @@ export const newsApi = {
   history: endpoint({
     method: 'GET',
     path: '/branches/:id/messages',
-    access: 'user',
+    action: 'news.use',
     summary: "A room's messages, newest first, with its pins and its revision",
-    input: pageOfBranch,
+    input: pageOrOne,
     output: listOf(chatMessageSchema).extend({
       pins: z.array(chatMessageSchema),
       revision: z.int(),
     }),
+    offline: true,
   }),
   changes: endpoint({
     method: 'GET',
     path: '/branches/:id/messages/changes',
-    access: 'user',
+    action: 'news.use',
     summary: 'Messages sent or changed after a revision, oldest change first',
     input: byId.extend({ since: z.string().regex(/^\d{1,15}$/) }),
     output: listOf(chatMessageSchema),
@@ -44,7 +49,7 @@ export const newsApi = {
   markRead: endpoint({
     method: 'PUT',
     path: '/branches/:id/messages/read',
-    access: 'user',
+    action: 'news.use',
     summary: 'Mark a room as read up to a message',
     input: byId.extend({ seq: z.int().min(0) }),
     output: noOutput,
@@ -52,7 +57,7 @@ export const newsApi = {
   report: endpoint({
     method: 'POST',
     path: '/messages/:id/reports',
-    access: 'user',
+    action: 'news.use',
     summary: "Report a message to the branch's administrators",
     input: byId.extend({ reason: reportReasonSchema }),
     output: noOutput,
@@ -60,15 +65,15 @@ export const newsApi = {
   block: endpoint({
     method: 'POST',
     path: '/messages/:id/block',
-    access: 'user',
-    summary: "Hide everything by a message's author from the caller",
+    action: 'news.use',
+    summary: "Hide everything but pins by a message's author from the caller",
     input: byId,
     output: noOutput,
   }),
   unblock: endpoint({
     method: 'DELETE',
     path: '/blocks/:id',
-    access: 'user',
+    action: 'news.use',
     summary: "Show a blocked member's messages again",
     input: byId,
     output: noOutput,
@@ -76,39 +81,73 @@ export const newsApi = {
   reports: endpoint({
     method: 'GET',
     path: '/branches/:id/reports',
-    access: 'admin',
+    action: 'news.moderate',
     summary: 'Reported messages awaiting a decision',
-    input: pageOfBranch,
+    input: pageOrOne,
     output: listOf(reportedMessageSchema),
   }),
   keep: endpoint({
     method: 'DELETE',
     path: '/messages/:id/reports',
-    access: 'admin',
-    summary: 'Close the reports on a message and leave it in the room',
-    input: byId,
+    action: 'news.moderate',
+    summary:
+      'Close the reports on a message and leave it in the room. Refused if it has more than `reportCount`',
+    input: byId.extend({ reportCount: z.int().min(1).optional() }),
     output: noOutput,
   }),
   remove: endpoint({
     method: 'DELETE',
     path: '/messages/:id',
-    access: 'admin',
+    action: 'news.moderate',
     summary: 'Erase a message for everyone',
     input: byId,
     output: noOutput,
   }),
+  removed: endpoint({
+    method: 'GET',
+    path: '/branches/:id/messages/removed',
+    action: 'news.moderate',
+    summary:
+      "Who wrote the parents' messages that were removed, the last removed first",
+    input: pageOfBranch,
+    output: listOf(
+      chatMessageSchema.pick({
+        id: true,
+        authorId: true,
+        authorName: true,
+        createdAt: true,
+      }),
+    ),
+  }),
+  visitors: endpoint({
+    method: 'GET',
+    path: '/branches/:id/visitors',
+    action: 'news.moderate',
+    summary:
+      'Accounts in the room without an active enrollment, the newest first',
+    input: pageOfBranch,
+    output: listOf(visitorSchema),
+  }),
+  member: endpoint({
+    method: 'GET',
+    path: '/branches/:id/members/:memberId',
+    action: 'news.moderate',
+    summary: 'Whether an account is muted or barred at the branch',
+    input: memberOfBranch,
+    output: memberStandingSchema,
+  }),
   muted: endpoint({
     method: 'GET',
     path: '/branches/:id/mutes',
-    access: 'admin',
+    action: 'news.moderate',
     summary: 'Members who may read the room but not write in it',
     input: pageOfBranch,
-    output: listOf(chatMemberSchema),
+    output: listOf(mutedMemberSchema),
   }),
   mute: endpoint({
     method: 'PUT',
     path: '/branches/:id/mutes/:memberId',
-    access: 'admin',
+    action: 'news.moderate',
     summary: 'Stop a member from writing in the room',
     input: memberOfBranch,
     output: noOutput,
@@ -116,7 +155,7 @@ export const newsApi = {
   unmute: endpoint({
     method: 'DELETE',
     path: '/branches/:id/mutes/:memberId',
-    access: 'admin',
+    action: 'news.moderate',
     summary: 'Let a muted member write again',
     input: memberOfBranch,
     output: noOutput,

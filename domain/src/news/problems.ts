@@ -22,6 +22,16 @@ export const newsProblems = {
     'Staff cannot be blocked or muted.',
     '운영진은 차단하거나 글쓰기를 제한할 수 없습니다.',
   ],
+  pins_changed: [
+    409,
+    'The pins have changed. Check which one would give way, and pin again.',
+    '그 사이 공지가 바뀌었습니다. 내려갈 공지를 확인하고 다시 고정해 주세요.',
+  ],
+  more_reports: [
+    409,
+    'More reports have come in. Read them before you decide.',
+    '그 사이 신고가 더 접수되었습니다. 확인한 뒤 다시 결정해 주세요.',
+  ],
   too_many_blocks: [
     409,
     'Your block list is full. Unblock someone first.',

@@ -1,3 +1,5 @@
+import { PAGE_SIZE } from '../core/endpoint';
+import { pinsOf } from './rules';
 import type { ChatMessage, Room } from './schemas';
 
 /**
@@ -13,10 +15,25 @@ export function mergeMessages(known: ChatMessage[], incoming: ChatMessage[]) {
   return [...latest.values()].sort((a, b) => b.seq - a.seq);
 }
 
+/** A room's newest page and its pins, once one more message or change has been heard. */
+export function withHeard<
+  P extends { items: ChatMessage[]; pins: ChatMessage[] },
+>(page: P, message: ChatMessage): P {
+  const onPage = message.seq >= (page.items.at(-1)?.seq ?? 0);
+  return {
+    ...page,
+    items: mergeMessages(page.items, onPage ? [message] : [])
+      .filter(each => !each.withheld)
+      .slice(0, PAGE_SIZE),
+    pins: pinsOf(mergeMessages(page.pins, [message])),
+  };
+}
+
 /** The messages that can be unread. */
 export const saidByOthers = (messages: ChatMessage[], readerId: string) =>
   messages.filter(
-    message => message.authorId !== readerId && !message.removedAt,
+    message =>
+      message.authorId !== readerId && !message.removedAt && !message.withheld,
   );
 
 /** The server's count, brought up to date with what this phone has heard and read since. */

@@ -2,31 +2,48 @@ import * as z from 'zod';
 import { byId, endpoint, listOf, noOutput } from '../core/endpoint';
 import * as field from '../core/fields';
 import { autopayApi } from './autopayApi';
+import { billsApi } from './billsApi';
+import { correctionsApi } from './correctionsApi';
+import { creditApi } from './creditApi';
 import { ledgerApi } from './ledgerApi';
+import { paperworkApi } from './paperworkApi';
+import { pricingApi } from './pricingApi';
 import {
-  billSchema,
+  invoiceEntrySchema,
   payableSchema,
   paymentSchema,
   receiptSchema,
   sharedFileSchema,
+  shownAmount,
 } from './schemas';
 
 const paged = z.object({ cursor: field.id.optional() });
 
 export const tuitionApi = {
-  bills: endpoint({
+  invoices: endpoint({
     method: 'GET',
     path: '/invoices',
-    access: 'user',
-    summary: "The caller's invoices, latest month first; all, or those owed",
+    action: 'tuition.pay',
+    summary:
+      "The caller's invoices, latest month first (all, or those owed), and any credit",
     input: paged.extend({ status: z.literal('owed').optional() }),
-    output: listOf(billSchema),
+    output: listOf(invoiceEntrySchema).extend({
+      /** What the caller's families have in hand, branch by branch. */
+      credits: z.array(
+        z.object({
+          familyId: field.id,
+          branchId: field.id,
+          branchName: z.string(),
+          amount: z.int(),
+        }),
+      ),
+    }),
     offline: true,
   }),
-  bill: endpoint({
+  invoice: endpoint({
     method: 'GET',
     path: '/invoices/:id',
-    access: 'user',
+    action: 'tuition.pay',
     summary: "One of the caller's invoices, with the ways to pay it",
     input: byId,
     output: payableSchema,
@@ -35,17 +52,16 @@ export const tuitionApi = {
   pay: endpoint({
     method: 'POST',
     path: '/invoices/:id/pay',
-    access: 'user',
+    action: 'tuition.pay',
     summary:
-      'Pay an invoice once by card; 402 on a decline, 409 while the outcome is unknown',
-    input: byId.extend({ cardToken: field.line(500) }),
-    output: z.object({ invoice: billSchema, payment: paymentSchema }),
-    idempotent: true,
+      'Pay what is left of an invoice by card; 402 on a decline, 409 while the outcome is unknown',
+    input: byId.extend({ cardToken: field.line(500), shownAmount }).strict(),
+    output: z.object({ invoice: payableSchema, payment: receiptSchema }),
   }),
   checkPayment: endpoint({
     method: 'POST',
     path: '/enrollments/:id/payment-check',
-    access: 'user',
+    action: 'tuition.pay',
     summary: "Ask the provider about an enrollment's unresolved card attempts",
     input: byId,
     output: noOutput,
@@ -53,16 +69,16 @@ export const tuitionApi = {
   claimTransfer: endpoint({
     method: 'PUT',
     path: '/invoices/:id/transfer-claim',
-    access: 'user',
+    action: 'tuition.pay',
     summary:
-      'Report a bank transfer, which holds the seat and pauses card retries',
+      'Report a bank transfer, which holds the seat and pauses auto-pay unless one was rejected before',
     input: byId,
     output: payableSchema,
   }),
   withdrawClaim: endpoint({
     method: 'DELETE',
     path: '/invoices/:id/transfer-claim',
-    access: 'user',
+    action: 'tuition.pay',
     summary: 'Take back the report of a transfer that was not sent',
     input: byId,
     output: payableSchema,
@@ -70,16 +86,21 @@ export const tuitionApi = {
   payments: endpoint({
     method: 'GET',
     path: '/payments',
-    access: 'user',
-    summary: "The caller's payments and attempts, newest first",
-    input: paged.extend({ status: paymentSchema.shape.status.optional() }),
+    action: 'tuition.pay',
+    summary:
+      "The caller's payments and attempts, newest first; `receipted` gives those that succeeded or were undone",
+    input: paged.extend({
+      status: z
+        .enum([...paymentSchema.shape.status.options, 'receipted'])
+        .optional(),
+    }),
     output: listOf(paymentSchema),
     offline: true,
   }),
   receipt: endpoint({
     method: 'GET',
     path: '/payments/:id',
-    access: 'user',
+    action: 'receipt.read',
     summary: "A receipt, for its payer or the branch's administrators",
     input: byId,
     output: receiptSchema,
@@ -88,11 +109,16 @@ export const tuitionApi = {
   receiptPdf: endpoint({
     method: 'GET',
     path: '/payments/:id/pdf',
-    access: 'user',
+    action: 'receipt.read',
     summary: 'A receipt as a PDF file',
     input: byId,
     output: sharedFileSchema,
   }),
   ...autopayApi,
+  ...billsApi,
   ...ledgerApi,
+  ...creditApi,
+  ...pricingApi,
+  ...correctionsApi,
+  ...paperworkApi,
 };

@@ -1,4 +1,13 @@
+export * from './amounts';
 export * from './api';
+export * from './autopay';
+export * from './credit';
+export * from './lines';
+export * from './paperwork';
+export * from './pricing';
+export { type Pricing, pricingSchema } from './pricingApi';
+export * from './refundRules';
 export * from './rules';
 export * from './schemas';
+export * from './sender';
 export * from './words';

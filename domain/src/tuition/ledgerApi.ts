@@ -1,29 +1,30 @@
 import * as z from 'zod';
 import { byId, endpoint, listOf } from '../core/endpoint';
 import * as field from '../core/fields';
-import { readWon } from '../management/typing';
+import { someWon } from './amounts';
+import { adjustmentKind } from './lines';
+import { refundLineSchema } from './refundRules';
 import {
-  billSchema,
+  deskReason,
+  deskRecordSchema,
   ledgerRowSchema,
   manualMethod,
+  payableSchema,
   paymentSchema,
   receiptSchema,
   sharedFileSchema,
+  shownAmount,
   takingsSchema,
 } from './schemas';
 
 const inMonth = byId.extend({ month: field.month.optional() });
 
-const refundAmount = z
-  .union([z.string(), z.number().transform(String)])
-  .pipe(field.typed(text => readWon(text) || undefined, 'bad_refund'));
-
-// An invoice is "open" while the family owes it or the branch owes a refund on it.
+// An invoice is "open" while the family owes it, or the branch owes a refund or an answer to a report.
 export const ledgerApi = {
   paymentStatus: endpoint({
     method: 'GET',
     path: '/branches/:id/payment-status',
-    access: 'admin',
+    action: 'tuition.see',
     summary:
       "A month's takings by class, with the first open invoices of each; this month by default",
     input: inMonth,
@@ -38,6 +39,12 @@ export const ledgerApi = {
           open: z.array(ledgerRowSchema),
         }),
       ),
+      /** Of any month, the reports and refunds that wait for the branch. */
+      waiting: z.array(ledgerRowSchema),
+      /** How many families Remind all would reach. */
+      toRemind: z.int(),
+      /** The credit that its families have. */
+      credit: z.int(),
       otherMonths: z.array(
         z.object({ month: field.month, openCount: z.int() }),
       ),
@@ -47,15 +54,27 @@ export const ledgerApi = {
   paymentStatusCsv: endpoint({
     method: 'GET',
     path: '/branches/:id/payment-status/csv',
-    access: 'admin',
+    action: 'money.record',
     summary: "A month's invoices as a CSV file",
     input: inMonth,
     output: sharedFileSchema,
   }),
+  searchLedger: endpoint({
+    method: 'GET',
+    path: '/branches/:id/invoices',
+    action: 'tuition.see',
+    summary:
+      "A month's invoices and the open ones of any, found by child, parent, class or number",
+    input: inMonth.extend({
+      q: field.paragraph(60).default(''),
+      cursor: field.id.optional(),
+    }),
+    output: listOf(ledgerRowSchema),
+  }),
   classLedger: endpoint({
     method: 'GET',
     path: '/classes/:id/invoices',
-    access: 'admin',
+    action: 'tuition.see',
     summary: "A class's invoices of one month, by child; all, or the open ones",
     input: inMonth.extend({
       status: z.literal('open').optional(),
@@ -66,36 +85,67 @@ export const ledgerApi = {
   invoiceLedger: endpoint({
     method: 'GET',
     path: '/invoices/:id/ledger',
-    access: 'admin',
+    action: 'tuition.see',
     summary: 'An invoice with the money received for it',
     input: byId,
-    output: ledgerRowSchema.extend({ payments: z.array(paymentSchema) }),
+    output: ledgerRowSchema.extend({
+      creditUsed: payableSchema.shape.creditUsed,
+      /** What was paid too much on it, and became credit. */
+      credited: z.int(),
+      /** The most that can be made a refund owed. */
+      held: z.int(),
+      /** The family's credit at the branch. */
+      credit: z.int(),
+      /** The most that auto-pay may charge, if it is on. */
+      agreedAmount: z.int().nullable(),
+      adjustments: z.array(
+        deskRecordSchema.extend({
+          kind: adjustmentKind,
+          date: field.day.nullable(),
+        }),
+      ),
+      /** How the branch's rule worked out the refund, if the child left during this month. */
+      refundLines: z.array(refundLineSchema).nullable(),
+      /** Refunds owed that were kept as credit. */
+      conversions: z.array(deskRecordSchema),
+      payments: z.array(paymentSchema),
+      undonePayments: z.array(paymentSchema),
+      writeOffs: z.array(deskRecordSchema),
+    }),
   }),
   recordPayment: endpoint({
     method: 'POST',
     path: '/invoices/:id/manual-payment',
-    access: 'admin',
+    action: 'money.record',
     summary:
-      'Record a transfer or cash; a transfer for an invoice not owed becomes a refund owed, unless `onlyIfOwed`',
-    input: byId.extend({
-      method: manualMethod,
-      onlyIfOwed: z.boolean().optional(),
-    }),
-    output: z.object({ invoice: billSchema, payment: paymentSchema }),
-    idempotent: true,
+      'Record money that came, by default the balance today; too much becomes credit. With no `amount`, a transfer for an invoice not owed is a refund owed, unless `onlyIfOwed`',
+    input: byId
+      .extend({
+        method: manualMethod.default('bank_transfer'),
+        /** A transfer also goes to the invoices that were reported together with this one. */
+        amount: someWon.optional(),
+        paidOn: field.typedDay.optional(),
+        onlyIfOwed: z.boolean().optional(),
+        /** Keeps two administrators from both confirming one report on an invoice that is not owed. */
+        onlyIfReported: z.boolean().optional(),
+        shownAmount,
+      })
+      .strict(),
+    output: z.object({ invoice: ledgerRowSchema, payment: receiptSchema }),
   }),
   rejectClaim: endpoint({
     method: 'POST',
     path: '/invoices/:id/transfer-claim/reject',
-    access: 'admin',
-    summary: 'Say that a reported transfer has not arrived',
-    input: byId,
+    action: 'money.record',
+    summary:
+      'Say that a reported transfer has not arrived; 409 if the report is no longer the one made at `claimedAt`',
+    input: byId.extend({ claimedAt: field.instant.optional() }),
     output: ledgerRowSchema,
   }),
   remind: endpoint({
     method: 'POST',
     path: '/invoices/:id/reminders',
-    access: 'admin',
+    action: 'money.record',
     summary: 'Remind the family of an invoice, once a day at most',
     input: byId,
     output: ledgerRowSchema,
@@ -103,10 +153,15 @@ export const ledgerApi = {
   refund: endpoint({
     method: 'POST',
     path: '/payments/:id/refunds',
-    access: 'admin',
+    action: 'money.record',
     summary: 'Record a full or partial refund; no money is moved',
-    input: byId.extend({ amount: refundAmount, reason: field.line(100) }),
+    input: byId
+      .extend({
+        amount: someWon,
+        ...deskReason.shape,
+        shownRefundable: shownAmount,
+      })
+      .strict(),
     output: receiptSchema,
-    idempotent: true,
   }),
 };

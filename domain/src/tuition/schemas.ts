@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import * as field from '../core/fields';
+import { invoiceLineSchema } from './lines';
 import { OWED } from './rules';
 
 export const invoiceSchema = z.object({
@@ -7,8 +8,13 @@ export const invoiceSchema = z.object({
   enrollmentId: field.id,
   month: field.month,
   amount: z.int(),
+  /** They add up to `amount`. */
+  lines: z.array(invoiceLineSchema),
+  /** What is left to pay. */
+  balance: z.int(),
   status: z.enum([...OWED, 'paid', 'refunded', 'void']),
   paidAt: field.instant.nullable(),
+  /** The payment that completed it. One that credit paid, or that came to nothing, has none. */
   paymentId: field.id.nullable(),
 });
 export type Invoice = z.infer<typeof invoiceSchema>;
@@ -20,16 +26,25 @@ const named = {
 };
 
 /** An invoice with what a parent needs in order to recognise it. */
-export const billSchema = invoiceSchema.extend({
+export const invoiceEntrySchema = invoiceSchema.extend({
   ...named,
+  branchPhone: z.string().nullable(),
+  familyId: field.id,
+  branchId: field.id,
+  /** Set while it is owed, at a branch that has a due day. */
+  dueOn: field.day.nullable(),
   seatHeldUntil: field.instant.nullable(),
   /** A card attempt has no known outcome yet. */
   checking: z.boolean(),
   /** The parent says that a transfer is on its way. */
   claimOpen: z.boolean(),
   claimedAt: field.instant.nullable(),
+  /** When staff last found no money for a reported transfer. */
+  rejectedAt: field.instant.nullable(),
+  /** The end of the days that the first rejection left. Once it is set, a report holds nothing. */
+  graceUntil: field.instant.nullable(),
 });
-export type Bill = z.infer<typeof billSchema>;
+export type InvoiceEntry = z.infer<typeof invoiceEntrySchema>;
 
 /** `not_sent` is our own finding, that an attempt never reached the provider. */
 const declineReason = z.enum([
@@ -41,25 +56,110 @@ const declineReason = z.enum([
 ]);
 export type DeclineReason = z.infer<typeof declineReason>;
 
-/** A bill with the ways to pay it. */
-export const payableSchema = billSchema.extend({
+/** An invoice with the ways to pay it. */
+export const payableSchema = invoiceEntrySchema.extend({
   bank: z
     .object({ name: z.string(), account: z.string(), holder: z.string() })
     .nullable(),
-  branchPhone: z.string().nullable(),
+  /** What to put as the sender of a transfer, so that the branch knows whose it is. */
+  senderName: z.string(),
+  creditUsed: z.int(),
+  /** The latest month that gave the family credit. */
+  creditFrom: field.month.nullable(),
+  /** Each invoice that its open report is for, with its part of the sum reported. */
+  reported: z.array(
+    invoiceEntrySchema.pick({
+      id: true,
+      childName: true,
+      classTitle: true,
+      month: true,
+      amount: true,
+      balance: true,
+    }),
+  ),
+  /** Auto-pay would pay it. */
+  autopay: z.boolean(),
   autopayOffered: z.boolean(),
   /** Why the latest attempt failed, if it did. */
   declineReason: declineReason.nullable(),
 });
 export type Payable = z.infer<typeof payableSchema>;
 
-export const manualMethod = z.enum(['bank_transfer', 'cash']);
+/** What joining a class for a month would bill a child. */
+export const firstMonthSchema = z.object({
+  childId: field.id,
+  ...payableSchema.pick({ month: true, lines: true, creditUsed: true }).shape,
+  /** What then confirms the seat. */
+  toPay: z.int(),
+});
+export type FirstMonth = z.infer<typeof firstMonthSchema>;
+
+export const manualMethod = z.enum([
+  'bank_transfer',
+  'cash',
+  'card_terminal',
+  'voucher',
+]);
+export type ManualMethod = z.infer<typeof manualMethod>;
+
+/** The amount that the screen showed. If it is sent and no longer true, the call is refused. */
+export const shownAmount = z.int().optional();
+
+export const deskReason = z.object({ reason: field.line(100) });
+
+/** Why staff recorded something, who did and when. */
+const signedSchema = z.object({
+  reason: z.string(),
+  recordedBy: z.string(),
+  createdAt: field.instant,
+});
+export type Correction = z.infer<typeof signedSchema>;
+
+/** A refund, an adjustment or a write-off. One that is undone counts for nothing. */
+export const deskRecordSchema = signedSchema.extend({
+  id: field.id,
+  amount: z.int(),
+  undone: signedSchema.nullable(),
+});
+export type DeskRecord = z.infer<typeof deskRecordSchema>;
+
+/**
+ * What undoing a payment does. The invoice is `owed` again, and with `seat_pending` the seat is
+ * too; or a second payment pays it; or it is `void`, since the child never had that month.
+ * An extra transfer only takes its refund, or its credit, with it.
+ */
+export const undoEffect = z.enum([
+  'owed',
+  'seat_pending',
+  'paid_by_other',
+  'void',
+  'refund_dropped',
+  'credit_dropped',
+]);
+export type UndoEffect = z.infer<typeof undoEffect>;
+
+/** What undoing a record does to the family's books. */
+export const knockOnSchema = z.object({
+  /** The invoices that then owe more, each with how much. */
+  owedAgain: z.array(
+    invoiceEntrySchema.pick({
+      id: true,
+      childName: true,
+      classTitle: true,
+      month: true,
+      amount: true,
+    }),
+  ),
+  creditChange: z.int(),
+});
+export type KnockOn = z.infer<typeof knockOnSchema>;
 
 export const paymentSchema = z.object({
   ...named,
   id: field.id,
   number: z.int(),
-  parentId: field.id,
+  /** Who paid. Null if the desk took it from a family with no guardian yet. */
+  parentId: field.id.nullable(),
   invoiceId: field.id,
   month: field.month,
   amount: z.int(),
@@ -70,23 +170,43 @@ export const paymentSchema = z.object({
   providerRef: z.string().nullable(),
   status: z.enum(['pending', 'succeeded', 'failed']),
   createdAt: field.instant,
+  /** The day that the money came, which may be before it was recorded. */
+  paidOn: field.day,
+  /** How much of it the branch still has to return. */
+  refundOwed: z.int(),
+  /** It was recorded by mistake. No money came, so its status is `failed`. */
+  undone: signedSchema.nullable(),
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
 export const receiptSchema = paymentSchema.extend({
   branchId: field.id,
+  businessName: z.string().nullable(),
+  registrationNumber: z.string().nullable(),
+  representative: z.string().nullable(),
   branchAddress: z.string().nullable(),
   branchPhone: z.string().nullable(),
   recordedBy: z.string().nullable(),
-  refunds: z.array(
-    z.object({
-      id: field.id,
-      amount: z.int(),
-      reason: z.string(),
-      recordedBy: z.string(),
-      createdAt: field.instant,
+  /** Its invoice, as that stands now. */
+  ...payableSchema.pick({ lines: true, creditUsed: true, balance: true }).shape,
+  /** What was paid too much on that invoice, and became credit. */
+  credited: z.int(),
+  /** Every part of the sum, if it paid several invoices. */
+  together: z.array(
+    paymentSchema.pick({
+      id: true,
+      childName: true,
+      classTitle: true,
+      month: true,
+      amount: true,
     }),
   ),
+  /** The most that can be refunded on it now, and how much of that is credit not yet spent. */
+  refundable: z.int(),
+  creditLeft: z.int(),
+  refunds: z.array(deskRecordSchema),
+  /** Kept apart, so that `refunds` adds up to `refunded`. */
+  undoneRefunds: z.array(deskRecordSchema),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
@@ -99,7 +219,10 @@ export const subscriptionSchema = z.object({
   failureCount: z.int(),
   /** The most that is charged for one month. */
   agreedAmount: z.int(),
+  /** With the enrollment's monthly discounts and extras. */
   monthlyFee: z.int(),
+  /** What comes off that in the next month to be billed, as things stand. */
+  siblingDiscount: z.int().default(0),
   cardLabel: z.string().nullable(),
   /** What is owed within the agreed amount. */
   overdue: z.int(),
@@ -113,7 +236,7 @@ export const autopayQuoteSchema = z.object({
   ...named,
   months: z.array(invoiceSchema.pick({ month: true, amount: true })),
   total: z.int(),
-  monthlyFee: z.int(),
+  ...subscriptionSchema.pick({ monthlyFee: true, siblingDiscount: true }).shape,
   nextChargeDate: field.day,
   endMonth: field.month.nullable(),
   /** Why it cannot start now. */
@@ -129,23 +252,36 @@ export const autopayQuoteSchema = z.object({
 });
 export type AutopayQuote = z.infer<typeof autopayQuoteSchema>;
 
-/** A bill as the branch sees it. */
-export const ledgerRowSchema = billSchema.extend({
+/** An invoice as the branch sees it. */
+export const ledgerRowSchema = invoiceEntrySchema.extend({
   classId: field.id,
-  parentId: field.id,
+  parentId: field.id.nullable(),
   parentName: z.string(),
   parentPhone: z.string().nullable(),
+  /** Tells the child from another of that name in the class. */
+  namesakeHint: z.string().nullable().default(null),
+  ...payableSchema.pick({ autopay: true, reported: true }).shape,
   remindedOn: field.day.nullable(),
   refundOwed: z.int(),
+  /** The last day to return it, if it is for a month that the child left. */
+  refundDueOn: field.day.nullable(),
+  refunded: z.int(),
+  writtenOff: z.int(),
+  /** The child's name and the number are then kept only while something is owed. */
+  accountDeleted: z.boolean(),
 });
 export type LedgerRow = z.infer<typeof ledgerRowSchema>;
 
-/** `billed` is the sum of the other three. */
+/** `billed` is `collected + refunded + owed`. The bank sees `received` come in and `returned` go out. */
 export const takingsSchema = z.object({
   billed: z.int(),
   collected: z.int(),
   refunded: z.int(),
   owed: z.int(),
+  received: z.int(),
+  returned: z.int(),
+  refundOwed: z.int(),
+  writtenOff: z.int(),
 });
 export type Takings = z.infer<typeof takingsSchema>;
 

@@ -1,4 +1,9 @@
-import { endpointName, endpoints } from '@hoopbell/domain';
+import {
+  declaredEndpoints,
+  type Endpoint,
+  endpointName,
+  watchEndpoints,
+} from '@hoopbell/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import * as z from 'zod';
 import type { KeyValueStore } from '../ports/storage';
@@ -9,11 +14,15 @@ const MAX_ENTRIES = 80;
 const MAX_CHARACTERS = 500_000;
 const SAVE_DELAY_MS = 300;
 
-const keptOffline = new Map(
-  endpoints
-    .filter(each => each.offline)
-    .map(each => [endpointName(each), each]),
-);
+/** A read of an endpoint that is not declared yet can only have come from the disk. */
+function isKept(name: string) {
+  const endpoint = declaredEndpoints.get(name);
+  return endpoint ? endpoint.offline : name.startsWith('GET /');
+}
+
+const fits = ({ offline, output }: Endpoint, data: unknown) =>
+  offline &&
+  output.or(z.object({ pages: z.array(output) })).safeParse(data).success;
 
 const storedSchema = z.object({
   ownerId: z.string(),
@@ -26,9 +35,21 @@ const storedSchema = z.object({
   ),
 });
 
+export const newestKept = (queries: QueryClient, count: number) =>
+  queries
+    .getQueryCache()
+    .getAll()
+    .filter(
+      ({ queryKey, state }) =>
+        isKept(String(queryKey[0])) && state.data !== undefined,
+    )
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, count);
+
 /** Keeps the newest of one account's offline reads on disk. */
 export function createDiskCache(storage: KeyValueStore, queries: QueryClient) {
   let stopWatching: (() => void) | undefined;
+  let stopChecking: (() => void) | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let writing = Promise.resolve();
 
@@ -39,20 +60,12 @@ export function createDiskCache(storage: KeyValueStore, queries: QueryClient) {
   function save(ownerId: string) {
     timer = undefined;
     let room = MAX_CHARACTERS;
-    const entries = queries
-      .getQueryCache()
-      .getAll()
-      .filter(
-        ({ queryKey, state }) =>
-          keptOffline.has(String(queryKey[0])) && state.data !== undefined,
-      )
+    const entries = newestKept(queries, MAX_ENTRIES)
       .map(({ queryKey, state }) => ({
         key: queryKey,
         data: state.data,
         at: state.dataUpdatedAt,
       }))
-      .sort((a, b) => b.at - a.at)
-      .slice(0, MAX_ENTRIES)
       .filter(entry => (room -= JSON.stringify(entry).length) > 0);
     void inOrder(() =>
       storage.setItem(KEY, JSON.stringify({ ownerId, entries })),
@@ -64,26 +77,42 @@ export function createDiskCache(storage: KeyValueStore, queries: QueryClient) {
       JSON.parse((await storage.getItem(KEY)) ?? ''),
     );
     if (stored.ownerId !== ownerId) return;
-    for (const { key, data, at } of stored.entries) {
-      // Whatever no longer fits the API, after damage or an upgrade, is fetched again.
-      const output = keptOffline.get(key[0])?.output;
-      const fits = output
-        ?.or(z.object({ pages: z.array(output) }))
-        .safeParse(data).success;
-      if (fits) queries.setQueryData(key, data, { updatedAt: at });
-    }
+    for (const { key, data, at } of stored.entries)
+      queries.setQueryData(key, data, { updatedAt: at });
+    // Whatever no longer fits the API, after damage or an upgrade, is fetched again.
+    stopChecking?.();
+    stopChecking = watchEndpoints(endpoint => {
+      const name = endpointName(endpoint);
+      for (const { key, data } of stored.entries) {
+        if (key[0] === name && !fits(endpoint, data))
+          queries.removeQueries({ queryKey: key, exact: true });
+      }
+    });
     await queries.invalidateQueries({ refetchType: 'none' });
+  }
+
+  function clear() {
+    stopChecking?.();
+    queries.clear();
   }
 
   function stop() {
     stopWatching?.();
     clearTimeout(timer);
     timer = undefined;
-    queries.clear();
+    clear();
   }
+
+  const erase = () => inOrder(() => storage.removeItem(KEY));
 
   return {
     stop,
+
+    /** Forgets what has been read so far, and goes on keeping what is read next. */
+    empty() {
+      clear();
+      return erase();
+    },
 
     async open(ownerId: string) {
       await inOrder(() => restore(ownerId));
@@ -97,7 +126,7 @@ export function createDiskCache(storage: KeyValueStore, queries: QueryClient) {
     /** Forgets everything, in memory and on disk. */
     close() {
       stop();
-      return inOrder(() => storage.removeItem(KEY));
+      return erase();
     },
   };
 }

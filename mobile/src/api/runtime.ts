@@ -4,10 +4,13 @@ import { createContext, useContext } from 'react';
 import { AppState as Foreground } from 'react-native';
 import type { Ports } from '../ports';
 import { type AppState, type AppStore, createStore } from '../store';
+import { relayed } from '../store/tabRelay';
 import type { ApiError } from './ApiError';
 import { createDiskCache } from './diskCache';
 import { createLive } from './live';
+import { createLostAnswers } from './lostAnswers';
 import { createReachability } from './reachability';
+import { guardSecondTries } from './secondTries';
 import { createSession } from './session';
 import { createTransport, type SendOptions } from './transport';
 
@@ -34,7 +37,8 @@ function onChange<T>(
 
 /** Everything behind the screens, built from the ports. */
 export function createRuntime(ports: Ports) {
-  const { store, persistor, restored } = createStore(ports.storage);
+  const tabs = ports.browser?.otherTabs;
+  const { store, persistor, restored } = createStore(ports.storage, tabs);
   const queries = new QueryClient({
     defaultOptions: {
       queries: {
@@ -48,16 +52,17 @@ export function createRuntime(ports: Ports) {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  const transport = createTransport(
-    ports,
-    store,
-    () => store.getState().device.language ?? ports.deviceLanguage,
-  );
+  const language = () =>
+    store.getState().device.language ?? ports.deviceLanguage;
+  const transport = createTransport(ports, store, language);
   const reachability = createReachability(ports, store, transport);
   const cache = createDiskCache(ports.storage, queries);
-  const session = createSession(ports, store, transport, cache);
+  const lostAnswers = createLostAnswers(transport);
+  const session = createSession(ports, store, lostAnswers.transport, cache);
   const live = createLive(ports, store, session);
   const stops: (() => void)[] = [];
+  const keepers = new Set<() => void>();
+  const keepOffline = () => keepers.forEach(keep => keep());
 
   /** Marks every read as outdated. Only the screen in view fetches at once. */
   function reread() {
@@ -85,6 +90,7 @@ export function createRuntime(ports: Ports) {
   }
 
   function resume() {
+    void lostAnswers.askAgain();
     void queries.invalidateQueries({}, { cancelRefetch: false });
     if (!store.getState().connection.live) followSignIn();
   }
@@ -96,8 +102,24 @@ export function createRuntime(ports: Ports) {
     queries,
     session,
     live,
-    reread,
+    lostAnswers,
+    unlessSavedBefore: guardSecondTries(store, transport, language),
+    forgetReads: cache.empty,
     assertOnline: reachability.assertOnline,
+
+    /** For after a write. */
+    reread() {
+      keepOffline();
+      return reread();
+    },
+
+    /** Calls `keep` after a write, a notice or a new connection. */
+    onOwnChange(keep: () => void) {
+      keepers.add(keep);
+      return () => {
+        keepers.delete(keep);
+      };
+    },
 
     async call<E extends Endpoint>(
       endpoint: E,
@@ -110,15 +132,37 @@ export function createRuntime(ports: Ports) {
 
     async start() {
       await restored;
-      await session.restore();
+      const restoring = session.restore();
+      // News from other tabs is acted on in order, and after this tab's own start.
+      let hearing: Promise<unknown> = restoring;
+      const stopHearing = tabs?.listen(news => {
+        hearing = hearing.then<unknown>(() =>
+          news.type === 'stored'
+            ? store.dispatch(relayed(news.action))
+            : session.follow(news),
+        );
+      });
+      await restoring;
       const foreground = Foreground.addEventListener(
         'change',
         state => state === 'active' && resume(),
       );
       stops.push(
         () => foreground.remove(),
+        () => stopHearing?.(),
         reachability.watch(),
         onChange(store, state => state.session.parent?.id, followSignIn),
+        onChange(
+          store,
+          state => state.session.accessLosses,
+          losses => {
+            if (!losses) return;
+            void cache.empty();
+            ports.sharing
+              .forgetFiles()
+              .catch((error: Error) => ports.crashes?.report(error));
+          },
+        ),
         onChange(
           store,
           state => state.connection.offline,
@@ -126,7 +170,8 @@ export function createRuntime(ports: Ports) {
         ),
         live.subscribe(({ type }) => {
           if (type === 'ready') resume();
-          if (type === 'roster' || type === 'notice') void reread();
+          if (['roster', 'shuttle', 'notice'].includes(type)) void reread();
+          if (type === 'ready' || type === 'notice') keepOffline();
         }),
       );
       followSignIn();

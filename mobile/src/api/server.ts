@@ -14,7 +14,11 @@ export const serverAt = (url: string): Pick<Ports, 'http' | 'openSocket'> => ({
       onEvent(JSON.parse(String(data)) as ServerEvent);
     socket.onclose = onClose;
     return {
-      send: event => socket.send(JSON.stringify(event)),
+      send(event) {
+        // The server closes a socket when its account's standing changes, a moment before `onClose` says so.
+        if (socket.readyState === WebSocket.OPEN)
+          socket.send(JSON.stringify(event));
+      },
       close: () => socket.close(),
     };
   },

@@ -3,35 +3,45 @@ import {
   type Endpoint,
   type Input,
   type Output,
+  type Parent,
+  securityApi,
   type SignedIn,
   signedInSchema,
-  type Tokens,
 } from '@hoopbell/domain';
 import type { Ports } from '../ports';
+import type { TabNews } from '../ports/browser';
 import type { AppStore } from '../store';
+import { keyReceived } from '../store/device';
 import {
   accountUpdated,
+  identifierOutdated,
   signedIn,
   signedOut,
   signInExpired,
 } from '../store/session';
 import { ApiError } from './ApiError';
 import type { DiskCache } from './diskCache';
+import { createSignOuts } from './signOuts';
 import type { SendOptions, Transport } from './transport';
 
 /** One sign-in. A call belongs to the one that it began under, and dies with it. */
 interface SignIn {
-  tokens: Tokens;
+  tokens: SignedIn;
   refreshing?: Promise<void>;
+  writes: Set<Promise<unknown>>;
 }
 
 /** Holds the tokens: signs calls, refreshes them, and begins and ends sign-ins. */
 export function createSession(
   ports: Ports,
   store: AppStore,
-  { send, failure }: Transport,
+  transport: Transport,
   cache: DiskCache,
 ) {
+  const { send, failure } = transport;
+  const signOuts = createSignOuts(store, transport);
+  const report = (error: Error) => ports.crashes?.report(error);
+  const tabs = ports.browser?.otherTabs;
   let current: SignIn | undefined;
   let writing = Promise.resolve();
 
@@ -43,12 +53,55 @@ export function createSession(
           ? ports.tokens.write(JSON.stringify(answer))
           : ports.tokens.clear(),
       )
-      .catch((error: Error) => ports.crashes?.report(error)));
+      .catch(report));
 
-  function end(action: ReturnType<typeof signedOut | typeof signInExpired>) {
+  function keepKey({ deviceKey }: SignedIn) {
+    if (deviceKey) store.dispatch(keyReceived(deviceKey));
+  }
+
+  const forgetRecords = () =>
+    Promise.all([cache.close(), ports.sharing.forgetFiles().catch(report)]);
+
+  function forget(expired: boolean) {
     current = undefined;
-    store.dispatch(action);
-    return Promise.all([keep(null), cache.close()]);
+    store.dispatch(expired ? signInExpired() : signedOut());
+    return Promise.all([keep(null), forgetRecords()]);
+  }
+
+  function end({ expired }: { expired: boolean }) {
+    tabs?.tell({ type: 'signedOut', expired });
+    return forget(expired);
+  }
+
+  async function begin(answer: SignedIn, identifier: string) {
+    current = { tokens: answer, writes: new Set() };
+    keepKey(answer);
+    await Promise.all([keep(answer), cache.open(answer.parent.id)]);
+    store.dispatch(signedIn({ parent: answer.parent, identifier }));
+  }
+
+  /** Takes newer tokens. A browser's tabs share one cookie, so they may be another account's. */
+  async function adopt(answer: SignedIn) {
+    if (current?.tokens.parent.id !== answer.parent.id) {
+      if (current) await forget(false);
+      return begin(answer, answer.parent.phone);
+    }
+    current.tokens = answer;
+    store.dispatch(accountUpdated(answer.parent));
+    keepKey(answer);
+    await keep(answer);
+  }
+
+  /** The number may have been replaced on another device while this one was away. */
+  async function checkOfferedIdentifier() {
+    const { session, device } = store.getState();
+    if (device.keys.length === 0) return;
+    const { identifier } = session;
+    const answer = await send(authApi.recognize, {
+      identifier,
+      deviceKeys: device.keys,
+    }).catch(() => undefined);
+    if (answer?.known === false) store.dispatch(identifierOutdated(identifier));
   }
 
   async function refresh(signIn: SignIn) {
@@ -57,12 +110,15 @@ export function createSession(
         refreshToken: signIn.tokens.refreshToken,
       });
       if (signIn !== current) return;
-      signIn.tokens = answer;
-      store.dispatch(accountUpdated(answer.parent));
-      await keep(answer);
+      tabs?.tell({ type: 'signedIn', answer });
+      await adopt(answer);
     } catch (error) {
       // Only the server's own refusal signs anyone out; a network failure never does.
-      if (isRefusal(error) && signIn === current) await end(signInExpired());
+      if (!isRefusal(error)) throw error;
+      // A deletion still on its way back may be what has ended the sign-in.
+      await Promise.allSettled([...signIn.writes]);
+      if (signIn === current)
+        await Promise.all([end({ expired: true }), checkOfferedIdentifier()]);
       throw error;
     } finally {
       signIn.refreshing = undefined;
@@ -81,6 +137,8 @@ export function createSession(
       accessToken: signIn.tokens.accessToken,
     });
     if (signIn !== current) throw failure('signed_out');
+    if (endpoint === (securityApi.account as Endpoint))
+      store.dispatch(accountUpdated(output as Parent));
     return output;
   }
 
@@ -92,12 +150,14 @@ export function createSession(
       input: Input<E>,
       options?: SendOptions,
     ): Promise<Output<E>> {
-      if (endpoint.access === 'public') return send(endpoint, input, options);
+      if (endpoint.action === 'public') return send(endpoint, input, options);
       const signIn = current;
       if (!signIn) throw failure('signed_out');
       const used = signIn.tokens;
+      const sending = sendAs(signIn, endpoint, input, options);
+      if (options?.idempotencyKey) signIn.writes.add(sending);
       try {
-        return await sendAs(signIn, endpoint, input, options);
+        return await sending.finally(() => signIn.writes.delete(sending));
       } catch (error) {
         if (!isRefusal(error) || signIn !== current) throw error;
         if (signIn.tokens === used)
@@ -109,13 +169,20 @@ export function createSession(
     async begin(answer: SignedIn, identifier: string) {
       // An attempt that was given up may be answered after a later one.
       if (current) return;
-      current = { tokens: answer };
-      await Promise.all([keep(answer), cache.open(answer.parent.id)]);
-      store.dispatch(signedIn({ parent: answer.parent, identifier }));
+      tabs?.tell({ type: 'signedIn', answer });
+      await begin(answer, identifier);
+    },
+
+    /** Does as another tab has done. */
+    async follow(news: Exclude<TabNews, { type: 'stored' }>) {
+      if (news.type === 'signedIn') await adopt(news.answer);
+      // This tab may have met the server's refusal first, and taken her sign-out for an expiry.
+      else if (current || !news.expired) await forget(news.expired);
     },
 
     /** The token store alone decides who is signed in, so damage to anything else signs nobody out. */
     async restore() {
+      void signOuts.tellOwed();
       const kept = await ports.tokens
         .read()
         .then(secret => signedInSchema.parse(JSON.parse(secret ?? '')))
@@ -123,9 +190,11 @@ export function createSession(
       const { parent } = store.getState().session;
       if (!kept) {
         if (parent) store.dispatch(signInExpired());
-        return cache.close();
+        await forgetRecords();
+        return;
       }
-      current = { tokens: kept };
+      current = { tokens: kept, writes: new Set() };
+      keepKey(kept);
       await cache.open(kept.parent.id);
       if (parent?.id !== kept.parent.id)
         store.dispatch(
@@ -134,11 +203,11 @@ export function createSession(
     },
 
     async signOut() {
-      const refreshToken = current?.tokens.refreshToken;
-      await end(signedOut());
-      // Offline, the server cannot be told; the tokens are gone from the phone either way.
-      if (refreshToken)
-        await send(authApi.signOut, { refreshToken }).catch(() => undefined);
+      const tokens = current?.tokens;
+      await Promise.all([
+        end({ expired: false }),
+        tokens && signOuts.tell(tokens),
+      ]);
     },
   };
 }

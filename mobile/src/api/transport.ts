@@ -1,6 +1,7 @@
 import {
   type Endpoint,
   endpointName,
+  FILE_PASSWORD_HEADER,
   type Input,
   type Language,
   type Output,
@@ -9,7 +10,8 @@ import {
   type ProblemCode,
   SERVER_TIME_HEADER,
 } from '@hoopbell/domain';
-import { AxiosError, type AxiosResponse } from 'axios';
+import { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { toByteArray } from 'base64-js';
 import type { Ports } from '../ports';
 import type { AppStore } from '../store';
 import { offlineChanged } from '../store/connection';
@@ -17,6 +19,7 @@ import { clockCompared } from '../store/device';
 import { ApiError } from './ApiError';
 
 const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 /** A smaller difference between the clocks is only the trip over the network. */
 const SKEW_TOLERANCE_MS = 20_000;
 
@@ -26,13 +29,28 @@ export interface SendOptions {
   timeout?: number;
 }
 
-function address({ method, path }: Endpoint, input: unknown) {
+const withFile = ({ file, password, ...params }: Record<string, unknown>) => ({
+  params,
+  data: toByteArray(String(file)),
+  headers: {
+    'Content-Type': 'application/octet-stream',
+    [FILE_PASSWORD_HEADER]: password
+      ? encodeURIComponent(String(password))
+      : undefined,
+  },
+});
+
+export function address(
+  { method, path, upload }: Endpoint,
+  input: unknown,
+): AxiosRequestConfig {
   const rest: Record<string, unknown> = { ...(input as object) };
   const url = path.replace(/:(\w+)/g, (_, name: string) => {
     const value = encodeURIComponent(String(rest[name]));
     delete rest[name];
     return value;
   });
+  if (upload) return { method, url, ...withFile(rest) };
   return {
     method,
     url,
@@ -67,12 +85,19 @@ export function createTransport(
   async function send<E extends Endpoint>(
     endpoint: E,
     input: Input<E>,
-    { accessToken, idempotencyKey, timeout = TIMEOUT_MS }: SendOptions = {},
+    {
+      accessToken,
+      idempotencyKey,
+      timeout = endpoint.upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+    }: SendOptions = {},
   ) {
+    const deadline = Date.now() + timeout;
     try {
+      const request = address(endpoint, input);
       const response = await http.request<unknown>({
-        ...address(endpoint, input),
+        ...request,
         headers: {
+          ...request.headers,
           'Accept-Language': language(),
           Authorization: accessToken && `Bearer ${accessToken}`,
           'Idempotency-Key': idempotencyKey,
@@ -83,8 +108,10 @@ export function createTransport(
       });
       return read(response) as Output<E>;
     } catch (cause) {
+      // Android reports its timeout as a network error, so there only the clock tells.
       const timedOut =
-        cause instanceof AxiosError && cause.code === AxiosError.ETIMEDOUT;
+        (cause instanceof AxiosError && cause.code === AxiosError.ETIMEDOUT) ||
+        Date.now() >= deadline;
       const error =
         cause instanceof ApiError
           ? cause

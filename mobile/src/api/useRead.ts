@@ -5,7 +5,6 @@ import {
   type Output,
   type Page,
 } from '@hoopbell/domain';
-import { useIsFocused } from '@react-navigation/native';
 import {
   infiniteQueryOptions,
   queryOptions,
@@ -15,6 +14,7 @@ import {
 } from '@tanstack/react-query';
 import type * as z from 'zod';
 import type { ApiError } from './ApiError';
+import { useWhileInView } from './inView';
 import { type Runtime, useRuntime } from './runtime';
 
 /** What the UI kit needs to know of a read. */
@@ -52,36 +52,48 @@ export function useRead<E extends Endpoint>(
   input: Input<E> | null,
 ): Read<Output<E>> {
   const { call } = useRuntime();
-  return useQuery({
-    ...readQuery(call, endpoint, input),
-    subscribed: useIsFocused(),
-  });
+  return useQuery(useWhileInView(readQuery(call, endpoint, input)));
 }
 
 const allItems = <T>({ pages }: { pages: Page<T>[] }) =>
   pages.flatMap(page => page.items);
 
-export const pagedQuery = <I extends z.ZodType<object, object>, T>(
+export const pagedQuery = <
+  I extends z.ZodType<object, object>,
+  P extends Page<unknown>,
+>(
   call: Runtime['call'],
-  endpoint: Endpoint<I, z.ZodType<Page<T>>>,
-  input: z.input<I>,
+  endpoint: Endpoint<I, z.ZodType<P>>,
+  input: z.input<I> | null,
 ) =>
   infiniteQueryOptions({
     queryKey: [...readKey(endpoint, input), 'pages'],
-    queryFn: ({ pageParam }) => call(endpoint, { ...input, cursor: pageParam }),
+    queryFn:
+      input === null
+        ? skipToken
+        : ({ pageParam }) => call(endpoint, { ...input, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
   });
 
-/** Reads a list that has a `cursor`, a page at a time. */
+/** Reads a list that has a `cursor`, a page at a time. A null input waits. */
 export function usePagedRead<I extends z.ZodType<object, object>, T>(
   endpoint: Endpoint<I, z.ZodType<Page<T>>>,
-  input: z.input<I>,
+  input: z.input<I> | null,
 ): PagedRead<T> {
   const { call } = useRuntime();
   return useInfiniteQuery({
-    ...pagedQuery(call, endpoint, input),
+    ...useWhileInView(pagedQuery(call, endpoint, input)),
     select: allItems<T>,
-    subscribed: useIsFocused(),
   });
+}
+
+/** What a list's answer holds beside its items. It shares the request of `usePagedRead`. */
+export function useFirstPage<
+  I extends z.ZodType<object, object>,
+  P extends Page<unknown>,
+>(endpoint: Endpoint<I, z.ZodType<P>>, input: z.input<I>): P | undefined {
+  const { call } = useRuntime();
+  return useInfiniteQuery(useWhileInView(pagedQuery(call, endpoint, input)))
+    .data?.pages[0];
 }

@@ -7,7 +7,13 @@ import {
   useForm,
 } from 'react-hook-form';
 import type * as z from 'zod';
+import { useErrorsInView } from '../hooks/useErrorsInView';
 import { useWrite } from './useWrite';
+
+interface Options<V> {
+  /** The request to send, where it is not simply the form's values. */
+  toInput?(values: V): V;
+}
 
 /**
  * A form for an endpoint's input. It is checked by the endpoint's own schema, on
@@ -17,6 +23,7 @@ export function useWriteForm<V extends FieldValues, O>(
   endpoint: Endpoint<z.ZodType<unknown, V>, z.ZodType<O>>,
   defaultValues: NoInfer<DefaultValues<V>>,
   onSuccess: (output: O, values: V) => unknown,
+  { toInput = values => values }: Options<NoInfer<V>> = {},
 ) {
   const form = useForm<V>({
     defaultValues,
@@ -35,12 +42,14 @@ export function useWriteForm<V extends FieldValues, O>(
       }
     },
   });
+  useErrorsInView(form.formState.submitCount, write.error);
 
   return {
     form,
     control: form.control,
-    submit: () => form.handleSubmit(write.run)(),
+    submit: () => form.handleSubmit(values => write.run(toInput(values)))(),
     pending: write.pending,
+    dismissError: write.reset,
     /** The failure, unless a field shows it. */
     error: Object.keys(write.error?.fields ?? {}).some(isShown)
       ? null

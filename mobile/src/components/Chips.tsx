@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, cx, outline, space } from '../theme';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -10,6 +10,8 @@ interface Props<V> {
   options: { value: V; label: string }[];
   value: V | undefined;
   onChange(value: NoInfer<V>): void;
+  /** Three of equal width to a row, for a series such as months. */
+  grid?: boolean;
 }
 
 export function Chips<V extends string | number | null>({
@@ -17,6 +19,7 @@ export function Chips<V extends string | number | null>({
   options,
   value,
   onChange,
+  grid,
 }: Props<V>) {
   return (
     <Row wrap role="radiogroup" aria-label={label}>
@@ -28,7 +31,7 @@ export function Chips<V extends string | number | null>({
             role="radio"
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={cx(styles, 'chip', { selected })}
+            style={cx(styles, 'chip', { selected, third: grid })}
           >
             <Text
               variant="secondary"
@@ -41,6 +44,10 @@ export function Chips<V extends string | number | null>({
           </Touch>
         );
       })}
+      {grid &&
+        Array.from({ length: (3 - (options.length % 3)) % 3 }, (_, at) => (
+          <View key={at} style={styles.third} />
+        ))}
     </Row>
   );
 }
@@ -52,5 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gap,
     backgroundColor: colors.white,
   },
+  third: { flexGrow: 1, flexBasis: '28%', paddingHorizontal: 2 },
   selected: { backgroundColor: colors.blue },
 });

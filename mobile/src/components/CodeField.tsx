@@ -8,6 +8,16 @@ import type { Bound } from './FormField';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
+/** A whole code that is pasted replaces what was there, as does anything added to a full one. */
+function codeAfterEdit(code: string, text: string) {
+  const added = text.startsWith(code)
+    ? codeDigits(text.slice(code.length))
+    : '';
+  const startsAnew =
+    added.length >= CODE_LENGTH || (added && code.length === CODE_LENGTH);
+  return (startsAnew ? added : codeDigits(text)).slice(0, CODE_LENGTH);
+}
+
 /** Six boxes over one unseen input, so that paste and one-time-code autofill work. */
 export function CodeField<V extends FieldValues>({
   control,
@@ -21,12 +31,7 @@ export function CodeField<V extends FieldValues>({
   const cursor = Math.min(code.length, CODE_LENGTH - 1);
 
   function change(text: string) {
-    // Digits typed or pasted after a full code start a new one.
-    const added =
-      code.length === CODE_LENGTH && text.startsWith(code)
-        ? text.slice(CODE_LENGTH)
-        : text;
-    const digits = codeDigits(added).slice(0, CODE_LENGTH);
+    const digits = codeAfterEdit(code, text);
     field.onChange(digits);
     if (digits.length === CODE_LENGTH) onFilled();
   }
@@ -58,7 +63,9 @@ export function CodeField<V extends FieldValues>({
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           autoFocus
-          caretHidden
+          // `caretHidden` would also turn off Paste on Android.
+          selectionColor={colors.clear}
+          cursorColor={colors.clear}
           inputMode="numeric"
           autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
           style={styles.input}

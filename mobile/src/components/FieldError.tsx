@@ -1,7 +1,9 @@
 import { isProblemCode, problemText } from '@hoopbell/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLanguage } from '../i18n';
+import { useErrorRef } from './FormScroll';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -12,13 +14,16 @@ export function FieldError({ error }: { error: string | undefined }) {
   const message =
     error && isProblemCode(error) ? problemText(error, language) : error;
   useAnnouncement(message);
+  const ref = useErrorRef();
   if (!message) return null;
   return (
-    <Row role="alert" gap={6} align="flex-start">
-      <Icon glyph={CircleAlert} size={17} color="danger" />
-      <Text variant="secondary" color="danger">
-        {message}
-      </Text>
-    </Row>
+    <View ref={ref} collapsable={false}>
+      <Row role="alert" gap={6} align="flex-start">
+        <Icon glyph={CircleAlert} size={17} color="danger" />
+        <Text variant="secondary" color="danger">
+          {message}
+        </Text>
+      </Row>
+    </View>
   );
 }

@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, size, space } from '../theme';
+import { useLaptop } from '../hooks/useLaptop';
+import { colors, measure, size, space } from '../theme';
 import { Stack } from './layout';
 
 /** The bar that stays under a screen's content and holds its main action. */
 export function Footer({ children }: { children: ReactNode }) {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.gutter);
+  const laptop = useLaptop();
   return (
-    <Stack gap={space.chip} style={[styles.footer, { paddingBottom }]}>
-      {children}
+    <Stack style={[styles.footer, { paddingBottom }]}>
+      <Stack gap={space.chip} style={[styles.content, laptop && measure]}>
+        {children}
+      </Stack>
     </Stack>
   );
 }
@@ -19,7 +23,7 @@ const styles = StyleSheet.create({
     borderTopWidth: size.border,
     borderColor: colors.ink,
     backgroundColor: colors.white,
-    paddingHorizontal: space.gutter,
     paddingTop: space.gap,
   },
+  content: { paddingHorizontal: space.gutter },
 });

@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLaptop } from '../hooks/useLaptop';
 import { useText } from '../i18n';
 import { commonText } from '../i18n/common';
 import { colors, cx, size, space } from '../theme';
@@ -18,9 +19,12 @@ export interface HeaderProps {
 export function Header({ title, subtitle, actions }: HeaderProps) {
   const t = useText(commonText);
   const navigation = useNavigation();
-  const pushed = navigation.getState()?.type === 'stack';
+  const laptop = useLaptop();
+  const { name } = useRoute();
+  const pushed =
+    navigation.getState()?.type === 'stack' && !laptop?.sections.includes(name);
   return (
-    <Row gap={0} style={cx(styles, 'header', { pushed })}>
+    <Row gap={0} style={cx(styles, 'header', { laptop, pushed })}>
       {pushed && (
         <IconButton
           bare
@@ -39,7 +43,7 @@ export function Header({ title, subtitle, actions }: HeaderProps) {
           subtitle
         )}
       </Stack>
-      <Row gap={10} style={styles.actions}>
+      <Row gap={10} style={cx(styles, 'actions', { manyActions: laptop })}>
         {actions}
       </Row>
     </Row>
@@ -55,6 +59,12 @@ const styles = StyleSheet.create({
     borderBottomWidth: size.border,
     borderColor: colors.ink,
   },
+  laptop: {
+    minHeight: 68,
+    paddingLeft: space.wideGutter,
+    paddingRight: space.wideGutter,
+  },
   pushed: { paddingLeft: 6 },
   actions: { marginLeft: space.chip, maxWidth: '60%' },
+  manyActions: { maxWidth: '80%' },
 });

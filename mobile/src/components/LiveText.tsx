@@ -1,5 +1,6 @@
-import { type ComponentProps, useEffect, useRef } from 'react';
+import { type ComponentProps, useContext, useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { Prepared } from '../hooks/opening';
 import { Text } from './Text';
 
 /** Text that a screen reader says whenever it changes. On phones, Text ignores aria-live. */
@@ -8,9 +9,11 @@ export function LiveText(
 ) {
   const text = props.children;
   const last = useRef(text);
+  const unseen = useContext(Prepared);
   useEffect(() => {
-    if (text !== last.current) AccessibilityInfo.announceForAccessibility(text);
+    if (text !== last.current && !unseen)
+      AccessibilityInfo.announceForAccessibility(text);
     last.current = text;
-  }, [text]);
+  }, [text, unseen]);
   return <Text aria-live="polite" {...props} />;
 }

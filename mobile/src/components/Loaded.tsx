@@ -1,11 +1,18 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
+import type { ApiError } from '../api/ApiError';
+import { useRetry } from '../api/failedReads';
 import type { Read } from '../api/useRead';
 import { useText } from '../i18n';
 import { commonText } from '../i18n/common';
+import { Button } from './Button';
+import { Card } from './Card';
 import { EmptyState } from './EmptyState';
+import { Row, Stack } from './layout';
+import { InSection } from './Section';
 import { Skeleton } from './Skeleton';
+import { Text } from './Text';
 
 interface Props<T> {
   read: Read<T>;
@@ -13,28 +20,45 @@ interface Props<T> {
   children(data: T): ReactNode;
 }
 
-/** A read's data, or else its loading, error or offline state; a failure never passes for "nothing". */
-export function Loaded<T>({ read, skeleton, children }: Props<T>) {
+function Failure({ read, error }: { read: Read; error: ApiError }) {
   const t = useText(commonText);
-  const { data, error } = read;
-  if (data !== undefined) return children(data);
-  if (!error) return <Skeleton heights={skeleton} />;
-  const action = { label: t('retry'), onPress: read.refetch };
-  return error.code === 'offline' ? (
-    <EmptyState
-      icon={WifiOff}
-      tone="warning"
-      title={t('loadFailed')}
-      hint={t('offlineUnsaved')}
-      action={action}
-    />
+  const inSection = useContext(InSection);
+  const action = { label: t('retry'), onPress: useRetry(read) };
+  const { icon, tone, hint } =
+    error.code === 'offline'
+      ? ({ icon: WifiOff, tone: 'warning', hint: t('offlineUnsaved') } as const)
+      : ({ icon: TriangleAlert, tone: 'danger', hint: error.message } as const);
+  // The drawing would push Retry, and the screen's other sections, out of view.
+  return inSection ? (
+    <Card tone={tone}>
+      <Row>
+        <Stack grow gap={0}>
+          <Text bold color={tone}>
+            {t('loadFailed')}
+          </Text>
+          <Text variant="secondary">{hint}</Text>
+        </Stack>
+        <Button small kind="secondary" {...action} />
+      </Row>
+    </Card>
   ) : (
     <EmptyState
-      icon={TriangleAlert}
-      tone="danger"
+      icon={icon}
+      tone={tone}
       title={t('loadFailed')}
-      hint={error.message}
+      hint={hint}
       action={action}
     />
+  );
+}
+
+/** A read's data, or else its loading, error or offline state; a failure never passes for "nothing". */
+export function Loaded<T>({ read, skeleton, children }: Props<T>) {
+  const { data, error } = read;
+  if (data !== undefined) return children(data);
+  return error ? (
+    <Failure read={read} error={error} />
+  ) : (
+    <Skeleton heights={skeleton} />
   );
 }

@@ -1,5 +1,5 @@
 import { daysOf, firstDayOf, weekdayOf } from '@hoopbell/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../i18n';
 import { Text } from './Text';
@@ -11,25 +11,31 @@ interface Props {
   children(day: string): ReactNode;
 }
 
-export function MonthGrid({ month, children }: Props) {
+const Weekdays = memo(() => {
   const f = useFormats();
+  return (
+    <View aria-hidden style={styles.week}>
+      {WEEKDAYS.map(weekday => (
+        <Text
+          key={weekday}
+          variant="label"
+          color="muted"
+          center
+          style={styles.cell}
+        >
+          {f.weekday(weekday).slice(0, 1)}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+export function MonthGrid({ month, children }: Props) {
   const days = daysOf(month);
   const blanks = weekdayOf(firstDayOf(month));
   return (
     <View style={styles.grid}>
-      <View aria-hidden style={styles.week}>
-        {WEEKDAYS.map(weekday => (
-          <Text
-            key={weekday}
-            variant="label"
-            color="muted"
-            center
-            style={styles.cell}
-          >
-            {f.weekday(weekday).slice(0, 1)}
-          </Text>
-        ))}
-      </View>
+      <Weekdays />
       {Array.from(
         { length: Math.ceil((blanks + days.length) / 7) },
         (_, week) => (

@@ -3,14 +3,18 @@ import { type ReactNode, type Ref, useContext, useState } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
+  type ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Read } from '../api/useRead';
-import { colors, space } from '../theme';
+import { Opening } from '../hooks/opening';
+import { useLaptop } from '../hooks/useLaptop';
+import { colors, column, measure, space } from '../theme';
+import { FormScroll } from './FormScroll';
 import { Header, type HeaderProps } from './Header';
+import { Skeleton } from './Skeleton';
 import { StaleBanner } from './StaleBanner';
 
 interface Props extends HeaderProps {
@@ -20,6 +24,8 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
   /** The content brings its own scrolling and gutters. */
   bare?: boolean;
+  /** On a laptop, the content takes the whole width. */
+  wide?: boolean;
   scroller?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -28,21 +34,46 @@ export function Screen({
   read,
   footer,
   bare,
+  wide,
   scroller,
   children,
   ...header
 }: Props) {
   const insets = useSafeAreaInsets();
+  const laptop = useLaptop();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom =
     space.wideGutter + (footer || aboveTabs ? 0 : insets.bottom);
   const [refreshing, setRefreshing] = useState(false);
+  // A plain form is drawn within the tap, or Safari would raise no keyboard for its first field.
+  const opening = useContext(Opening) && read !== undefined;
 
   async function refresh() {
     setRefreshing(true);
     await read?.refetch();
     setRefreshing(false);
   }
+
+  const content = bare ? (
+    <View style={[styles.fill, laptop && !wide && styles.framed]}>
+      {children}
+    </View>
+  ) : (
+    <FormScroll
+      ref={scroller}
+      tabIndex={0}
+      contentContainerStyle={[
+        styles.content,
+        laptop && (wide ? styles.wide : measure),
+        { paddingBottom },
+      ]}
+      refreshControl={
+        read && <RefreshControl refreshing={refreshing} onRefresh={refresh} />
+      }
+    >
+      {children}
+    </FormScroll>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -56,26 +87,11 @@ export function Screen({
         },
       ]}
     >
-      <Header {...header} />
+      <Header {...header} actions={!opening && header.actions} />
       <StaleBanner read={read} />
-      {bare ? (
-        <View style={styles.fill}>{children}</View>
-      ) : (
-        <ScrollView
-          ref={scroller}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-          refreshControl={
-            read && (
-              <RefreshControl refreshing={refreshing} onRefresh={refresh} />
-            )
-          }
-        >
-          {children}
-        </ScrollView>
-      )}
-      {footer}
+      {/* Blank, since grey cards would only flash. */}
+      {opening ? <Skeleton heights={[]} /> : content}
+      {!opening && footer}
     </KeyboardAvoidingView>
   );
 }
@@ -83,4 +99,6 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1, backgroundColor: colors.white },
   content: { padding: space.gutter, gap: space.gap },
+  wide: { paddingHorizontal: space.wideGutter },
+  framed: { ...column, ...measure },
 });

@@ -6,17 +6,18 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
-  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../hooks/useEntrance';
+import { useLaptop } from '../hooks/useLaptop';
 import { useText } from '../i18n';
 import { commonText } from '../i18n/common';
-import { colors, size, space } from '../theme';
+import { colors, column, hardShadow, outline, size, space } from '../theme';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -24,6 +25,9 @@ export interface SheetProps {
   onClose(): void;
   children?: ReactNode;
 }
+
+/** No tap this soon is meant for what a sheet says. */
+const UNREAD_MS = 300;
 
 const InLayer = createContext(false);
 
@@ -49,51 +53,60 @@ export function SheetLayer({ title, onClose, children }: SheetProps) {
   );
 }
 
-/** A panel that slides up over a scrim. It is open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
-  const t = useText(commonText);
+function Panel({ onClose, children }: Omit<SheetProps, 'title'>) {
   const insets = useSafeAreaInsets();
-  const { progress, arrived } = useEntrance();
+  const laptop = useLaptop();
+  const progress = useEntrance();
   const translateY = progress.interpolate({
     inputRange: [0, 1],
-    outputRange: [320, 0],
+    outputRange: [laptop ? space.gutter : 320, 0],
   });
   return (
-    <SheetLayer title={title} onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top }]}
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.scrim,
+        { paddingTop: insets.top },
+        laptop && styles.around,
+      ]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={laptop ? StyleSheet.absoluteFill : styles.outside}
+      />
+      <Animated.View
+        style={[
+          styles.panel,
+          laptop && styles.floating,
+          { paddingBottom: insets.bottom, transform: [{ translateY }] },
+        ]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.outside}
-        />
-        <Animated.View
-          style={[
-            styles.panel,
-            { paddingBottom: insets.bottom, transform: [{ translateY }] },
-          ]}
-        >
-          <Row spread style={styles.top}>
-            <Text role="heading" variant="header">
-              {title}
-            </Text>
-            <IconButton bare icon={X} label={t('close')} onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        </Animated.View>
-        {/* The second half of a double tap must not confirm or close what the first has opened. */}
-        {!arrived && (
-          <View style={StyleSheet.absoluteFill} collapsable={false} />
-        )}
-      </KeyboardAvoidingView>
+        {children}
+      </Animated.View>
+      {/* The second half of a double tap must not confirm or close what the first has opened. */}
+      <TapShield ms={UNREAD_MS} />
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A panel that slides up over a scrim, or on a laptop stands near its top. It is open while it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const t = useText(commonText);
+  return (
+    <SheetLayer title={title} onClose={onClose}>
+      <Panel onClose={onClose}>
+        <Row spread style={styles.top}>
+          <Text role="heading" variant="header" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton bare icon={X} label={t('close')} onPress={onClose} />
+        </Row>
+        <FormScroll contentContainerStyle={styles.content}>
+          {children}
+        </FormScroll>
+      </Panel>
     </SheetLayer>
   );
 }
@@ -102,12 +115,16 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim, overflow: 'hidden' },
   outside: { flexGrow: 1, minHeight: space.wideGutter },
   panel: {
+    ...column,
     flexShrink: 1,
     backgroundColor: colors.white,
     borderTopWidth: size.border,
     borderColor: colors.ink,
   },
+  around: { paddingTop: 72, paddingBottom: space.wideGutter },
+  floating: { ...outline, ...hardShadow },
   top: { paddingLeft: space.gutter, paddingRight: 4, paddingTop: space.chip },
+  title: { paddingVertical: space.chip },
   content: {
     padding: space.gutter,
     paddingTop: 4,

@@ -1,12 +1,16 @@
 import { shiftDay, shiftMonth } from '@hoopbell/domain';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useFormats, useText } from '../i18n';
 import { commonText } from '../i18n/common';
-import { outline } from '../theme';
-import { IconButton } from './IconButton';
-import { Row } from './layout';
+import { datePickerText } from '../i18n/datePicker';
+import { space } from '../theme';
+import { Arrows } from './Arrows';
+import { DatePicker } from './DatePicker';
+import { Icon } from './Icon';
 import { LiveText } from './LiveText';
+import { Touch } from './Touch';
 
 const units = {
   day: {
@@ -32,28 +36,52 @@ interface Props {
   bare?: boolean;
 }
 
+/** Steps through days or months. Tapping the date opens a picker for those further off. */
 export function Stepper({ unit, value, onChange, last, bare }: Props) {
   const t = useText(commonText);
+  const picker = useText(datePickerText);
   const f = useFormats();
+  const [picking, setPicking] = useState(false);
   const { shift, format, previous, next } = units[unit];
+  const shown = f[format](value);
   return (
-    <Row spread style={!bare && outline}>
-      <IconButton
-        bare
-        icon={ChevronLeft}
-        label={t(previous)}
-        onPress={() => onChange(shift(value, -1))}
-      />
-      <LiveText variant="title" center>
-        {f[format](value)}
-      </LiveText>
-      <IconButton
-        bare
-        icon={ChevronRight}
-        label={t(next)}
-        disabled={last !== undefined && value >= last}
-        onPress={() => onChange(shift(value, 1))}
-      />
-    </Row>
+    <>
+      <Arrows
+        boxed={!bare}
+        previous={t(previous)}
+        next={t(next)}
+        atEnd={last !== undefined && value >= last}
+        onStep={by => onChange(shift(value, by))}
+      >
+        <Touch
+          aria-label={`${picker(`pick_${unit}`)}: ${shown}`}
+          onPress={() => setPicking(true)}
+          style={styles.date}
+        >
+          <Icon glyph={CalendarDays} size={16} color="blue" />
+          <LiveText variant="title" center>
+            {shown}
+          </LiveText>
+        </Touch>
+      </Arrows>
+      {picking && (
+        <DatePicker
+          unit={unit}
+          value={value}
+          last={last}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  date: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.chip,
+  },
+});

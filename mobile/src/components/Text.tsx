@@ -1,5 +1,13 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import {
+  Platform,
+  Text as NativeText,
+  StyleSheet,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { useLanguage } from '../i18n';
+import { joinSyllables } from '../i18n/wholeWords';
 import { type Color, colors, fonts } from '../theme';
 
 interface Props extends TextProps {
@@ -9,26 +17,53 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
+function withJoiners(children: ReactNode): TextProps {
+  const parts = Children.toArray(children);
+  const joined = parts.map(part =>
+    typeof part === 'string' ? joinSyllables(part) : part,
+  );
+  const plain = parts.every(part => typeof part !== 'object');
+  const changed = joined.some((part, index) => part !== parts[index]);
+  return {
+    children: joined,
+    // A screen reader is given the words as they were written.
+    accessibilityLabel: plain && changed ? parts.join('') : undefined,
+  };
+}
+
+/**
+ * Keeps Korean words whole where iOS's own setting does not reach. Selectable text is
+ * left alone, as joiners would be copied with it; the browser then breaks it as Android does.
+ */
+function wholeWords(children: ReactNode, selectable = false) {
+  if (selectable || Platform.OS === 'ios') return { children };
+  if (Platform.OS === 'android') return withJoiners(children);
+  return { children, dataSet: { wholeWords: true } };
+}
+
 export function Text({
   variant = 'body',
   color,
   bold = variant !== 'body' && variant !== 'secondary',
   center,
   style,
+  children,
   ...rest
 }: Props) {
-  const fontFamily = fonts[useLanguage()][bold ? 'bold' : 'regular'];
+  const face = faces[useLanguage()][bold ? 'bold' : 'regular'];
   const shade = color ?? (variant === 'secondary' && !bold ? 'muted' : 'ink');
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       style={[
         variants[variant],
-        { fontFamily, color: colors[shade] },
+        face,
+        shades[shade],
         styles.text,
         center && styles.center,
         style,
       ]}
+      {...wholeWords(children, rest.selectable)}
       {...rest}
     />
   );
@@ -48,6 +83,23 @@ const variants = StyleSheet.create({
     textTransform: 'uppercase',
   },
 });
+
+/** A browser draws a declared style much sooner than one that is made as the text is drawn. */
+const stylesOf = (property: keyof TextStyle, values: Record<string, string>) =>
+  StyleSheet.create<Record<string, TextStyle>>(
+    Object.fromEntries(
+      Object.entries(values).map(([name, value]) => [
+        name,
+        { [property]: value },
+      ]),
+    ),
+  );
+
+const shades = stylesOf('color', colors);
+const faces = {
+  en: stylesOf('fontFamily', fonts.en),
+  ko: stylesOf('fontFamily', fonts.ko),
+};
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },

@@ -1,7 +1,13 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type Ref, useDeferredValue, useState } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 import { useLanguage, useText } from '../i18n';
 import { commonText } from '../i18n/common';
 import { colors, cx, focusRing, fonts, outline, size, space } from '../theme';
@@ -25,6 +31,19 @@ export interface TextFieldProps extends Omit<
   ref?: Ref<TextInput>;
 }
 
+/** A hidden password takes no Hangul, so a shown one must not take any either. */
+function usePasswordInput(shown: boolean): TextInputProps {
+  // On Android, turning `secureTextEntry` off clears the keyboard's type, so the type follows a render later.
+  const revealed = useDeferredValue(shown) && shown;
+  const androidKeyboard = revealed ? 'visible-password' : 'default';
+  return {
+    secureTextEntry: !shown,
+    keyboardType: Platform.OS === 'android' ? androidKeyboard : 'ascii-capable',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  };
+}
+
 export function TextField({
   label,
   hint,
@@ -39,6 +58,7 @@ export function TextField({
   const fontFamily = fonts[useLanguage()].regular;
   const [focused, setFocused] = useState(false);
   const [shown, setShown] = useState(false);
+  const password = usePasswordInput(shown);
   return (
     <Stack gap={6}>
       <Text variant="label" aria-hidden>
@@ -52,11 +72,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={hint}
           placeholderTextColor={colors.muted}
-          {...(secret && {
-            secureTextEntry: !shown,
-            autoCapitalize: 'none',
-            autoCorrect: false,
-          })}
+          {...(secret && password)}
           {...input}
           onFocus={event => {
             setFocused(true);

@@ -13,7 +13,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useEntrance } from '../hooks/useEntrance';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
-import { colors, space } from '../theme';
+import { useLaptop } from '../hooks/useLaptop';
+import { colors, measure, space } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -35,10 +36,18 @@ export const useToast = () => useContext(ToastContext);
 function Toast({ text, kind }: Message) {
   const keyboard = useKeyboardShown() ? Keyboard.metrics() : undefined;
   const bottom = useSafeAreaInsets().bottom + LIFT + (keyboard?.height ?? 0);
-  const opacity = useEntrance().progress;
+  const opacity = useEntrance();
+  const laptop = useLaptop();
   useAnnouncement(text);
   return (
-    <Animated.View role="status" style={[styles.toast, { bottom, opacity }]}>
+    <Animated.View
+      role="status"
+      style={[
+        styles.toast,
+        laptop ? styles.centred : styles.across,
+        { bottom, opacity },
+      ]}
+    >
       {kind === 'success' ? (
         <Icon glyph={CircleCheck} color="green" />
       ) : (
@@ -61,7 +70,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!message) return;
-    const timer = setTimeout(() => setMessage(undefined), SHOWN_MS);
+    // The next message may have been set, and not yet drawn, when this one's time is up.
+    const timer = setTimeout(
+      () => setMessage(latest => (latest === message ? undefined : latest)),
+      SHOWN_MS,
+    );
     return () => clearTimeout(timer);
   }, [message]);
 
@@ -76,8 +89,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
+
     padding: space.card,
     backgroundColor: colors.ink,
     flexDirection: 'row',
@@ -85,4 +97,6 @@ const styles = StyleSheet.create({
     gap: space.chip,
     pointerEvents: 'none',
   },
+  across: { left: space.gutter, right: space.gutter },
+  centred: { alignSelf: 'center', maxWidth: measure.maxWidth },
 });

@@ -1,6 +1,6 @@
+import type { ComponentProps } from 'react';
 import {
   Pressable,
-  type PressableProps,
   type StyleProp,
   StyleSheet,
   type ViewStyle,
@@ -11,7 +11,9 @@ import { size } from '../theme';
 export function Touch({
   style,
   ...rest
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }) {
+}: Omit<ComponentProps<typeof Pressable>, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+}) {
   return (
     <Pressable
       role="button"

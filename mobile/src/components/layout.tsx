@@ -5,13 +5,31 @@ interface Props extends ViewProps {
   gap?: number;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
-  align?: ViewStyle['alignItems'];
+  align?: keyof typeof alignments;
 }
+
+/** A browser draws a declared style much sooner than one that is made as the view is drawn. */
+const gaps = StyleSheet.create<Record<number, ViewStyle>>(
+  Object.fromEntries(
+    [0, 2, 4, 6, 10, ...Object.values(space)].map(gap => [gap, { gap }]),
+  ),
+);
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const spacing = (gap: number, align: Props['align']) => [
+  gaps[gap] ?? { gap },
+  align && alignments[align],
+];
 
 export function Stack({ gap = space.gap, grow, align, style, ...rest }: Props) {
   return (
     <View
-      style={[cx(styles, { grow }), { gap, alignItems: align }, style]}
+      style={[cx(styles, { grow }), spacing(gap, align), style]}
       {...rest}
     />
   );
@@ -30,7 +48,7 @@ export function Row({
     <View
       style={[
         cx(styles, 'row', { grow, wrap, spread }),
-        { gap, alignItems: align },
+        spacing(gap, align),
         style,
       ]}
       {...rest}

@@ -1,10 +1,10 @@
-import { familyApi } from '@hoopbell/domain';
+import { familiesApi } from '@hoopbell/domain';
 import { useRead } from '../api/useRead';
 import { useAppSelector } from '../store';
 
 /** The family's children, and the one chosen on any screen's chips. */
 export function useChosenChild() {
-  const children = useRead(familyApi.children, {});
+  const children = useRead(familiesApi.children, {});
   const chosenId = useAppSelector(state => state.session.childId);
   const items = children.data?.items ?? [];
   return {

@@ -2,19 +2,18 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { MOTION_MS } from '../theme';
 
-/** `progress` goes from 0 to 1 on mount; at once for someone who has asked for less motion. */
+/** Goes from 0 to 1 on mount; at once for someone who has asked for less motion. */
 export function useEntrance() {
   const [progress] = useState(() => new Animated.Value(0));
-  const [arrived, setArrived] = useState(false);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(reduced =>
       Animated.timing(progress, {
         toValue: 1,
         duration: reduced ? 0 : MOTION_MS,
         useNativeDriver: Platform.OS !== 'web',
-      }).start(() => setArrived(true)),
+      }).start(),
     );
     return () => progress.stopAnimation();
   }, [progress]);
-  return { progress, arrived };
+  return progress;
 }

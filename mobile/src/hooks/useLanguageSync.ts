@@ -1,20 +1,27 @@
 import { securityApi } from '@hoopbell/domain';
 import { useEffect } from 'react';
 import { useRuntime } from '../api/runtime';
-import { useLanguage } from '../i18n';
 import { useAppSelector } from '../store';
-import { accountUpdated } from '../store/session';
+import { accountUpdated, languageSaved } from '../store/session';
 
-/** Keeps pushes, texts and e-mail in the language that the app is read in. */
+/**
+ * Saves a language that was chosen while signed in, for pushes, texts and e-mail.
+ * The phone's own language is never saved, since the phone may be someone else's.
+ */
 export function useLanguageSync() {
   const { call, store, reread } = useRuntime();
-  const language = useLanguage();
-  const live = useAppSelector(state => state.connection.live);
+  const language = useAppSelector(state => state.session.languageToSave);
+  const live = useAppSelector(
+    ({ connection }) => connection.live && !connection.offline,
+  );
 
   useEffect(() => {
-    if (!live || store.getState().session.parent?.language === language) return;
+    if (!live || !language) return;
     call(securityApi.setLanguage, { language })
-      .then(parent => store.dispatch(accountUpdated(parent)))
+      .then(parent => {
+        store.dispatch(accountUpdated(parent));
+        store.dispatch(languageSaved(language));
+      })
       .then(reread)
       // Tried again at the next connection.
       .catch(() => undefined);

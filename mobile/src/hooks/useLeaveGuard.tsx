@@ -1,12 +1,13 @@
 import {
   type NavigationAction,
+  StackActions,
   useNavigation,
   usePreventRemove,
+  useRoute,
 } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { ConfirmSheet } from '../components/ConfirmSheet';
-import { useText } from '../i18n';
-import { familyText } from '../i18n/family';
+import { useEffect, useRef, useState } from 'react';
+import { useRuntime } from '../api/runtime';
+import { DiscardSheet } from '../components/DiscardSheet';
 import { useOnward } from './useOnward';
 
 /**
@@ -14,17 +15,38 @@ import { useOnward } from './useOnward';
  * While `stepBack` is given, going back calls it and the screen stays.
  */
 export function useLeaveGuard(unsaved: boolean, stepBack?: () => void) {
-  const t = useText(familyText);
   const navigation = useNavigation();
+  const { key } = useRoute();
   const onward = useOnward();
   const [held, setHeld] = useState<NavigationAction>();
   const free = useRef(false);
+  const { browser } = useRuntime().ports;
 
-  usePreventRemove(unsaved, ({ data: { action } }) => {
+  useEffect(
+    () => (unsaved ? browser?.holdPage() : undefined),
+    [unsaved, browser],
+  );
+  // In a browser, a screen outlasts its route by a frame.
+  const stacked = navigation
+    .getState()
+    ?.routes.some(route => route.key === key);
+  usePreventRemove(unsaved && Boolean(stacked), ({ data: { action } }) => {
     if (free.current) navigation.dispatch(action);
     else if (stepBack) stepBack();
-    else setHeld(action);
+    else {
+      comeToFront();
+      setHeld(action);
+    }
   });
+
+  /** The side menu, or an alert, can try to close a covered screen, whose question nobody would see. */
+  function comeToFront() {
+    if (navigation.isFocused()) return;
+    const above = [...(navigation.getState()?.routes ?? [])]
+      .reverse()
+      .findIndex(route => route.key === key);
+    if (above > 0) navigation.dispatch(StackActions.pop(above));
+  }
 
   /** Leaves without asking, as after a save. */
   function leave(go = () => navigation.goBack()) {
@@ -36,10 +58,7 @@ export function useLeaveGuard(unsaved: boolean, stepBack?: () => void) {
   return {
     leave,
     sheet: held && (
-      <ConfirmSheet
-        title={t('leaveTitle')}
-        message={t('leaveMessage')}
-        confirmLabel={t('leave')}
+      <DiscardSheet
         onConfirm={() => leave(() => navigation.dispatch(held))}
         onClose={() => setHeld(undefined)}
       />

@@ -1,40 +1,36 @@
-import {
-  attendanceApi,
-  enrollmentApi,
-  familyApi,
-  monthOf,
-  tuitionApi,
-} from '@hoopbell/domain';
+import { monthOf } from '@hoopbell/domain';
 import { useEffect } from 'react';
 import { useRuntime } from '../api/runtime';
-import { pagedQuery, readQuery } from '../api/useRead';
 import { useToday } from './useNow';
 
-/** Fetches this month's calendars and both histories ahead, so that they open offline without an earlier visit. */
+/** Lets the screen in view fetch first, and gathers changes that come together. */
+const DELAY_MS = 150;
+
+/** Keeps what opens offline up to date with the person's own writes, and with what they are told. */
 export function useRecordsKeptForOffline() {
-  const { queries, call, live } = useRuntime();
+  const runtime = useRuntime();
   const month = monthOf(useToday());
 
   useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
     async function keep() {
-      void queries.prefetchInfiniteQuery(
-        pagedQuery(call, enrollmentApi.enrollments, {}),
-      );
-      void queries.prefetchInfiniteQuery(
-        pagedQuery(call, tuitionApi.payments, { status: 'succeeded' }),
-      );
-      const { items } = await queries.fetchQuery(
-        readQuery(call, familyApi.children, {}),
-      );
-      for (const { id } of items) {
-        void queries.prefetchQuery(
-          readQuery(call, attendanceApi.calendar, { id, month }),
-        );
-      }
+      if (runtime.store.getState().connection.offline) return;
+      // This needs every area's schemas, which the first screen does not wait for.
+      const kept = await import('../api/keptReads');
+      void kept.refreshKeptViews(runtime);
+      await kept.keepFamilyRecords(runtime, month);
     }
-    return live.subscribe(({ type }) => {
+    function keepSoon() {
+      clearTimeout(timer);
       // A failure is made good at the next connection.
-      if (type === 'ready' || type === 'notice') keep().catch(() => undefined);
-    });
-  }, [queries, call, live, month]);
+      timer = setTimeout(() => keep().catch(() => undefined), DELAY_MS);
+    }
+    const stop = runtime.onOwnChange(keepSoon);
+    // In a browser, the connection may have been made while the screens were downloading.
+    if (runtime.store.getState().connection.live) keepSoon();
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, [runtime, month]);
 }

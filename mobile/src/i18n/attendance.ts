@@ -3,18 +3,32 @@ import { strings } from '.';
 export const attendanceText = strings('attendance', {
   present: ['Present', '출석'],
   absent: ['Absent', '결석'],
-  excused: ['Excused', '공결'],
+  excused: ['Excused', '인정 결석'],
   upcoming: ['Upcoming', '예정'],
   cancelled: ['Cancelled', '휴강'],
   not_recorded: ['Not recorded', '미기록'],
   shuttle: ['Shuttle', '차량'],
-  ridesShuttle: ['Shuttle', '차량 탑승'],
+  ridesShuttle: ['Shuttle', '차량 이용'],
+  ridePlanned: ['Shuttle', '차량 이용 예정'],
   makeup: ['Makeup', '보강'],
   noSessions: ['No classes this month', '이 달에는 수업이 없습니다'],
   noSessionsHint: [
     "{{name}}'s classes appear here once enrolled.",
     '수강 신청을 하면 {{name}} 학생의 수업이 여기에 표시됩니다.',
   ],
+  onLeaveUntil: [
+    '{{name}} is on leave, and is back on {{date}}.',
+    '{{name}} 학생은 휴원 중이며 {{date}}에 복귀합니다.',
+  ],
+  noSessionsEnrolled: [
+    "None of {{name}}'s classes falls in this month. Try another month.",
+    '이 달에는 {{name}} 학생의 수업 일정이 없습니다. 다른 달을 확인해 보세요.',
+  ],
+  classesStart: [
+    '{{name}} is enrolled from {{month}}.',
+    '{{name}} 학생은 {{month}}부터 수강합니다.',
+  ],
+  goToMonth: ['Go to {{month}}', '{{month}} 보기'],
   findClass: ['Find a class', '수업 찾기'],
   requestMakeup: ['Request a makeup', '보강 신청'],
   makeupBy: [
@@ -41,8 +55,33 @@ export const attendanceText = strings('attendance', {
   scanAgain: ['Scan again', '다시 스캔'],
   checked_in: ['{{name}} is checked in', '{{name}} 출석 완료'],
   already_checked_in: [
-    '{{name}} is already checked in',
+    {
+      one: '{{name}} is already checked in',
+      other: '{{name}} are already checked in',
+    },
     '{{name}} 학생은 이미 출석했습니다',
+  ],
+  coachChanged: [
+    {
+      one: 'The coach changed the mark for {{name}}',
+      other: 'The coach changed the marks for {{name}}',
+    },
+    '코치가 {{name}} 학생의 출결을 변경했습니다',
+  ],
+  coachMarked: [
+    'The coach has already marked {{name}}',
+    '코치가 {{name}} 학생의 출결을 이미 기록했습니다',
+  ],
+  changed_by_coach: ['Changed by the coach', '코치가 변경함'],
+  marked_by_coach: ['Marked by the coach', '코치가 기록함'],
+  markedAs: ['Marked for now: {{mark}}', '현재 기록: {{mark}}'],
+  askCoach: [
+    'Scanning again cannot change it. If it is wrong, ask the coach.',
+    '다시 스캔해도 바뀌지 않습니다. 잘못되었다면 코치에게 문의해 주세요.',
+  ],
+  scannedAfterEnd: [
+    'This scan came after the class had ended, so the coach will confirm it.',
+    '수업이 끝난 뒤에 스캔해 코치가 출석 여부를 확인합니다.',
   ],
   choose_child: ['Who is here?', '누가 왔나요?'],
   checkIn: ['Check in', '출석하기'],

@@ -7,7 +7,7 @@ export const authText = strings('auth', {
   ],
   pitch: [
     'Enroll, pay tuition, and follow attendance and the shuttle.',
-    '수강 신청과 수강료 결제, 출석과 차량 탑승까지 확인하세요.',
+    '수강 신청과 수강료 결제, 출석과 차량 이용까지 확인하세요.',
   ],
   expired: [
     'You were signed out because this sign-in expired or was ended on another device. Please sign in again.',
@@ -23,7 +23,7 @@ export const authText = strings('auth', {
   ],
   identifier: ['Mobile number or e-mail', '휴대폰 번호 또는 이메일'],
   password: ['Password', '비밀번호'],
-  forgot: ['Forgot password?', '비밀번호를 잊으셨나요?'],
+  forgot: ['Forgot password?', '비밀번호 찾기'],
   getCode: ['Get a sign-in code', '인증번호로 로그인'],
   resetTitle: ['Reset your password', '비밀번호 재설정'],
   sendsBy_both: [
@@ -54,6 +54,29 @@ export const authText = strings('auth', {
     'If {{identifier}} has an account, a code is on its way to its confirmed e-mail.',
     '{{identifier}} 계정이 있다면 인증을 마친 이메일로 인증번호를 보냈습니다.',
   ],
+  askedEarlier: [
+    'A code was asked for a moment ago. Enter that one.',
+    '방금 요청한 인증번호를 입력해 주세요.',
+  ],
+  noCode: ['No code after a minute?', '인증번호가 오지 않나요?'],
+  lookIn_both: [
+    'Look in both your texts and your e-mail, spam included. Codes go only to a confirmed number or e-mail.',
+    '문자와 이메일, 스팸함을 모두 확인해 주세요. 인증을 마친 연락처로만 발송됩니다.',
+  ],
+  lookIn_sms: [
+    'Look in your blocked texts too. Codes go only to a confirmed number.',
+    '스팸 문자함도 확인해 주세요. 인증을 마친 번호로만 발송됩니다.',
+  ],
+  lookIn_email: [
+    'Look in your spam folder too. Codes go only to a confirmed e-mail.',
+    '스팸 메일함도 확인해 주세요. 인증을 마친 이메일로만 발송됩니다.',
+  ],
+  callBranch: ['Call your branch', '지점에 전화하기'],
+  askAtDesk: [
+    "No branch has listed its number. Please ask at your branch's desk.",
+    '등록된 지점 전화번호가 없습니다. 지점 데스크에 문의해 주세요.',
+  ],
+  usePassword: ['Use your password', '비밀번호로 로그인'],
   askBranch: [
     'Never confirmed one, or no longer have it? Your branch can help you back in.',
     '인증한 연락처가 없거나 바뀌었다면 지점에 문의해 주세요.',

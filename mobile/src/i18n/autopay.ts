@@ -18,10 +18,19 @@ export const autopayText = strings('autopay', {
     'Cancel at any time. A higher fee is never charged until you agree to it.',
     '언제든 해지할 수 있습니다. 인상된 수강료는 동의 없이 결제되지 않습니다.',
   ],
+  siblingDiscount: [
+    'A sibling discount of {{discount}} comes off. A month without it costs {{fee}}.',
+    '형제 할인 {{discount}}을 빼고 결제합니다. 할인이 없는 달은 {{fee}}입니다.',
+  ],
   agreeAndStart: ['Agree and add a card', '동의하고 카드 등록'],
   notStarted: [
     'Auto-pay has not started. Check what is left to pay and try again.',
     '자동 결제가 신청되지 않았습니다. 남은 금액을 확인하고 다시 시도해 주세요.',
+  ],
+  alreadyCharged: ['Already charged', '결제 완료'],
+  partlyCharged: [
+    '{{amount}} was charged for {{months}}. Auto-pay has not started.',
+    '{{months}} 수강료 {{amount}}은 결제되었고, 자동 결제는 아직 신청되지 않았습니다.',
   ],
   started: [
     'Auto-pay is on. Next charge: {{date}}',
@@ -29,6 +38,25 @@ export const autopayText = strings('autopay', {
   ],
 
   active: ['On', '이용 중'],
+  paused: ['Paused', '일시 중지'],
+  needsYou: ['Needs you', '확인 필요'],
+  cancelled: ['Cancelled', '해지'],
+  none_ending: ['None', '없음'],
+  none_paused: ['On hold', '보류 중'],
+  none_consent: ['Once you agree', '동의 후 결제'],
+  pausedHint: [
+    'Nothing is charged until a reported transfer or an earlier payment is cleared up.',
+    '입금 또는 이전 결제의 확인이 끝날 때까지 자동 결제되지 않습니다.',
+  ],
+  skipped: [
+    '{{amount}} for {{months}} is unpaid. Auto-pay skips any month above the {{agreed}} that you agreed to.',
+    '{{months}} 수강료 {{amount}}이 미납입니다. 동의하신 월 {{agreed}}을 넘는 달은 자동 결제되지 않습니다.',
+  ],
+  payMonth: ['Pay {{month}} yourself', '{{month}} 수강료 직접 납부'],
+  staysOwed: [
+    '{{amount}} stays owed, for you to pay yourself.',
+    '미납 수강료 {{amount}}은 직접 납부해 주세요.',
+  ],
   pastDue: ['Past due', '결제 실패'],
   pastDueHint: [
     {

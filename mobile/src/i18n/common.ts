@@ -1,9 +1,14 @@
-import { strings } from '.';
+import { formats, languageOf } from '@hoopbell/domain';
+import { i18n, strings } from '.';
+
+i18n.services.formatter?.add('branch', (name: string, language) =>
+  formats[languageOf(language)].branch(name),
+);
 
 export const commonText = strings('common', {
   back: ['Back', '뒤로'],
   close: ['Close', '닫기'],
-  notNow: ['Not now', '아니요'],
+  notNow: ['Not now', '닫기'],
   done: ['Done', '완료'],
   save: ['Save', '저장'],
   retry: ['Retry', '다시 시도'],
@@ -18,7 +23,7 @@ export const commonText = strings('common', {
   nextDay: ['Next day', '다음 날'],
   previousMonth: ['Previous month', '이전 달'],
   nextMonth: ['Next month', '다음 달'],
-  branch: ['{{name}} branch', '{{name}} 지점'],
+  branch: ['{{name, branch}}', '{{name, branch}}'],
   call: ['Call {{name}}', '{{name}} 님께 전화'],
   cannotCall: [
     'This device cannot make calls. The number is {{phone}}.',
@@ -28,6 +33,7 @@ export const commonText = strings('common', {
     'Sharing did not work. Please try again.',
     '공유하지 못했습니다. 다시 시도해 주세요.',
   ],
+  oneFile: ['Drop one file at a time.', '파일은 한 번에 하나씩 올려 주세요.'],
   offline: ['You are offline', '오프라인 상태입니다'],
   backOnline: [
     'The connection is back. Try again.',
@@ -41,9 +47,11 @@ export const commonText = strings('common', {
     'Could not update · as of {{time}}',
     '새로 고치지 못했습니다 · {{time}} 기준',
   ],
+  partMissing: ['Part of this did not load', '일부를 불러오지 못했습니다'],
+  refresh: ['Refresh', '새로 고침'],
   offlineUnsaved: [
-    'This is not saved on your phone yet. Reconnect to see it.',
-    '휴대폰에 저장된 내용이 없습니다. 연결 후 확인해 주세요.',
+    'This is not saved on this device yet. Reconnect to see it.',
+    '이 기기에 저장된 내용이 없습니다. 연결 후 확인해 주세요.',
   ],
   loadFailed: ['We could not load this', '불러오지 못했습니다'],
   waitFor: [
@@ -65,6 +73,7 @@ export const commonText = strings('common', {
   restart: ['Start again', '다시 시작'],
   Home: ['Home', '홈'],
   Admin: ['Admin', '관리'],
+  Runs: ['Shuttle', '운행'],
   Classes: ['Classes', '수업'],
   Attendance: ['Attendance', '출석'],
   News: ['News', '소식'],

@@ -1,17 +1,11 @@
 import { strings } from '.';
 
 export const directoryText = strings('directory', {
-  families: ['Families', '회원 관리'],
   family: ['Family', '회원 정보'],
   search: ['Search by child, parent or number', '학생, 보호자, 전화번호 검색'],
   enrolled: ['Enrolled', '재원'],
   owing: ['Owing', '미납'],
   former: ['Former', '퇴원'],
-  none_enrolled: ['No families yet', '재원생이 없습니다'],
-  hint_enrolled: [
-    'A family appears here once a child enrolls at this branch.',
-    '이 지점 수업을 신청한 가족이 여기에 표시됩니다.',
-  ],
   none_owing: ['Nothing is owed', '미납 회원이 없습니다'],
   hint_owing: [
     'A family appears here while it has an unpaid invoice.',
@@ -28,6 +22,16 @@ export const directoryText = strings('directory', {
     '이름 일부나 초성, 전화번호 뒷자리로 검색하거나 다른 탭을 확인해 보세요.',
   ],
   owes: ['Owes {{amount}}', '미납 {{amount}}'],
+  deleted: ['Deleted account', '탈퇴 회원'],
+  callNumber: ['Call this number', '이 번호로 전화'],
+  keptToCollect: [
+    "The child's name and this number are kept only to collect what is owed. They are erased once it is paid or written off.",
+    '학생 이름과 연락처는 미납 수강료 정산을 위해서만 보관되며, 정산이 끝나면 파기됩니다.',
+  ],
+  barred: [
+    'Barred: this account cannot enroll here or enter the room.',
+    '이용 제한 중인 회원입니다. 수강 신청과 소식방을 이용할 수 없습니다.',
+  ],
   settled: ['Nothing is owed', '미납 수강료가 없습니다'],
   noMarks: ['No attendance recorded yet', '아직 출결 기록이 없습니다'],
 });

@@ -22,6 +22,12 @@ export const enrollmentText = strings('enrollment', {
     { one: '1 seat left', other: '{{count}} seats left' },
     '{{count}}자리 남음',
   ],
+  seatsFrom: [
+    { one: '1 seat from {{month}}', other: '{{count}} seats from {{month}}' },
+    '{{month}}부터 {{count}}자리',
+  ],
+  gradesFrom: ['{{grades}} from {{month}}', '{{month}}부터 {{grades}}'],
+  noSeats: ['0 seats left', '마감'],
   perMonth: ['/ month', '/ 월'],
   child: ['Child', '수강할 자녀'],
   startMonth: ['Start month', '시작 월'],
@@ -38,15 +44,28 @@ export const enrollmentText = strings('enrollment', {
     { one: '1 session', other: '{{count}} sessions' },
     '수업 {{count}}회',
   ],
-  noSessionsLeft: [
-    'No sessions are left in {{month}}, but its whole fee is billed. A later month may suit you better.',
-    '{{month}}에는 남은 수업이 없어도 수강료가 전액 청구됩니다. 다음 달 시작을 권합니다.',
+  already_paid: [
+    '{{amount}} is already paid for {{month}}, and is not billed again.',
+    '{{month}} 수강료 {{amount}}은 이미 납부하셔서 다시 청구되지 않습니다.',
+  ],
+  already_owed: [
+    '{{amount}} is still owed for {{month}} from before, and is not billed twice.',
+    '{{month}} 수강료 {{amount}}이 미납으로 남아 있으며, 중복 청구되지 않습니다.',
+  ],
+  toPay: ['To pay for {{month}}', '{{month}} 납부할 금액'],
+  enrolledPaid: [
+    'Enrolled. {{month}} is already paid',
+    '수강이 확정되었습니다. {{month}} 수강료는 납부 완료입니다',
   ],
   held: [
     'The seat is held until {{time}}. Pay by then to keep it.',
     '{{time}}까지 자리가 유지됩니다. 그 전에 결제하면 수강이 확정됩니다.',
   ],
   feeFor: ['Fee for {{month}}', '{{month}} 수강료'],
+  billingProrated: [
+    'The start month is billed for the sessions left, and later months in full on the 1st until you end the enrollment.',
+    '시작 월은 남은 수업 횟수만큼 청구되며, 이후 수강을 종료할 때까지 매월 1일에 한 달 수강료가 청구됩니다.',
+  ],
   billing: [
     'The start month is billed in full, and later months on the 1st until you end the enrollment.',
     '시작 월 수강료는 전액 청구되며, 이후 수강을 종료할 때까지 매월 1일에 청구됩니다.',
@@ -71,10 +90,38 @@ export const enrollmentText = strings('enrollment', {
     '{{name}} is in grade {{number}}',
     '{{name}} 학생은 {{grade}}입니다',
   ],
+  gender_needed: [
+    "Add {{name}}'s gender on My page first",
+    '마이페이지에서 {{name}} 학생의 성별을 먼저 입력해 주세요',
+  ],
+  district_needed: [
+    "Add {{name}}'s school district on My page first",
+    '마이페이지에서 {{name}} 학생의 학군을 먼저 입력해 주세요',
+  ],
+  beforeSchool: [
+    '{{name}} starts school in March',
+    '{{name}} 학생은 3월에 입학합니다',
+  ],
   wrong_gender: ['{{gender}} only', '{{gender}} 전용 수업입니다'],
   wrong_district: [
     'For children of {{district}}',
     '{{district}} 학군 전용입니다',
+  ],
+  no_sessions_left: [
+    'No sessions are left in {{month}}',
+    '{{month}}에는 남은 수업이 없습니다',
+  ],
+  time_clash: [
+    '{{name}} has {{title}} at that time',
+    '{{title}} 수업과 시간이 겹칩니다',
+  ],
+  too_many_unpaid_seats: [
+    'Pay for or cancel one of your {{most}} unpaid seats first',
+    '결제 대기 중인 {{most}}건을 먼저 결제하거나 취소해 주세요',
+  ],
+  barred: [
+    'Your account is barred here. Call the branch',
+    '이용이 제한되었습니다. 지점에 문의해 주세요',
   ],
   opensIn: [
     '{{name}} can start in {{month}}',

@@ -7,7 +7,7 @@ export const familyText = strings('family', {
     '입력한 내용이 사라집니다.',
   ],
   leave: ['Discard and leave', '나가기'],
-  yourName: ['Your name', '보호자 이름'],
+  yourName: ['Your name', '본인 이름'],
   phone: ['Mobile number', '휴대폰 번호'],
   email: ['E-mail (optional)', '이메일 (선택)'],
   birthDate: ['Birth date', '생년월일'],
@@ -28,6 +28,7 @@ export const familyText = strings('family', {
   ],
   districtsInUse: ['Districts in use', '운영 중인 학군'],
   grade: ['Grade', '학년'],
+  startsSchool: ['Starts school in March', '예비 초1 (3월 입학)'],
   gradeHint: [
     "Today's grade. It moves up by itself on 1 March.",
     '현재 학년을 선택하세요. 3월 1일에 자동으로 올라갑니다.',
@@ -52,6 +53,6 @@ export const familyText = strings('family', {
   ],
   branchChanged: [
     'Your branch is now {{name}}',
-    '{{name}} 지점으로 변경했습니다',
+    '이제 내 지점은 {{name}}입니다',
   ],
 });

@@ -13,7 +13,7 @@ export const homeText = strings('home', {
   findClass: ['Find a class', '수업 보러 가기'],
   scan: ['Scan to check in', 'QR 출석'],
   calendar: ['See the month', '출석 달력 보기'],
-  shuttle: ['Shuttle', '차량 탑승'],
+  shuttle: ['Shuttle', '차량 이용 예정'],
   makeup: ['Makeup', '보강'],
   checkedIn: ['Present', '출석'],
   toPay: ['To pay', '결제할 수강료'],

@@ -1,7 +1,6 @@
 import { formats, type Language, languageOf } from '@hoopbell/domain';
 import { createInstance } from 'i18next';
 import { createContext, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 
 export const i18n = createInstance();
 // Text is drawn by React, which escapes it.
@@ -19,9 +18,22 @@ type Pair = readonly [
   korean: string,
 ];
 
+type Translate<K extends string> = (
+  key: K,
+  values?: Record<string, string | number>,
+) => string;
+
 interface Strings<K extends string> {
   namespace: string;
   pairs: Record<K, Pair>;
+  translators: Record<Language, Translate<K>>;
+}
+
+/** A text without values is looked up once, since a screen asks for the same ones at every render. */
+function translator(language: Language, namespace: string): Translate<string> {
+  const t = i18n.getFixedT(language, namespace);
+  const known: Record<string, string> = {};
+  return (key, values) => (values ? t(key, values) : (known[key] ??= t(key)));
 }
 
 /** Declares an area's texts, with both languages side by side so that neither can be missed. */
@@ -29,15 +41,25 @@ export function strings<K extends string>(
   namespace: string,
   pairs: Record<K, Pair>,
 ): Strings<K> {
+  const en: Record<string, string> = {};
+  const ko: Record<string, string> = {};
   for (const [key, [english, korean]] of Object.entries<Pair>(pairs)) {
-    const forms =
-      typeof english === 'string'
-        ? { [key]: english }
-        : { [`${key}_one`]: english.one, [`${key}_other`]: english.other };
-    i18n.addResources('en', namespace, forms);
-    i18n.addResources('ko', namespace, { [key]: korean });
+    ko[key] = korean;
+    if (typeof english === 'string') en[key] = english;
+    else {
+      en[`${key}_one`] = english.one;
+      en[`${key}_other`] = english.other;
+    }
   }
-  return { namespace, pairs };
+  for (const [language, texts] of Object.entries({ en, ko }))
+    i18n.addResourceBundle(language, namespace, texts, false, false, {
+      skipCopy: true,
+    });
+  const translators = {
+    en: translator('en', namespace),
+    ko: translator('ko', namespace),
+  };
+  return { namespace, pairs, translators };
 }
 
 export const LanguageContext = createContext<Language>(languageOf(undefined));
@@ -45,12 +67,5 @@ export const LanguageContext = createContext<Language>(languageOf(undefined));
 export const useLanguage = () => useContext(LanguageContext);
 export const useFormats = () => formats[useLanguage()];
 
-type Translate<K extends string> = (
-  key: K,
-  values?: Record<string, string | number>,
-) => string;
-
-export const useText = <K extends string>({
-  namespace,
-}: Strings<K>): Translate<K> =>
-  useTranslation(namespace, { i18n, lng: useLanguage(), useSuspense: false }).t;
+export const useText = <K extends string>({ translators }: Strings<K>) =>
+  translators[useLanguage()];

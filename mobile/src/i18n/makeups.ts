@@ -15,11 +15,50 @@ export const makeupsText = strings('makeups', {
     'The absence was corrected, so no makeup is needed.',
     '결석 기록이 정정되어 보강이 철회되었습니다.',
   ],
+  withdrawnByFamily: ['Withdrawn by the family.', '보호자가 철회했습니다.'],
+  withdraw: ['Withdraw', '철회'],
+  withdrawTitle: [
+    "Withdraw {{name}}'s makeup?",
+    '{{name}} 학생의 보강을 철회할까요?',
+  ],
+  withdrawHint: [
+    'Its seat becomes free for others. You can request a makeup for this absence again until {{date}}.',
+    '보강 자리는 다른 학생이 신청할 수 있게 됩니다. 이 결석은 {{date}}까지 다시 보강을 신청할 수 있습니다.',
+  ],
+  withdrawForGood: [
+    'Requests for this absence closed on {{date}}, so you cannot request it again.',
+    '이 결석의 보강 신청 기한({{date}})이 지나, 철회하면 다시 신청할 수 없습니다.',
+  ],
+  withdrawnDone: ['The makeup is withdrawn', '보강을 철회했습니다'],
+  requestAgain: ['Request again', '다시 신청'],
+  anotherAsked: [
+    'The branch asks for another slot: {{reason}}',
+    '지점에서 다른 시간을 요청했습니다: {{reason}}',
+  ],
+  another: ['Ask for another slot', '다른 시간 요청'],
+  anotherFor: ['Ask for another slot: {{name}}', '{{name}} 다른 시간 요청'],
+  anotherTitle: ['Ask for another slot?', '다른 시간을 요청할까요?'],
+  anotherHint: [
+    "{{name}}'s parent reads your reason and picks a different class. The makeup is kept.",
+    '{{name}} 학생의 학부모가 사유를 보고 다른 수업을 선택합니다. 보강 기회는 유지됩니다.',
+  ],
+  anotherReason: ['Reason', '요청 사유'],
+  anotherDone: [
+    'The parent has been asked to pick again.',
+    '학부모에게 다른 시간을 요청했습니다.',
+  ],
+  reconsider: ['Offer that slot again', '다른 시간 요청 취소'],
+  reconsidered: [
+    'The request is waiting for approval again.',
+    '다시 승인 대기로 바뀌었습니다.',
+  ],
   none: ['No makeup requests yet', '보강 신청 내역이 없습니다'],
   noneHint: [
-    'Tap an absence on the attendance calendar within 30 days to request one.',
-    '출석 달력에서 결석한 날을 누르면 30일 안에 신청할 수 있습니다.',
+    'An absence shows here for 30 days, so that you can request one.',
+    '결석하면 30일 동안 여기에서 보강을 신청할 수 있습니다.',
   ],
+  unrequested: ['Absences to make up', '보강을 신청할 수 있는 결석'],
+  askBy: ['{{title}} · ask by {{date}}', '{{title}} · {{date}}까지 신청'],
   openCalendar: ['Open the calendar', '출석 달력 보기'],
   requestedOn: ['Requested {{date}}', '{{date}} 신청'],
   changeSlot: ['Change the slot', '보강 시간 변경'],
@@ -70,8 +109,8 @@ export const makeupsText = strings('makeups', {
     "{{name}}'s parent reads your reason, and cannot request again for this absence.",
     '{{name}} 학생의 학부모에게 사유가 전달되며, 이 결석은 다시 보강을 신청할 수 없습니다.',
   ],
-  reason: ['Reason', '반려 사유'],
-  declinedDone: [
+  declineReason: ['Reason', '반려 사유'],
+  declineDone: [
     'Declined. The parent has been told.',
     '반려하고 학부모에게 알렸습니다.',
   ],

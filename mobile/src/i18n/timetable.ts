@@ -48,35 +48,35 @@ export const timetableText = strings('timetable', {
     'Sessions still to come move to {{weekday}}s, {{time}}, each within its own week. Past ones stay as they were.',
     '남은 수업이 같은 주의 {{weekday}} {{time}} 수업으로 바뀝니다. 지난 수업은 그대로 남습니다.',
   ],
-  movesMakeups: [
-    'Families with a makeup booked here pick another slot.',
-    '이 수업에 보강을 잡은 학부모는 시간을 다시 선택해야 합니다.',
-  ],
-  movesRiders: [
-    'Shuttle riders and excused marks set for the old days are cleared.',
-    '기존 날짜에 미리 저장한 차량 탑승과 공결은 지워집니다.',
+  staysThisWeek: [
+    "This week's new time has passed, so the session of {{date}} stays where it is. If it will not meet, cancel it under Cancellations.",
+    '이번 주는 새 시간이 이미 지나 {{date}} 수업은 그대로 남습니다. 수업하지 않는다면 휴강·휴관에서 휴강 처리해 주세요.',
   ],
   newFee: [
-    '{{fee}} applies from the next invoice. Auto-pay takes a higher fee only once the parent agrees.',
-    '다음 청구분부터 {{fee}}이 적용됩니다. 인상된 금액은 학부모가 동의해야 자동 결제됩니다.',
+    '{{fee}} applies from the next invoice, in place of {{was}}. Invoices already issued for this month stay as they are.',
+    '다음 청구분부터 월 수강료가 {{was}}에서 {{fee}}으로 바뀝니다. 이미 청구된 이번 달 수강료는 그대로입니다.',
+  ],
+  fewerSeats: [
+    {
+      one: 'The class will have 1 seat.',
+      other: 'The class will have {{count}} seats.',
+    },
+    '정원이 {{count}}명으로 줄어듭니다.',
+  ],
+  saveAnyway: ['Save anyway', '그래도 저장'],
+  contested: [
+    'A colleague has just saved: {{stored}}. Saving replaces what you both changed.',
+    '다른 관리자가 방금 저장했습니다: {{stored}}. 저장하면 겹치는 항목은 입력한 내용으로 바뀝니다.',
   ],
   retire: ['Retire this class', '폐강하기'],
   retireTitle: ['Retire {{title}}?', '{{title}} 수업을 폐강할까요?'],
   retireMessage: [
-    'It leaves the catalog now and cannot be brought back. Its enrollments, invoices and auto-pay end with it, and the families are told.',
-    '수강 신청이 바로 마감되며 되돌릴 수 없습니다. 수강, 청구, 자동 결제가 함께 종료되고 학부모에게 알림이 갑니다.',
+    'It leaves the catalog now and cannot be brought back. Its enrollments and their billing end with it, and the families are told.',
+    '수강 신청이 바로 마감되며 되돌릴 수 없습니다. 수강과 수강료 청구가 함께 종료되고 학부모에게 알림이 갑니다.',
   ],
   lastClass: ['Classes stop', '폐강 시점'],
   now: ['Right now', '바로 폐강'],
   afterMonth: ['After {{month}}', '{{month}} 말'],
-  prepaid: [
-    {
-      one: '1 paid invoice covers classes that will not be held. Record its refund in Payment status.',
-      other:
-        '{{count}} paid invoices cover classes that will not be held. Record their refunds in Payment status.',
-    },
-    '진행되지 않을 수업의 수강료 {{count}}건이 이미 납부되었습니다. 수납 현황에서 환불을 기록해 주세요.',
-  ],
   confirmRetire: ['Retire class', '폐강'],
   retired: ['{{title}} is retired', '{{title}} 수업을 폐강 처리했습니다'],
 });

@@ -1,13 +1,16 @@
 import { serverApi } from '@hoopbell/domain';
-import NetInfo from '@react-native-community/netinfo';
+import type NetInfo from '@react-native-community/netinfo';
 import type { Ports } from '../ports';
 
-export function networkWatcher(serverUrl: string): Ports['watchNetwork'] {
+export function networkWatcher(
+  netInfo: typeof NetInfo,
+  serverUrl: string,
+): Ports['watchNetwork'] {
   // Left alone, netinfo polls a Google address. The app probes its own server instead.
-  NetInfo.configure({
+  netInfo.configure({
     reachabilityUrl: serverUrl + serverApi.health.path,
     reachabilityShouldRun: () => false,
   });
   return listener =>
-    NetInfo.addEventListener(state => listener(state.isConnected !== false));
+    netInfo.addEventListener(state => listener(state.isConnected !== false));
 }

@@ -1,13 +1,17 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Bus from 'lucide-react-native/icons/bus';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CountBadge, type Glyph, Icon, Text, Touch } from '../components';
+import { useMay } from '../hooks/useAccount';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
+import { useLaptop } from '../hooks/useLaptop';
 import { useText } from '../i18n';
 import { commonText } from '../i18n/common';
 import { newsText } from '../i18n/news';
@@ -23,49 +27,62 @@ const icons: Record<keyof TabRoutes, Glyph> = {
   MyPage: UserRound,
 };
 
+export const TAB_NAMES = Object.keys(icons);
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabRoutes;
+  selected: boolean;
+  count: number;
+}
+
+const TabButton = memo(({ name, selected, count, navigation }: TabProps) => {
+  const t = useText(commonText);
+  const news = useText(newsText);
+  // An attendant's first tab holds nothing but the shuttle.
+  const onlyRuns = !useMay('roster.take') && name === 'Admin';
+  const color = selected ? 'blue' : 'muted';
+  return (
+    <Touch
+      role="tab"
+      accessibilityHint={count ? news('newCount', { count }) : undefined}
+      aria-selected={selected}
+      onPress={() => navigation.navigate(name)}
+      style={cx(styles, 'tab', { selected })}
+    >
+      <Icon glyph={onlyRuns ? Bus : icons[name]} size={20} color={color} />
+      <Text variant="caption" center color={color} maxFontSizeMultiplier={1.1}>
+        {t(onlyRuns ? 'Runs' : name)}
+      </Text>
+      {count > 0 && (
+        <View style={styles.count}>
+          <CountBadge count={count} />
+        </View>
+      )}
+    </Touch>
+  );
+});
+
 export function TabBar({
   state,
   descriptors,
   navigation,
   insets,
 }: BottomTabBarProps) {
-  const t = useText(commonText);
-  const news = useText(newsText);
+  const laptop = useLaptop();
   // Android would lift the bar on top of the keyboard; iOS covers it.
-  if (useKeyboardShown() && Platform.OS === 'android') return null;
+  const lifted = useKeyboardShown() && Platform.OS === 'android';
+  if (lifted || laptop) return null;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabRoutes;
-        const selected = index === state.index;
-        const color = selected ? 'blue' : 'muted';
-        const count = Number(descriptors[route.key]?.options.tabBarBadge ?? 0);
-        return (
-          <Touch
-            key={route.key}
-            role="tab"
-            accessibilityHint={count ? news('newCount', { count }) : undefined}
-            aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
-            style={cx(styles, 'tab', { selected })}
-          >
-            <Icon glyph={icons[name]} size={20} color={color} />
-            <Text
-              variant="caption"
-              center
-              color={color}
-              maxFontSizeMultiplier={1.1}
-            >
-              {t(name)}
-            </Text>
-            {count > 0 && (
-              <View style={styles.count}>
-                <CountBadge count={count} />
-              </View>
-            )}
-          </Touch>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          name={route.name as keyof TabRoutes}
+          selected={index === state.index}
+          count={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -9,4 +9,6 @@ interface SharedFile {
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Removes the app's own copies of the files that it has shared. */
+  forgetFiles(): Promise<void>;
 }

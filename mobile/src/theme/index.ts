@@ -50,6 +50,20 @@ export const outline = { borderWidth: size.border, borderColor: colors.ink };
 export const hardShadow = {
   boxShadow: `${size.shadow}px ${size.shadow}px 0 ${colors.ink}`,
 };
+/** In a wide window, screens and sheets stand in this. Its ink sides lie beyond a phone's edges. */
+export const column = {
+  width: '100%',
+  maxWidth: 540,
+  alignSelf: 'center',
+  boxShadow: `${-size.border}px 0 0 ${colors.ink}, ${size.border}px 0 0 ${colors.ink}`,
+} as const;
+/** On a laptop, a screen that has no table keeps to this. */
+export const measure = {
+  width: '100%',
+  maxWidth: 720,
+  alignSelf: 'center',
+} as const;
+
 export const focusRing = {
   borderColor: colors.blue,
   boxShadow: `0 0 0 3px ${tones.info.tint}`,

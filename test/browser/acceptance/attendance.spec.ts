@@ -1,37 +1,41 @@
-import { expect, test } from '../../support/browser';
+import { expect, IN_PRODUCTION, test } from '../../support/browser';
 import { storedMarks } from '../../support/roster';
 
-test('7. Manual attendance and shuttle', async ({ academy, open }) => {
-  const {
-    coach,
-    session,
-    children: [a, b],
-  } = await academy.addRoster(['Aram', 'Bora', 'Chan']);
-  const admin = await open(coach);
-  await admin.tap('Take attendance');
-  await admin.choose('Manual');
-  await admin.choose('Aram: Present');
-  await admin.choose('Bora: Absent');
-  await admin.role('checkbox', 'Aram: Shuttle').click();
-  await admin.tap('Save 3 changes');
-  await expect(admin.text('All saved')).toBeVisible();
+test(
+  '7. Manual attendance and shuttle',
+  IN_PRODUCTION,
+  async ({ academy, open }) => {
+    const {
+      coach,
+      session,
+      children: [a, b],
+    } = await academy.addRoster(['Aram', 'Bora', 'Chan']);
+    const admin = await open(coach);
+    await admin.tap('Take attendance');
+    await admin.choose('Manual');
+    await admin.choose('Aram: Present');
+    await admin.choose('Bora: Absent');
+    await admin.role('checkbox', 'Aram: Shuttle').click();
+    await admin.tap('Save 3 changes');
+    await expect(admin.text('All saved')).toBeVisible();
 
-  expect(await storedMarks(coach, session)).toEqual({
-    Aram: 'present+shuttle',
-    Bora: 'absent',
-    Chan: 'unmarked',
-  });
-  for (const [child, shown] of [
-    [a, 'Present, Shuttle'],
-    [b, 'Absent'],
-  ]) {
-    const parent = await open(child.parent);
-    await parent.tab('Attendance');
-    await expect(parent.button(`Thu 21 Jan: ${shown}`)).toBeInViewport();
-  }
-});
+    expect(await storedMarks(coach, session)).toEqual({
+      Aram: 'present+shuttle',
+      Bora: 'absent',
+      Chan: 'unmarked',
+    });
+    for (const [child, shown] of [
+      [a, 'Present, Shuttle'],
+      [b, 'Absent'],
+    ]) {
+      const parent = await open(child.parent);
+      await parent.tab('Attendance');
+      await expect(parent.button(`Thu 21 Jan: ${shown}`)).toBeInViewport();
+    }
+  },
+);
 
-test('8. QR check-in', async ({ academy, open }) => {
+test('8. QR check-in', IN_PRODUCTION, async ({ academy, open }) => {
   const {
     coach,
     session,

@@ -1,8 +1,8 @@
-import { expect, test } from '../../support/browser';
+import { expect, IN_PRODUCTION, test } from '../../support/browser';
 import { addFamily } from '../../support/family';
 import { fillChild, fillParent } from '../../support/signUp';
 
-test('1. Age gate', async ({ academy, open }) => {
+test('1. Age gate', IN_PRODUCTION, async ({ academy, open }) => {
   await academy.addBranch();
   const phone = await open();
   await fillParent(phone, { birthDate: '2008.1.21' });
@@ -14,7 +14,7 @@ test('1. Age gate', async ({ academy, open }) => {
   expect(await academy.sql`select id from parents`).toEqual([]);
 });
 
-test('2. Sign-up, then enroll', async ({ academy, open }) => {
+test('2. Sign-up, then enroll', IN_PRODUCTION, async ({ academy, open }) => {
   const branch = await academy.addBranch();
   const team = {
     type: 'team',
@@ -23,13 +23,13 @@ test('2. Sign-up, then enroll', async ({ academy, open }) => {
     gradeMin: 3,
     gradeMax: 4,
   };
-  for (const offer of [
+  for (const academyClass of [
     { title: 'Older', gradeMin: 5, gradeMax: 6 },
     { title: 'Girls', gender: 'F' },
     { title: 'Neighbours', district: 'District B' },
     { title: 'Falcons', weekday: 6 },
   ])
-    await academy.addClass(branch, { ...team, ...offer });
+    await academy.addClass(branch, { ...team, ...academyClass });
 
   const phone = await open();
   await fillParent(phone, { birthDate: '19850312' });
@@ -65,19 +65,22 @@ test('2. Sign-up, then enroll', async ({ academy, open }) => {
     button.click();
     button.click();
   });
-  await expect(phone.text('Pay once')).toBeVisible();
+  await expect(phone.role('heading', 'Pay')).toBeVisible();
   expect(
     await academy.sql`select e.status, amount from enrollments e join invoices on enrollment_id = e.id`,
   ).toEqual([{ status: 'pending', amount: 160_000 }]);
 });
 
-test('3. Full class', async ({ academy, open }) => {
-  const { branch, parent, offer } = await addFamily(academy, {
-    offer: { type: 'private', title: 'Shooting Lab', capacity: 2 },
+test('3. Full class', IN_PRODUCTION, async ({ academy, open }) => {
+  const { branch, parent, academyClass } = await addFamily(academy, {
+    academyClass: { type: 'private', title: 'Shooting Lab', capacity: 2 },
   });
   const other = await academy.addParent(branch);
   for (const name of ['Aram', 'Bora'])
-    await academy.addEnrollment(await academy.addChild(other, { name }), offer);
+    await academy.addEnrollment(
+      await academy.addChild(other, { name }),
+      academyClass,
+    );
 
   const phone = await open(parent);
   await phone.tab('Classes');

@@ -1,8 +1,8 @@
-import { expect, test } from '../../support/browser';
+import { expect, IN_PRODUCTION, test } from '../../support/browser';
 import { addAbsences, askMakeup } from '../../support/makeups';
 import { mark, save } from '../../support/roster';
 
-test('9. Makeup request', async ({ academy, open }) => {
+test('9. Makeup request', IN_PRODUCTION, async ({ academy, open }) => {
   const {
     branch,
     coach,

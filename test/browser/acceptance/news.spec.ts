@@ -1,7 +1,7 @@
-import { expect, test } from '../../support/browser';
+import { expect, IN_PRODUCTION, test } from '../../support/browser';
 import { addMessages, addRoom } from '../../support/messages';
 
-test('10. Pin limit', async ({ academy, open }) => {
+test('10. Pin limit', IN_PRODUCTION, async ({ academy, open }) => {
   const { branch, coach, mina } = await addRoom(academy);
   const pinnedAt = academy.context.clock.now();
   await addMessages(academy, branch, coach, ['Oldest', 'Second', 'Third'], {

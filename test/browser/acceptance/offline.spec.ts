@@ -1,6 +1,7 @@
 import { HEARTBEAT_MS } from '@hoopbell/domain';
 import { expect, test } from '../../support/browser';
-import { onDisk } from '../../support/phone';
+import { payByCard } from '../../support/card';
+import { isApi, onDisk } from '../../support/phone';
 import { mark, save } from '../../support/roster';
 
 const BANNER = /You are offline · as of 21 Jan, 15:\d\d/;
@@ -19,7 +20,7 @@ async function addFamily(academy) {
   for (const title of ['Falcons', 'Wolves']) {
     const { id: classId } = await academy.addClass(branch, {
       title,
-      weekday: 6,
+      weekday: title === 'Falcons' ? 6 : 5,
     });
     const { body } = await parent.post('/enrollments', {
       childId: child.id,
@@ -42,7 +43,7 @@ function watchRequests({ page }) {
   return requests;
 }
 
-const cutOff = ({ page }) => page.route('**/api/**', route => route.abort());
+const cutOff = ({ page }) => page.route(isApi, route => route.abort());
 
 async function reconnect(phone) {
   await phone.page.unrouteAll();
@@ -90,7 +91,7 @@ test('a cold start with the server unreachable opens Home and both histories, an
   await expect.poll(() => onDisk(phone)).toContain('GET /enrollments');
 
   await cutOff(phone);
-  await phone.page.reload();
+  await phone.relaunch();
   for (const [go, shown] of tour) {
     await go();
     await expect(phone.text(shown)).toBeVisible();
@@ -109,6 +110,40 @@ test('a cold start with the server unreachable opens Home and both histories, an
   const requests = watchRequests(phone);
   await reconnect(phone);
   expect(requests.filter(request => request.startsWith('POST'))).toEqual([]);
+});
+
+test('what a parent has just paid is what every kept view shows offline', async ({
+  academy,
+  open,
+}) => {
+  const parent = await addFamily(academy);
+  await academy.addChild(parent, { name: 'Bora' });
+  const phone = await open(parent);
+  await phone.tap(/^Pay\b/);
+  await phone.tap('Pay once');
+  await payByCard(phone);
+  await expect.poll(() => onDisk(phone)).not.toMatch(/status\W+unpaid/);
+  await expect.poll(() => onDisk(phone)).toContain('/messages');
+
+  await cutOff(phone);
+  await phone.relaunch();
+  const opens = async (go, shown) => {
+    await go;
+    await expect(phone.text(shown)).toBeVisible();
+    await expect(phone.page.getByRole('alert')).toHaveCount(0);
+  };
+  await opens(phone.tap('Payments'), 'Nothing to pay');
+  await opens(phone.tab('History'), 'Wolves');
+  await phone.tap('Back');
+  await opens(phone.tap('Auto-pay'), 'Wolves');
+  await phone.tap('Back');
+  await opens(phone.tab('News'), 'No news yet');
+  await phone.tab('My page');
+  await opens(phone.tap('Enrollment history'), 'Wolves');
+  await expect(phone.text(/Seat held/)).toBeHidden();
+  await opens(phone.choose('Bora'), 'No enrollments yet');
+  await opens(phone.choose('Aram'), 'Wolves');
+  await expect(phone.text(/Seat held/)).toBeHidden();
 });
 
 test('an idle screen sends nothing but heartbeats', async ({

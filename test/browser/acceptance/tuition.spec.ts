@@ -20,9 +20,9 @@ test('4. One-time payment', async ({ academy, open }) => {
     expect(await phone.page.evaluate(() => window.taps)).toBe(3);
   });
   expect(sent.filter(body => body?.includes('card'))).toEqual([
-    '{"cardToken":"test_ok"}',
+    '{"cardToken":"test_ok","shownAmount":160000}',
   ]);
-  expect(await family.bills()).toEqual(['2027-01 paid 160000']);
+  expect(await family.invoices()).toEqual(['2027-01 paid 160000']);
   expect(await family.seat()).toBe('active');
 
   await phone.tap('Done');
@@ -47,7 +47,7 @@ test('5. Declined card', async ({ academy, open }) => {
     'The card was declined. The balance or limit is too low. Try another card.',
   );
   await expect(phone.button('Pay once')).toBeEnabled();
-  expect(await family.bills()).toEqual(['2027-01 unpaid 160000']);
+  expect(await family.invoices()).toEqual(['2027-01 unpaid 160000']);
   expect(await family.list('/payments')).toMatchObject([{ status: 'failed' }]);
 
   await phone.tap('Back');
@@ -67,7 +67,7 @@ test('6. Auto-pay renewal', async ({ academy, open }) => {
   await phone.tap('Done');
 
   await family.liveTo('2027-02-01');
-  expect(await family.bills()).toEqual([
+  expect(await family.invoices()).toEqual([
     '2027-01 paid 160000',
     '2027-02 paid 160000',
   ]);

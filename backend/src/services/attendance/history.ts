@@ -1,5 +1,6 @@
 import {
   type attendanceApi,
+  distinctName,
   PAGE_SIZE,
   pageOf,
   type Parsed,
@@ -13,7 +14,7 @@ export async function readHistory(
   { id, cursor }: Parsed<typeof attendanceApi.history>,
 ) {
   const { db } = context;
-  await readRoster(context, { id });
+  const { items } = await readRoster(context, { id });
   const events = await db
     .selectFrom('rosterEvents as e')
     .innerJoin('parents', 'parents.id', 'e.actorId')
@@ -41,6 +42,7 @@ export async function readHistory(
     .where(eb => eb('id', '=', eb.fn.any(eb.val(childIds))))
     .execute();
   const names = new Map(children.map(child => [child.id, child.name]));
+  for (const row of items) names.set(row.childId, distinctName(row));
   return pageOf(
     events.map(event => ({
       ...event,

@@ -2,17 +2,17 @@ import { type attendanceApi, type Parsed, Problem } from '@hoopbell/domain';
 import { randomBytes } from 'node:crypto';
 import type { CallerContext } from '../../context';
 import { lock } from '../../db/locks';
+import { publish, topic } from '../../db/publish';
 import { transaction } from '../../db/transaction';
-import { publish, topic } from '../../realtime/publish';
-import { readRoster } from './roster';
+import { loadRoster } from './roster';
 
 export const setMethod = (
-  { db, caller }: CallerContext,
+  { db }: CallerContext,
   { id, method }: Parsed<typeof attendanceApi.setMethod>,
 ) =>
   transaction(db, async trx => {
     await lock(trx, { sessions: id });
-    const { session } = await readRoster({ db: trx, caller }, { id });
+    const { session } = await loadRoster(trx, id);
     if (session.status === 'cancelled') throw new Problem('session_cancelled');
     const { qrToken } = await trx
       .updateTable('sessions')

@@ -12,6 +12,8 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
+import { publish, topic } from '../../db/publish';
+import { cameByVan } from '../absences/records';
 import { loadRoster } from './roster';
 
 // What joining and leaving a class do to rosters. None of it changes a past one.
@@ -36,18 +38,27 @@ export async function firstRosterDay(
   if (firstDayOf(startMonth) > today) return firstDayOf(startMonth);
   const session = await sessionToday(trx, classId, now);
   if (!session) return today;
-  const listedAlready = await trx
+  // A child who left once the class had begun is still on its roster, and fills that seat for today.
+  const { noRoom } = await trx
     .selectFrom('places')
-    .select('childId')
+    .select(
+      sql<
+        boolean | null
+      >`bool_or(child_id = ${childId}) or count(*) >= (select capacity from classes where id = ${classId})`.as(
+        'noRoom',
+      ),
+    )
     .where('sessionId', '=', session.id)
-    .where('childId', '=', childId)
     .where('makeup', 'is', false)
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow();
   const closed = session.status === 'done' && now >= endOf(session);
-  return listedAlready || closed ? shiftDay(today, 1) : today;
+  return noRoom || closed ? shiftDay(today, 1) : today;
 }
 
-/** The last roster day of a child who leaves now: today only if today's class has begun for them. */
+/**
+ * The last roster day of a child who leaves now: today only if today's class has begun for them.
+ * It has for one whom the van has picked up, who must still be looked for and taken home.
+ */
 export async function lastRosterDay(
   trx: Db,
   { childId, classId }: Seat,
@@ -57,34 +68,25 @@ export async function lastRosterDay(
   const session = await sessionToday(trx, classId, now);
   if (!session) return shiftDay(today, -1);
   await lock(trx, { sessions: session.id });
-  const marked = await trx
-    .selectFrom('attendance')
-    .select('id')
-    .where('sessionId', '=', session.id)
-    .where('childId', '=', childId)
-    .where('status', 'is not', null)
+  const begun = await trx
+    .selectFrom('sessions as s')
+    .select('s.id')
+    .where('s.id', '=', session.id)
+    .where(
+      sql<boolean>`(${cameByVan(sql.val(childId))} or exists (
+        select from attendance where session_id = s.id and child_id = ${childId} and status is not null))`,
+    )
     .executeTakeFirst();
-  return marked || now >= startOf(session) ? today : shiftDay(today, -1);
+  return begun || now >= startOf(session) ? today : shiftDay(today, -1);
 }
 
-/** The last month in which a closed enrollment's class met, or null if it never did. */
-export async function lastMonthMet(trx: Db, enrollmentId: string) {
-  const { rows } = await sql<{ month: string | null }>`
-    select to_char(max(s.date), 'YYYY-MM') as month
-    from enrollments e
-    join sessions s on s.class_id = e.class_id and s.date between e.first_day and e.last_day
-    where e.id = ${enrollmentId} and s.status <> 'cancelled'`.execute(trx);
-  return rows[0]?.month ?? null;
-}
-
-/** Drops a child's shuttle ticks and advance marks at coming sessions where they have lost their place. */
+/** Drops a child's shuttle ticks and advance marks at coming sessions where they have lost their place. One whom the van has brought keeps the ride home. */
 export async function releaseLostPlaces(trx: Db, childId: string, now: Date) {
   await sql`
     delete from attendance a using sessions s
     where s.id = a.session_id and a.child_id = ${childId} and s.date >= ${seoulDay(now)}
-      and not exists (select from places p where p.session_id = s.id and p.child_id = ${childId})`.execute(
-    trx,
-  );
+      and not exists (select from places p where p.session_id = s.id and p.child_id = ${childId} offset 0)
+      and not ${cameByVan(sql`a.child_id`)}`.execute(trx);
 }
 
 async function storeProgress(trx: Db, sessionId: string, now: Date) {
@@ -98,10 +100,27 @@ async function storeProgress(trx: Db, sessionId: string, now: Date) {
     .execute();
 }
 
-/** Keeps today's session "done" exactly when everyone is marked, after its roster has changed. */
+/**
+ * Follows a change in who belongs to a class: today's session stays "done"
+ * exactly when everyone is marked, and the rosters open on coaches' phones reload.
+ */
 export async function refreshProgress(trx: Db, classId: string, now: Date) {
-  const session = await sessionToday(trx, classId, now);
-  if (session) await storeProgress(trx, session.id, now);
+  const today = seoulDay(now);
+  const next = await trx
+    .selectFrom('sessions')
+    .innerJoin('classes', 'classes.id', 'sessions.classId')
+    .select(['sessions.id', 'sessions.date', 'classes.branchId'])
+    .where('sessions.classId', '=', classId)
+    .where('sessions.date', '>=', today)
+    .orderBy('sessions.date')
+    .limit(1)
+    .executeTakeFirst();
+  if (!next) return;
+  if (next.date === today) await storeProgress(trx, next.id, now);
+  await publish(trx, [topic.staff(next.branchId)], {
+    type: 'roster',
+    sessionId: next.id,
+  });
 }
 
 /** Longer than any downtime, so that the sweep need not reread years of unmarked sessions. */
@@ -120,3 +139,11 @@ export async function finishExcusedSessions({ db, clock }: Context) {
   for (const { id } of rows)
     await transaction(db, trx => storeProgress(trx, id, now));
 }
+
+/** For sessions that are about to be removed. */
+export const removeRosters = (trx: Db, sessionIds: string[]) =>
+  sql`
+    with marks as (delete from attendance where session_id = any(${sessionIds}))
+    delete from roster_events where session_id = any(${sessionIds})`.execute(
+    trx,
+  );

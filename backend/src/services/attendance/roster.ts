@@ -2,41 +2,61 @@ import {
   found,
   gradeIn,
   monthOf,
+  namesakeHint,
   type Roster,
   type RosterRow,
+  type Trip,
 } from '@hoopbell/domain';
-import { sql } from 'kysely';
-import type { CallerContext } from '../../context';
+import { type Expression, sql } from 'kysely';
+import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
-import { assertAdminOf } from '../access';
+import { hotRead } from '../../db/hotRead';
+import { absenceNoticeOf } from '../absences/records';
+import { sessionColumns } from '../classes/sessions';
+import { vansAt } from '../shuttle/expected';
+import { tripsAtSession } from '../shuttle/trips';
 
-/** A Session, from `sessions s` and `classes c`. The code is kept but not shown while the method is manual. */
-export const sessionColumns = sql`
-  s.id, s.class_id, c.branch_id, c.title, s.date, s.start_time, s.duration_min, s.status,
-  s.cancel_reason, s.attendance_method,
-  case when s.attendance_method = 'qr' then s.qr_token end as qr_token`;
+/** Whether `attendance a` at `sessions s` puts a child on the shuttle; the database's side of `isRider`. */
+export const rides = sql`(a.shuttle and coalesce(a.status = 'present', ${absenceNoticeOf(sql`a.child_id`)} is null)) is true`;
+
+/** The time of the scan in `attendance a`, in the API's form even inside JSON. */
+export const scannedAt = sql`to_char(a.scanned_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+type ChildTrip = Trip & { childId: string };
 
 type Stored = Roster['session'] & {
-  items: (RosterRow & { schoolYear: number })[];
+  /** In one object, since Kysely would copy every element of a column that is a list. */
+  lists: {
+    items: (RosterRow & { schoolYear: number })[];
+    trips: ChildTrip[] | null;
+  };
 };
 
-/** A session and its children, read in one statement so that they agree. */
-export async function loadRoster(db: Db, sessionId: string): Promise<Roster> {
-  const { rows } = await sql<Stored>`
+const rosterWith = (
+  tripsOf: (sessionId: Expression<string>) => Expression<unknown>,
+) =>
+  hotRead(
+    { sessionId: 'uuid' },
+    ({ sessionId }) => sql<Stored>`
     select ${sessionColumns},
       (select attendance_method from sessions
        where class_id = s.class_id and date < s.date and attendance_method is not null
        order by date desc limit 1) as last_method,
-      (select coalesce(json_agg(child order by child.name, child."childId"), '[]') from (
+      json_build_object('items', (select coalesce(json_agg(child order by child.name, child."childId"), '[]') from (
         select ch.id as "childId", ch.name, ch.school, ch.grade, ch.school_year as "schoolYear",
           parent.name as "parentName", parent.phone as "parentPhone", p.unpaid, p.makeup,
           a.status, a.shuttle is true as shuttle, a.scanned_at is not null as scanned,
+          case when a.late_scan then ${scannedAt} end as "lateScanAt",
+          json_build_object('status', coalesce(a.status_revision, 0),
+            'shuttle', coalesce(a.shuttle_revision, 0)) as revisions,
+          ${absenceNoticeOf(sql`ch.id`)} as "absenceNotice",
           (ch.id = any(previous.riders)) is true as "rodeLastTime"
         from places p
         join children ch on ch.id = p.child_id
-        join parents parent on parent.id = ch.parent_id
+        join family_contacts parent on parent.id = ch.family_id
         left join attendance a on a.session_id = s.id and a.child_id = ch.id
-        where p.session_id = s.id) child) as items
+        where p.session_id = s.id) child),
+      'trips', case when ${vansAt(sql`c.branch_id`)} then ${tripsOf(sessionId)} end) as lists
     from sessions s
     join classes c on c.id = s.class_id
     -- "Last time" is the latest earlier session at which anything was recorded.
@@ -46,24 +66,50 @@ export async function loadRoster(db: Db, sessionId: string): Promise<Roster> {
       where class_id = s.class_id and date < s.date and status <> 'cancelled'
         and exists (select from attendance where session_id = earlier.id)
       order by date desc limit 1) previous on true
-    where s.id = ${sessionId}`.execute(db);
+    where s.id = ${sessionId}`,
+  );
 
-  const { items, ...session } = found(rows[0]);
-  const month = monthOf(session.date);
-  return {
-    session,
-    items: items.map(({ schoolYear, ...row }) => ({
-      ...row,
-      grade: gradeIn({ grade: row.grade, schoolYear }, month),
-    })),
-  };
-}
+const storedRoster = rosterWith(tripsAtSession);
+const storedMarks = rosterWith(() => sql`'[]'::json`);
+const storedTrips = hotRead(
+  { sessionId: 'uuid' },
+  ({ sessionId }) =>
+    sql<{
+      lists: { trips: ChildTrip[] };
+    }>`select json_build_object('trips', ${tripsAtSession(sessionId)}) as lists`,
+);
 
-export async function readRoster(
-  { db, caller }: Pick<CallerContext, 'db' | 'caller'>,
-  { id }: { id: string },
-) {
-  const roster = await loadRoster(db, id);
-  assertAdminOf(caller, roster.session.branchId);
+function dealTrips(roster: Roster, trips: ChildTrip[] | null) {
+  for (const row of roster.items)
+    row.trips = trips?.filter(trip => trip.childId === row.childId);
   return roster;
 }
+
+function rosterOf([stored]: Stored[]) {
+  const { lists, ...session } = found(stored);
+  const { items, trips } = lists;
+  const month = monthOf(session.date);
+  for (const row of items) {
+    row.grade = gradeIn(row, month);
+    row.namesakeHint = namesakeHint(row, items);
+  }
+  return dealTrips({ session, items }, trips);
+}
+
+/** A session and its children, read in one statement so that they agree. */
+export const loadRoster = async (db: Db, sessionId: string) =>
+  rosterOf(await storedRoster(db, { sessionId }));
+
+/** The same with each child's trips left empty, for a save, which changes them. */
+export const loadMarks = async (db: Db, sessionId: string) =>
+  rosterOf(await storedMarks(db, { sessionId }));
+
+/** Fills in what `loadMarks` left empty. */
+export async function addTrips(db: Db, roster: Roster) {
+  if (!roster.items[0]?.trips) return roster;
+  const [stored] = await storedTrips(db, { sessionId: roster.session.id });
+  return dealTrips(roster, found(stored).lists.trips);
+}
+
+export const readRoster = ({ db }: Context, { id }: { id: string }) =>
+  loadRoster(db, id);

@@ -1,8 +1,22 @@
-import { isEmail, type Language, type Parent, Problem } from '@hoopbell/domain';
-import type { NotNull } from 'kysely';
+import {
+  type Duty,
+  type familiesApi,
+  isEmail,
+  type Language,
+  type Parent,
+  type Parsed,
+  Problem,
+} from '@hoopbell/domain';
+import { type NotNull, sql } from 'kysely';
 import type { Caller, CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
+import { recheckRooms } from '../../db/publish';
+import { onViolation, transaction } from '../../db/transaction';
+
+export const roleOfAccount = sql<
+  Parent['role']
+>`case when admin_branch_id is null then 'parent' else 'admin' end`;
 
 export const readAccount = (db: Db, id: string): Promise<Parent> =>
   db
@@ -18,9 +32,20 @@ export const readAccount = (db: Db, id: string): Promise<Parent> =>
       'birthDate',
       'language',
       'currentBranchId',
-      'role',
       'adminBranchId',
       'createdAt',
+      roleOfAccount.as('role'),
+      sql<Parent['workplaces']>`(
+        select coalesce(json_agg(json_build_object('id', b.id, 'name', b.name, 'duty', duty) order by b.name), '[]')
+        from staff join branches b on b.id = branch_id where parent_id = parents.id)`.as(
+        'workplaces',
+      ),
+      sql<Parent['families']>`(
+        select coalesce(json_agg(json_build_object('id', family_id, 'access', access) order by g.created_at), '[]')
+        from guardians g where parent_id = parents.id)`.as('families'),
+      sql<Duty | null>`(select duty from staff where parent_id = parents.id and branch_id = admin_branch_id)`.as(
+        'duty',
+      ),
     ])
     .where('id', '=', id)
     .$narrowType<{ phone: NotNull }>()
@@ -60,3 +85,23 @@ export async function setLanguage(
     .execute();
   return readAccount(db, caller.id);
 }
+
+export const refuseUnknownBranch = onViolation(
+  'parents_current_branch_id_fkey',
+  Problem.at('branchId', 'invalid'),
+);
+
+export const setBranch = (
+  { db, caller }: CallerContext,
+  { branchId }: Parsed<typeof familiesApi.setBranch>,
+) =>
+  transaction(db, async trx => {
+    await trx
+      .updateTable('parents')
+      .set({ currentBranchId: branchId })
+      .where('id', '=', caller.id)
+      .execute()
+      .catch(refuseUnknownBranch);
+    await recheckRooms(trx, caller.id);
+    return readAccount(trx, caller.id);
+  });

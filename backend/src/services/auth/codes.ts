@@ -3,116 +3,120 @@ import {
   CODE_LIFE_MS,
   CODE_RESEND_MS,
   CODE_TRIES,
+  Problem,
 } from '@hoopbell/domain';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import type { Context, RequestContext } from '../../context';
-import type { Db } from '../../db/connect';
-import type { CodePurpose } from '../../db/tables/accounts';
+import type { Context } from '../../context';
+import type { CodePurpose } from '../../db/columns';
+import { enqueue } from '../../db/enqueue';
 import { transaction } from '../../db/transaction';
-import { enqueue } from '../../jobs/enqueue';
-import { guess, networkOf, spend } from '../throttle';
-import type { Destination } from './channels';
-import { keyedHash } from './hashes';
-import {
-  CODE_RESEND,
-  CODES_ASKED_FROM_ADDRESS,
-  CODES_SENT,
-  WRONG_CODES,
-  WRONG_CODES_FROM_ADDRESS,
-} from './limits';
+import { keyedHash } from '../../hashes';
+import { assertRoom, secondsUntil, spend } from '../../limits/throttle';
+import type { Destination } from '../../notices/channels';
+import { CODES_ASKED, WRONG_CODES } from './limits';
+
+export const CODE_SENT = { resendAfter: CODE_RESEND_MS / 1000 };
 
 export const codeHash = (context: Context, requestId: string, code: string) =>
   keyedHash(context, 'code', `${requestId}:${code}`);
 
 /**
- * Voids the last code and queues a new one. The job draws the digits, so they are
- * never stored, even in the queue. With no recipient, the job finds nothing to send.
+ * Voids the subject's last code and queues a new one. The job draws the digits, so
+ * they are never stored, even in the queue. With no recipient the code is a decoy,
+ * which takes tries and expires like any other. `context.db` is a transaction, so
+ * that a request refused by one limit uses up no other.
  */
-async function queueCode(
-  context: Context,
-  trx: Db,
-  purpose: CodePurpose,
-  recipient?: Destination & { parentId: string },
-) {
-  const requestId = randomUUID();
-  if (recipient) {
-    const { parentId, channel, sentTo } = recipient;
-    const fresh = {
-      requestId,
-      channel,
-      sentTo,
-      hash: null,
-      tries: 0,
-      expiresAt: after(context.clock.now(), CODE_LIFE_MS),
-    };
-    await trx
-      .insertInto('codes')
-      .values({ parentId, purpose, ...fresh })
-      .onConflict(conflict =>
-        conflict.columns(['parentId', 'purpose']).doUpdateSet(fresh),
-      )
-      .execute();
-  }
-  await enqueue(trx, 'sendCode', { requestId });
-}
-
-/** Sends a code under the limits. `subject` is the account's id, or an identifier that has no account. */
 export async function offerCode(
-  context: RequestContext,
+  context: Context,
   subject: string,
   purpose: CodePurpose,
-  destination?: Destination,
+  findRecipient: () => Promise<
+    (Destination & { parentId: string }) | undefined
+  >,
 ) {
-  await transaction(context.db, async trx => {
-    // Counted in the transaction, so a request refused by one limit uses up no other.
-    const counting = { ...context, db: trx };
-    await spend(counting, CODE_RESEND, `${purpose}:${subject}`);
-    await spend(counting, CODES_SENT, subject);
-    await spend(counting, CODES_ASKED_FROM_ADDRESS, networkOf(context.address));
-    await queueCode(
-      context,
-      trx,
-      purpose,
-      destination && { ...destination, parentId: subject },
-    );
+  const { db, clock } = context;
+  const now = clock.now();
+  await assertRoom(context, WRONG_CODES, subject);
+
+  const fresh = {
+    requestId: randomUUID(),
+    hash: null,
+    tries: 0,
+    resendAt: after(now, CODE_RESEND_MS),
+    expiresAt: after(now, CODE_LIFE_MS),
+  };
+  // The idle update locks and returns the last code, so requests sent at once take turns.
+  const last = await db
+    .insertInto('codes')
+    .values({ subject, purpose, ...fresh })
+    .onConflict(conflict =>
+      conflict.columns(['subject', 'purpose']).doUpdateSet({ subject }),
+    )
+    .returning(['requestId', 'resendAt'])
+    .executeTakeFirstOrThrow();
+  const retryAfter = secondsUntil(context, last.resendAt ?? now);
+  if (last.requestId !== fresh.requestId && retryAfter > 0)
+    throw new Problem('code_just_sent', { retryAfter });
+  await spend(context, CODES_ASKED, subject);
+
+  const nobody = { parentId: null, channel: null, sentTo: null };
+  const { parentId, channel, sentTo } = (await findRecipient()) ?? nobody;
+  await db
+    .updateTable('codes')
+    .set({ ...fresh, parentId, channel, sentTo })
+    .where('requestId', '=', last.requestId)
+    .execute();
+  await enqueue(db, 'sendCode', {
+    requestId: fresh.requestId,
+    channel: channel ?? undefined,
   });
-  return { resendAfter: CODE_RESEND_MS / 1000 };
 }
 
-/** Uses up a right code and tells where it was sent; a wrong one costs a try. */
-export async function redeemCode(
-  context: RequestContext,
+export type Tried =
+  | { result: 'right'; sentTo: string }
+  /** A spent code has had all its tries. */
+  | { result: 'wrong' | 'spent' | 'none' };
+
+/** Uses up a right code. A wrong one is counted only if there was a live code to guess at. */
+export const tryCode = (
+  context: Context,
   subject: string,
-  parentId: string | undefined,
   purpose: CodePurpose,
-  code: string,
-) {
-  let sentTo: string | undefined;
-  const limits: Parameters<typeof guess>[1] = [
-    [WRONG_CODES, subject],
-    [WRONG_CODES_FROM_ADDRESS, networkOf(context.address)],
-  ];
-  await guess(context, limits, () =>
-    transaction(context.db, async trx => {
-      // A code sent to a number or e-mail that the account has since given up is void.
-      const {
-        rows: [live],
-      } = await sql<{ requestId: string; hash: string | null; sentTo: string }>`
-        update codes set tries = tries + 1 from parents p
-        where p.id = parent_id and parent_id = ${parentId ?? null} and purpose = ${purpose}
-          and tries < ${CODE_TRIES} and expires_at > ${context.clock.now()}
-          and sent_to in (p.phone, p.email)
-        returning request_id, hash, sent_to`.execute(trx);
-      if (!live || live.hash !== codeHash(context, live.requestId, code))
-        return false;
+  digits: string,
+) =>
+  transaction(context.db, async (trx): Promise<Tried> => {
+    const counting = { ...context, db: trx };
+    const code = await trx
+      .selectFrom('codes')
+      .leftJoin('parents', 'parents.id', 'parentId')
+      .select(['requestId', 'hash', 'tries', 'sentTo', 'phone', 'email'])
+      .where('subject', '=', subject)
+      .where('purpose', '=', purpose)
+      .where('expiresAt', '>', context.clock.now().toISOString())
+      .forUpdate('codes')
+      .executeTakeFirst();
+    if (!code || code.tries >= CODE_TRIES) {
+      await assertRoom(counting, WRONG_CODES, subject);
+      return { result: code ? 'spent' : 'none' };
+    }
+
+    const { requestId, sentTo } = code;
+    const refund = await spend(counting, WRONG_CODES, subject);
+    // A code sent to a number or e-mail that the account has since given up is void.
+    const stillTheirs = sentTo && [code.phone, code.email].includes(sentTo);
+    if (stillTheirs && code.hash === codeHash(context, requestId, digits)) {
+      await refund();
       await trx
         .deleteFrom('codes')
-        .where('requestId', '=', live.requestId)
+        .where('requestId', '=', requestId)
         .execute();
-      sentTo = live.sentTo;
-      return true;
-    }),
-  );
-  return sentTo;
-}
+      return { result: 'right', sentTo };
+    }
+    const tries = code.tries + 1;
+    await trx
+      .updateTable('codes')
+      .set({ tries })
+      .where('requestId', '=', requestId)
+      .execute();
+    return { result: tries < CODE_TRIES ? 'wrong' : 'spent' };
+  });

@@ -1,6 +1,9 @@
-import { found } from '@hoopbell/domain';
+import { type authApi, found, type Parsed } from '@hoopbell/domain';
 import type { CallerContext, Context } from '../../context';
-import { plainHash } from './hashes';
+import type { Db } from '../../db/connect';
+import { plainHash } from '../../hashes';
+import { candidatesFor, type Identified } from './candidates';
+import { deviceNamedBy, readDeviceKey } from './deviceKeys';
 
 /** "Sign out all others" also reaches any beyond these. */
 const DEVICES_LISTED = 50;
@@ -20,6 +23,27 @@ export async function signOut(
         .where('hash', '=', plainHash(refreshToken)),
     )
     .execute();
+}
+
+/** For a phone that signed out offline, and so has no token left to show. */
+export async function signOutLate(
+  context: Context,
+  { deviceKey }: Parsed<typeof authApi.signOutLate>,
+) {
+  const id = deviceNamedBy(deviceKey);
+  if (!id) return;
+  const device = await context.db
+    .selectFrom('devices')
+    .select('parentId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (device && readDeviceKey(context, device.parentId, deviceKey))
+    await context.db.deleteFrom('devices').where('id', '=', id).execute();
+}
+
+export async function recognize(context: Context, identified: Identified) {
+  const [{ known }] = await candidatesFor(context, identified);
+  return { known };
 }
 
 export async function listDevices({ db, caller, clock }: CallerContext) {
@@ -65,6 +89,9 @@ export async function signOutOthers({
     .where('id', '<>', caller.deviceId)
     .execute();
 }
+
+export const signOutEverywhere = (trx: Db, parentId: string) =>
+  trx.deleteFrom('devices').where('parentId', '=', parentId).execute();
 
 export async function forgetExpired({ db, clock }: Context) {
   for (const table of ['devices', 'codes', 'throttles'] as const) {

@@ -4,11 +4,12 @@ import {
   type Language,
   MINUTE,
 } from '@hoopbell/domain';
+import type { NotNull } from 'kysely';
 import { randomInt } from 'node:crypto';
 import type { Context } from '../../context';
-import type { CodePurpose } from '../../db/tables/accounts';
-import type { Payloads } from '../../jobs/enqueue';
-import { sendTo } from './channels';
+import type { CodePurpose } from '../../db/columns';
+import type { Payloads } from '../../db/enqueue';
+import { transmit } from '../../notices/channels';
 import { codeHash } from './codes';
 
 const MINUTES = CODE_LIFE_MS / MINUTE;
@@ -50,10 +51,11 @@ export async function sendCode(
     .where('requestId', '=', requestId)
     .where('expiresAt', '>', context.clock.now().toISOString())
     .returning(['purpose', 'channel', 'sentTo', 'language'])
+    .$narrowType<{ channel: NotNull; sentTo: NotNull }>()
     .executeTakeFirst();
   if (!request) return;
   const subject = subjects[request.purpose][request.language];
-  await sendTo(
+  await transmit(
     context,
     request,
     subject,

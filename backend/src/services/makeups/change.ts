@@ -1,18 +1,26 @@
 import { type Makeup, seoulDay } from '@hoopbell/domain';
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import type { Tables } from '../../db/tables';
-import { publish, topic } from '../../realtime/publish';
+import { publish, topic } from '../../db/publish';
 import { refreshProgress, releaseLostPlaces } from '../attendance/places';
 import { loadMakeup } from './lists';
 
 /** What every notice about a request says. */
-export const about = ({ childId, childName }: Makeup) => ({
+export const about = ({ id, childId, childName }: Makeup) => ({
+  makeupId: id,
   childId,
   childName,
 });
+
+/** What a request forgets once it has a slot again. */
+export const WITH_SLOT = {
+  slotLost: null,
+  turnedDownSessionId: null,
+  turnedDownReason: null,
+};
 
 /** The session whose lock guards a request. */
 const guardOf = (makeup: Makeup) =>
@@ -34,14 +42,18 @@ export async function changeMakeup(
 ) {
   const now = clock.now();
   const sessionId = guardOf(makeup);
+  const leaves = makeup.status === 'approved';
+  const joins = change.status === 'approved';
   await trx
     .updateTable('makeupRequests')
-    .set(change)
+    .set({
+      withdrawnFrom: null,
+      ...change,
+      ...(joins && { approvalNumber: sql`nextval('makeup_approvals')` }),
+    })
     .where('id', '=', makeup.id)
     .execute();
 
-  const leaves = makeup.status === 'approved';
-  const joins = change.status === 'approved';
   if (leaves) await releaseLostPlaces(trx, makeup.childId, now);
   if ((leaves || joins) && makeup.target?.date === seoulDay(now)) {
     const { classId } = await trx

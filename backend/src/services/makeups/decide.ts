@@ -1,15 +1,15 @@
 import {
-  type Makeup,
   type makeupsApi,
   type Parsed,
   Problem,
+  type SlotRefusal,
+  unnamedClash,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { transaction } from '../../db/transaction';
-import { assertAdminOf } from '../access';
-import { notify } from '../notices/notify';
+import { guardiansOf, notify } from '../../notices/notify';
 import { about, changeMakeup, lockMakeup } from './change';
 import { loadMakeup, makeupsWhere } from './lists';
 import { takeSlotAway } from './release';
@@ -17,19 +17,22 @@ import { judgeSlot } from './slots';
 
 type Approval = Parsed<typeof makeupsApi.approve>;
 
-const slotGone = ({ slotLost }: Makeup) =>
-  new Problem(slotLost ?? 'makeup_moved');
+/** Staff are not told which class clashes, since it may be another branch's. */
+export const slotGone = (
+  { language }: CallerContext,
+  refusal: SlotRefusal | null,
+) => new Problem(refusal ?? 'makeup_moved', { values: unnamedClash(language) });
 
-async function lockForDecision(
-  { caller }: CallerContext,
+/** Locks a request, unless it is no longer for the slot that was on screen. */
+export async function lockForDecision(
+  context: CallerContext,
   trx: Db,
   { id, targetSessionId: shown }: Approval,
 ) {
   const seen = await loadMakeup(trx, id);
-  assertAdminOf(caller, seen.branchId);
   const { makeup, moved } = await lockMakeup(trx, seen);
   if (moved || (shown && shown !== makeup.targetSessionId))
-    throw slotGone(makeup);
+    throw slotGone(context, makeup.slotLost);
   return makeup;
 }
 
@@ -44,15 +47,15 @@ export async function approveMakeup(
 
     const now = context.clock.now();
     const judged = await judgeSlot(trx, makeup, makeup.targetSessionId, now);
-    if (!judged) throw slotGone(makeup);
-    if (judged.bar) {
+    if (!judged) throw slotGone(context, makeup.slotLost);
+    if (judged.refusal) {
       // Returned and not thrown, so that handing the request back to the parent commits.
-      await takeSlotAway(context, trx, makeup, judged.bar);
-      return new Problem(judged.bar);
+      await takeSlotAway(context, trx, makeup, judged.refusal);
+      return slotGone(context, judged.refusal);
     }
     await notify(context, trx, [
       {
-        parentId: makeup.parentId,
+        to: guardiansOf(makeup.familyId),
         kind: 'makeup_approved',
         data: { ...about(makeup), session: judged.slot },
       },
@@ -70,15 +73,15 @@ export async function approveMakeup(
 
 export const declineMakeup = (
   context: CallerContext,
-  { id, reason }: Parsed<typeof makeupsApi.decline>,
+  { reason, ...shown }: Parsed<typeof makeupsApi.decline>,
 ) =>
   transaction(context.db, async trx => {
-    const makeup = await lockForDecision(context, trx, { id });
+    const makeup = await lockForDecision(context, trx, shown);
     if (makeup.declineReason === reason) return makeup;
     if (makeup.status !== 'pending') throw new Problem('makeup_settled');
     await notify(context, trx, [
       {
-        parentId: makeup.parentId,
+        to: guardiansOf(makeup.familyId),
         kind: 'makeup_declined',
         data: { ...about(makeup), reason },
       },

@@ -1,9 +1,9 @@
 import {
-  absenceBar,
+  absenceRefusal,
   found,
   type Makeup,
-  type MakeupSession,
   type makeupsApi,
+  type MakeupSession,
   type Parsed,
   Problem,
   seoulDay,
@@ -13,12 +13,12 @@ import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
-import { notify } from '../notices/notify';
-import { about, changeMakeup } from './change';
+import { notify, staffOf } from '../../notices/notify';
+import { about, changeMakeup, WITH_SLOT } from './change';
 import { loadMakeup, makeupsWhere } from './lists';
-import { judgeSlot, judgeSlots } from './slots';
+import { judgeSlot, pageOfSlots } from './slots';
 
-type AbsenceKey = Parsed<typeof makeupsApi.slots>;
+type AbsenceKey = Pick<Makeup, 'childId' | 'missedSessionId'>;
 type Choice = Parsed<typeof makeupsApi.request>;
 
 async function requestFor(db: Db, { childId, missedSessionId }: AbsenceKey) {
@@ -29,9 +29,9 @@ async function requestFor(db: Db, { childId, missedSessionId }: AbsenceKey) {
   return request;
 }
 
-/** An absence of the caller's child for which a slot can be picked, with its pending request. */
+/** An absence  for which a slot can be picked, with its pending request. */
 async function openAbsence(
-  { caller, clock }: CallerContext,
+  { clock }: CallerContext,
   db: Db,
   { childId, missedSessionId }: AbsenceKey,
 ) {
@@ -47,29 +47,35 @@ async function openAbsence(
     join classes c on c.id = s.class_id
     left join places p on p.session_id = s.id and p.child_id = ch.id
     left join attendance a on a.session_id = p.session_id and a.child_id = p.child_id
-    where ch.id = ${childId} and ch.parent_id = ${caller.id} and ch.deleted_at is null
+    where ch.id = ${childId}  and ch.deleted_at is null
       and s.id = ${missedSessionId}`.execute(db);
   const { childName, branchId, absent, makeup, ...missed } = found(rows[0]);
   const request = await requestFor(db, { childId, missedSessionId });
   if (request && request.status !== 'pending')
     throw new Problem('makeup_settled');
   // A request made in time outlives the deadline: losing a slot is not the family's fault.
-  const bar =
+  const refusal =
     !request &&
-    absenceBar({ absent, makeup, date: missed.date }, seoulDay(clock.now()));
-  if (bar) throw new Problem(bar);
+    absenceRefusal(
+      { absent, makeup, date: missed.date },
+      seoulDay(clock.now()),
+    );
+  if (refusal) throw new Problem(refusal);
   return { childId, missedSessionId, branchId, childName, missed, request };
 }
 
-export async function listSlots(context: CallerContext, key: AbsenceKey) {
+export async function listSlots(
+  context: CallerContext,
+  { cursor, ...key }: Parsed<typeof makeupsApi.slots>,
+) {
   const { db, clock } = context;
-  const now = clock.now();
   const absence = await openAbsence(context, db, key);
-  const coming = sql`s.date >= ${seoulDay(now)}`;
-  const judged = await judgeSlots(db, absence, coming, now);
   const { childName, missed, request } = absence;
-  const items = judged.flatMap(({ slot, bar }) => (bar ? [] : [slot]));
-  return { childName, missed, request, items };
+  const page = await pageOfSlots(db, absence, clock.now(), {
+    cursor,
+    except: request?.turnedDownSessionId,
+  });
+  return { childName, missed, request, ...page };
 }
 
 /** Checks a choice under lock, has `store` write it, and tells the branch's administrators. */
@@ -90,23 +96,25 @@ const choose = (
     const now = context.clock.now();
     const judged = await judgeSlot(trx, absence, targetSessionId, now);
     if (!judged) throw new Problem('slot_elsewhere');
-    if (judged.bar) throw new Problem(judged.bar);
+    if (targetSessionId === absence.request?.turnedDownSessionId)
+      throw new Problem('slot_turned_down');
+    if (judged.refusal)
+      throw new Problem(judged.refusal, {
+        values: { title: judged.clash ?? '' },
+      });
 
     const makeup = await store(trx, absence.request);
-    const staff = await trx
-      .selectFrom('parents')
-      .select('id')
-      .where('adminBranchId', '=', makeup.branchId)
-      .execute();
-    await notify(
-      context,
-      trx,
-      staff.map(({ id }) => ({
-        parentId: id,
+    await notify(context, trx, [
+      {
+        to: staffOf(makeup.branchId, 'makeup.decide'),
         kind: 'makeup_requested',
-        data: { ...about(makeup), session: judged.slot },
-      })),
-    );
+        data: {
+          ...about(makeup),
+          session: judged.slot,
+          again: absence.request !== null,
+        },
+      },
+    ]);
     return makeup;
   });
 
@@ -123,5 +131,5 @@ export const requestMakeup = (context: CallerContext, choice: Choice) =>
 
 export const changeSlot = (context: CallerContext, choice: Choice) =>
   choose(context, choice, (trx, pending) =>
-    changeMakeup(context, trx, found(pending), { ...choice, slotLost: null }),
+    changeMakeup(context, trx, found(pending), { ...choice, ...WITH_SLOT }),
   );

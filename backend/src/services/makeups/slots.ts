@@ -1,29 +1,33 @@
-import { type Makeup, slotBar, type SlotFacts } from '@hoopbell/domain';
+import {
+  ANY_CHILD,
+  type Makeup,
+  type MakeupSlot,
+  pageOf,
+  seoulDay,
+  type SlotFacts,
+  slotRefusal,
+} from '@hoopbell/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../db/connect';
+import { dueElsewhere } from '../../seats/clashes';
+import { sessionOverfull, sessionSeatsLeft } from '../../seats/room';
+import { awayFromMissedClass } from '../../seats/terms';
 
 type Absence = Pick<Makeup, 'childId' | 'missedSessionId' | 'branchId'>;
 
-/** Of `sessions s` and `classes c`. An enrollment made after an approval can overfill a session. */
-export const seatsLeft = sql`greatest(0, c.capacity - (select count(*) from places where session_id = s.id))`;
+interface SessionFacts extends Omit<SlotFacts, 'joined'> {
+  /** The title of the class at which the child is due then. */
+  clash: string | null;
+  overfull: boolean;
+  isPrivate: boolean;
+}
 
-/** During `sessions s`, the child has a class at any branch, or a makeup for another absence than `missed`. */
-export const busy = (
-  child: string | RawBuilder<unknown>,
-  missed: string | RawBuilder<unknown>,
-) => sql`exists (
-  select from sessions other
-  where other.id = any(array(
-      select session_id from places
-      where child_id = ${child} and not makeup and date between s.date - 1 and s.date + 1
-      union all
-      select target_session_id from makeup_requests
-      where child_id = ${child} and missed_session_id <> ${missed} and status in ('pending', 'approved')))
-    and other.status <> 'cancelled'
-    and (other.date + other.start_time, other.duration_min * interval '1 minute')
-      overlaps (s.date + s.start_time, s.duration_min * interval '1 minute'))`;
+const SLOTS_A_PAGE = 100;
+/** More than a page, as some sessions are full or unsuited. */
+const JUDGED_AT_ONCE = 140;
+const soonestFirst = sql`s.date, s.start_time, c.title, s.id`;
 
-/** The sessions `s` of an absence's branch, each with what bars it as a slot, if anything. */
+/** The sessions `s` of an absence's branch, each with what rules it out as a slot, if anything. */
 export async function judgeSlots(
   db: Db,
   { childId, missedSessionId, branchId }: Absence,
@@ -35,17 +39,19 @@ export async function judgeSlots(
     .selectAll()
     .where('id', '=', childId)
     .executeTakeFirstOrThrow();
-  const { rows } = await sql<SlotFacts>`
-    select s.id, c.title, s.date, s.start_time, s.duration_min, c.grade_min, c.grade_max, c.gender,
-      ${seatsLeft} as seats_left, s.status = 'cancelled' as cancelled,
-      ${busy(childId, missedSessionId)} as joined
+  const { rows } = await sql<SessionFacts>`
+    select s.id, c.title, s.date, s.start_time, s.duration_min, c.grade_min, c.grade_max, c.next_grades, c.gender,
+      ${sessionSeatsLeft} as seats_left, ${sessionOverfull} as overfull, s.status = 'cancelled' as cancelled,
+      ${dueElsewhere(childId, missedSessionId)} as clash, c.type = 'private' as is_private,
+      ${awayFromMissedClass(childId, missedSessionId)} as on_leave
     from classes c
     join sessions s on s.class_id = c.id
     where c.branch_id = ${branchId} and ${condition}
-    order by s.date, s.start_time, c.title`.execute(db);
-  return rows.map(facts => {
-    const { cancelled, joined, ...slot } = facts;
-    return { slot, bar: slotBar(child, facts, now) };
+    order by ${soonestFirst}`.execute(db);
+  return rows.map(({ cancelled, clash, overfull, isPrivate, ...stored }) => {
+    const slot = isPrivate ? { ...stored, ...ANY_CHILD } : stored;
+    const facts = { ...slot, cancelled, joined: clash !== null };
+    return { slot, clash, overfull, refusal: slotRefusal(child, facts, now) };
   });
 }
 
@@ -55,3 +61,26 @@ export const judgeSlot = async (
   sessionId: string | null,
   now: Date,
 ) => (await judgeSlots(db, absence, sql`s.id = ${sessionId}`, now))[0];
+
+/** The soonest slots after the session `cursor`. Only as many sessions are judged as it takes to fill the page. */
+export async function pageOfSlots(
+  db: Db,
+  absence: Absence,
+  now: Date,
+  { cursor, except }: { cursor?: string; except?: string | null },
+) {
+  const sessions = sql`sessions s join classes c on c.id = s.class_id`;
+  const slots: MakeupSlot[] = [];
+  let last = cursor;
+  do {
+    const next = sql`s.id = any(array(
+      select s.id from ${sessions} where c.branch_id = ${absence.branchId} and s.date >= ${seoulDay(now)}
+        and ${last ? sql`(${soonestFirst}) > (select ${soonestFirst} from ${sessions} where s.id = ${last})` : sql`true`}
+      order by ${soonestFirst} limit ${sql.lit(JUDGED_AT_ONCE)}))`;
+    const judged = await judgeSlots(db, absence, next, now);
+    for (const { slot, refusal } of judged)
+      if (!refusal && slot.id !== except) slots.push(slot);
+    last = judged[JUDGED_AT_ONCE - 1]?.slot.id;
+  } while (last && slots.length <= SLOTS_A_PAGE);
+  return pageOf(slots, SLOTS_A_PAGE);
+}

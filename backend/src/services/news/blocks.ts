@@ -1,26 +1,42 @@
-import { MAX_BLOCKS, Problem } from '@hoopbell/domain';
+import { maskName, MAX_BLOCKS, maySee, Problem } from '@hoopbell/domain';
+import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
+import { recheckRooms } from '../../db/publish';
 import { transaction } from '../../db/transaction';
-import { enterRoom, recheckRooms } from './membership';
+import { enterRoom, visitorAfter } from './membership';
 import { messageById } from './messages';
 
-export const listBlocked = (db: Db, parentId: string) =>
-  db
+/** A name is masked unless the reader could also see it whole in a room, or a block would unmask it. */
+export async function listBlocked(db: Db, parentId: string) {
+  const blocked = await db
     .selectFrom('chatBlocks')
     .innerJoin('parents', 'parents.id', 'blockedId')
-    .select(['id', 'name'])
+    .select([
+      'id',
+      'name',
+      sql<boolean>`exists (
+        select from chat_members room
+        where room.parent_id = ${parentId} and ${visitorAfter} is null and exists (
+          select from chat_messages where author_id = blocked_id and branch_id = room.branch_id))`.as(
+        'named',
+      ),
+    ])
     .where('parentId', '=', parentId)
-    .orderBy('name')
     .orderBy('id')
     .execute();
+  return blocked
+    .map(({ id, name, named }) => ({ id, name: named ? name : maskName(name) }))
+    .sort((a, b) => a.name.localeCompare(b.name));
+}
 
-/** Someone else's message, in a room that the reader may enter. */
+/** Someone else's message, which the reader can see. */
 export async function messageOfAnother(db: Db, readerId: string, id: string) {
   const message = await messageById(db, id);
   const room = await enterRoom(db, readerId, message.branchId);
-  if (message.removedAt) throw new Problem('not_found');
+  if (message.removedAt || !maySee(room, message))
+    throw new Problem('not_found');
   if (message.authorId === readerId) throw new Problem('own_message');
   return { message, room };
 }

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@hoopbell/domain';
-import type { Limit } from '../throttle';
+import type { Limit } from '../../limits/throttle';
 
 // Counted by account, so more sockets or more servers give no more.
 export const MESSAGES_SENT: Limit = {

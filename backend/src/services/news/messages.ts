@@ -1,43 +1,50 @@
-import { type ChatEvent, found } from '@hoopbell/domain';
+import { type ChatEvent, found, type Reader } from '@hoopbell/domain';
 import { type Expression, sql, type Updateable } from 'kysely';
-import type { Caller } from '../../context';
 import type { Db } from '../../db/connect';
+import type { Given } from '../../db/hotRead';
 import { lock } from '../../db/locks';
+import { publish, topic } from '../../db/publish';
 import type { Tables } from '../../db/tables';
-import { publish, topic } from '../../realtime/publish';
-import { assertAdminOf } from '../access';
+import { voicesOf } from '../staff/duties';
+
+const byStaff = sql<boolean>`(m.author_id = any(${voicesOf(sql`m.branch_id`)}))`;
 
 /** Messages as the API gives them. Of an author they tell only the name. */
 export const selectMessages = (db: Db) =>
   db
     .selectFrom('chatMessages as m')
     .innerJoin('parents as author', 'author.id', 'm.authorId')
-    .selectAll('m')
     .select([
+      'm.id',
+      'm.seq',
+      'm.revision',
+      'm.branchId',
+      'm.authorId',
+      'm.clientId',
+      'm.body',
+      'm.pinned',
+      'm.pinnedAt',
+      'm.removedAt',
+      'm.createdAt',
+      sql<boolean>`m.visitor and not ${byStaff}`.as('visitor'),
       sql<string>`case when m.removed_at is null then author.name else '' end`.as(
         'authorName',
       ),
-      sql<boolean>`author.admin_branch_id is not distinct from m.branch_id`.as(
-        'staff',
-      ),
+      byStaff.as('staff'),
     ]);
 
-/** The authors whom a reader does not see in a room. Its staff see everyone and are seen by everyone. */
-export const hiddenAuthors = (
-  readerId: string,
-  branchId: string | Expression<string>,
-) => sql<string[]>`array(
-  select blocked_id from chat_blocks block
-  where block.parent_id = ${readerId} and not exists (
-    select from parents staff
-    where staff.id in (block.parent_id, block.blocked_id) and staff.admin_branch_id = ${branchId}))`;
+type InRoom = Reader & { branchId: string };
 
-export const messagesFor = (db: Db, branchId: string, readerId: string) =>
-  selectMessages(db)
-    .where('m.branchId', '=', branchId)
-    .where(
-      sql<boolean>`m.author_id <> all(${hiddenAuthors(readerId, branchId)})`,
-    );
+/** `maySee` in SQL, for messages named `m`, so that pages and counts hold only what the reader gets. */
+export const visibleTo = (reader: {
+  [K in keyof InRoom]: InRoom[K] | Expression<InRoom[K]>;
+}) => sql<boolean>`(
+  (m.seq > coalesce(${reader.visitorAfter}::bigint, 0) and m.author_id <> all(${reader.hidden}))
+  or m.pinned or m.author_id = ${reader.id}
+  or m.author_id = any(${voicesOf(reader.branchId)}))`;
+
+export const messagesIn = (db: Db, branchId: Given) =>
+  selectMessages(db).where('m.branchId', '=', branchId);
 
 /** The place of the message that a cursor names, or one past all messages. */
 export const seqAt = (cursor: string | undefined) =>
@@ -48,10 +55,9 @@ export const seqAt = (cursor: string | undefined) =>
 export const messageById = async (db: Db, id: string) =>
   found(await selectMessages(db).where('m.id', '=', id).executeTakeFirst());
 
-/** A message of the caller's own branch, read with its room locked. */
-export async function lockForAdmin(trx: Db, caller: Caller, id: string) {
+/** A message read with its room locked. */
+export async function lockMessage(trx: Db, id: string) {
   const { branchId } = await messageById(trx, id);
-  assertAdminOf(caller, branchId);
   await lock(trx, { branches: branchId });
   return messageById(trx, id);
 }
@@ -63,9 +69,11 @@ export async function announce(trx: Db, type: ChatEvent['type'], id: string) {
 
 /** Changes messages of locked rooms, so that a client catching up learns of it. */
 export const revise = (trx: Db, change: Updateable<Tables['chatMessages']>) =>
-  trx
-    .updateTable('chatMessages')
-    .set({ ...change, revision: sql`nextval('chat_revisions')` });
+  trx.updateTable('chatMessages').set({
+    ...change,
+    wasPinned: sql`was_pinned or pinned`,
+    revision: sql`nextval('chat_revisions')`,
+  });
 
 /** Erases the text of messages in locked rooms, wherever it is quoted too. */
 export async function eraseMessages(trx: Db, ids: string[], removedAt: Date) {
@@ -77,7 +85,8 @@ export async function eraseMessages(trx: Db, ids: string[], removedAt: Date) {
     .deleteFrom('chatReports')
     .where('messageId', '=', anyOfThem)
     .execute();
-  await sql`delete from notices where kind = 'news_pinned' and data ->> 'messageId' = ${anyOfThem}`.execute(
+  await sql`delete from notices
+    where (kind = 'news_pinned' or kind = 'message_reported') and data ->> 'messageId' = ${anyOfThem}`.execute(
     trx,
   );
 }

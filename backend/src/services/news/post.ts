@@ -2,7 +2,7 @@ import { Problem } from '@hoopbell/domain';
 import type { CallerContext } from '../../context';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
-import { spend } from '../throttle';
+import { spend } from '../../limits/throttle';
 import { MESSAGES_SENT } from './limits';
 import { enterRoom } from './membership';
 import { announce, selectMessages } from './messages';
@@ -22,11 +22,20 @@ export async function postMessage(
   await transaction(db, async trx => {
     // The author is locked too, so that nothing is posted by an account as it is erased.
     await lock(trx, { branches: message.branchId, parents: caller.id });
-    const { muted } = await enterRoom(trx, caller.id, message.branchId);
+    const { muted, visitorAfter } = await enterRoom(
+      trx,
+      caller.id,
+      message.branchId,
+    );
     if (muted) throw new Problem('muted');
     const added = await trx
       .insertInto('chatMessages')
-      .values({ ...message, authorId: caller.id, createdAt: clock.now() })
+      .values({
+        ...message,
+        authorId: caller.id,
+        visitor: visitorAfter !== null,
+        createdAt: clock.now(),
+      })
       .onConflict(twice => twice.columns(['authorId', 'clientId']).doNothing())
       .returning('id')
       .executeTakeFirst();

@@ -1,25 +1,27 @@
 import {
+  excerptOf,
   type newsApi,
   PAGE_SIZE,
   pageOf,
   type Parsed,
+  Problem,
   type ReportReason,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
+import { publish, topic } from '../../db/publish';
 import { transaction } from '../../db/transaction';
-import { publish, topic } from '../../realtime/publish';
-import { assertAdminOf } from '../access';
-import { notify } from '../notices/notify';
-import { spend } from '../throttle';
+import { spend } from '../../limits/throttle';
+import { notify, staffOf } from '../../notices/notify';
 import { messageOfAnother } from './blocks';
 import { REPORTS_MADE } from './limits';
+import { mutedAt } from './membership';
 import {
   announce,
   eraseMessages,
-  lockForAdmin,
+  lockMessage,
   messageById,
   selectMessages,
   seqAt,
@@ -46,56 +48,51 @@ export async function reportMessage(
   await spend(context, REPORTS_MADE, caller.id);
   await transaction(db, async trx => {
     await lock(trx, { branches: branchId });
-    const { room } = await messageOfAnother(trx, caller.id, id);
+    const { message, room } = await messageOfAnother(trx, caller.id, id);
     const alreadyWaiting = await openReports(trx, branchId)
       .where('messageId', '=', id)
       .executeTakeFirst();
-    const added = await trx
+    const report = { reason, createdAt: clock.now(), closedAt: null };
+    await trx
       .insertInto('chatReports')
-      .values({
-        messageId: id,
-        parentId: caller.id,
-        branchId,
-        reason,
-        createdAt: clock.now(),
-      })
-      .onConflict(twice => twice.doNothing())
-      .returning('messageId')
-      .executeTakeFirst();
-    if (!added || alreadyWaiting) return;
-    const staff = await trx
-      .selectFrom('parents')
-      .select('id as parentId')
-      .where('adminBranchId', '=', branchId)
+      .values({ messageId: id, parentId: caller.id, branchId, ...report })
+      // A report that staff have closed opens again.
+      .onConflict(twice =>
+        twice.columns(['messageId', 'parentId']).doUpdateSet(report),
+      )
       .execute();
-    const data = { branchName: room.name };
-    await notify(
-      context,
-      trx,
-      staff.map(({ parentId }) => ({
-        parentId,
+    if (alreadyWaiting) return;
+
+    const data = {
+      branchName: room.name,
+      messageId: id,
+      authorName: message.authorName,
+      excerpt: excerptOf(message.body, 60),
+      reason,
+    };
+    await notify(context, trx, [
+      {
+        to: staffOf(branchId, 'news.moderate'),
         kind: 'message_reported',
         data,
-      })),
-    );
+      },
+    ]);
   });
 }
 
 export async function listReports(
-  { db, caller }: CallerContext,
-  { id, cursor }: Parsed<typeof newsApi.reports>,
+  { db }: CallerContext,
+  { id, cursor, only }: Parsed<typeof newsApi.reports>,
 ) {
-  assertAdminOf(caller, id);
   return pageOf(
     await selectMessages(db)
       .innerJoin(openReports(db, id).as('open'), 'open.messageId', 'm.id')
       .select([
         'reportCount',
         'reasons',
-        sql<boolean>`exists (select from chat_mutes where (branch_id, parent_id) = (m.branch_id, m.author_id))`.as(
-          'authorMuted',
-        ),
+        mutedAt(sql`m.author_id`, id).as('authorMuted'),
       ])
+      .where(eb => eb.and({ 'm.id': only }))
       .where('m.seq', '<', seqAt(cursor))
       .orderBy('m.seq', 'desc')
       .limit(PAGE_SIZE + 1)
@@ -104,11 +101,16 @@ export async function listReports(
 }
 
 export const keepMessage = (
-  { db, caller, clock }: CallerContext,
-  { id }: { id: string },
+  { db, clock }: CallerContext,
+  { id, reportCount = Infinity }: Parsed<typeof newsApi.keep>,
 ) =>
   transaction(db, async trx => {
-    const { branchId } = await lockForAdmin(trx, caller, id);
+    const { branchId } = await lockMessage(trx, id);
+    const open = await openReports(trx, branchId)
+      .where('messageId', '=', id)
+      .executeTakeFirst();
+    if (open && open.reportCount > reportCount)
+      throw new Problem('more_reports');
     await trx
       .updateTable('chatReports')
       .set({ closedAt: clock.now() })
@@ -119,11 +121,11 @@ export const keepMessage = (
   });
 
 export const removeMessage = (
-  { db, caller, clock }: CallerContext,
+  { db, clock }: CallerContext,
   { id }: { id: string },
 ) =>
   transaction(db, async trx => {
-    const { removedAt, pinned } = await lockForAdmin(trx, caller, id);
+    const { removedAt, pinned } = await lockMessage(trx, id);
     if (removedAt) return;
     await eraseMessages(trx, [id], clock.now());
     if (pinned) await announce(trx, 'unpinned', id);

@@ -1,19 +1,18 @@
-import { after, found } from '@hoopbell/domain';
+import { after } from '@hoopbell/domain';
 import { sql } from 'kysely';
-import type { CallerContext, Context } from '../../context';
+import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import type { CardSource, ChargeResult } from '../../ports/billing';
-import { namedEnrollments } from './bills';
-import { type Attempt, type Audience, recordOutcomes } from './outcomes';
-import { askProvider, batches, UNSEEN_MS, WAVE } from './provider';
+import { waitAtMost } from '../../timeLimit';
+import { type Attempt, recordOutcomes } from './outcomes';
+import { askProvider, inWaves, UNSEEN_MS } from './provider';
 
-/** Sends stored attempts to the provider, each exactly once, and gives the answers that came. */
-export async function sendAttempts(
+/** Sends stored attempts to the provider, each exactly once, and gives its answers for `recordOutcomes`. */
+export const sendAttempts = (
   context: Context,
   attempts: (Attempt & { amount: number; card: CardSource })[],
-  audience: Audience,
-) {
-  const answers = await Promise.all(
+) =>
+  Promise.all(
     attempts.map(async ({ amount, card, ...attempt }) => {
       const result = await askProvider(context, (billing, signal) =>
         billing.payOnce(attempt.invoiceId, {
@@ -26,8 +25,6 @@ export async function sendAttempts(
       return result && { ...attempt, ...result };
     }),
   );
-  return recordOutcomes(context, answers, audience);
-}
 
 type Doubt = Attempt & { createdAt: string };
 
@@ -36,7 +33,9 @@ const attemptsInDoubt = (db: Db) =>
     .selectFrom('payments as p')
     .innerJoin('invoices as i', 'i.id', 'p.invoiceId')
     .select(['p.id', 'p.invoiceId', 'p.createdAt', 'i.enrollmentId'])
-    .where('p.status', '=', sql.lit('pending'));
+    .where('p.status', '=', sql.lit('pending'))
+    // The provider knows a charge for several invoices by its first part alone.
+    .where('p.partOf', 'is', null);
 
 async function findOut(
   context: Context,
@@ -66,26 +65,31 @@ export async function settleAttemptsOf(context: Context, enrollmentId: string) {
   await settle(
     context,
     await attemptsInDoubt(context.db)
-      .where('i.enrollmentId', '=', enrollmentId)
+      .where(
+        sql<boolean>`p.id in (
+        select coalesce(part_of, payments.id) from payments join invoices on invoices.id = invoice_id
+        where enrollment_id = ${enrollmentId})`,
+      )
       .execute(),
   );
 }
 
+const BRIEF_MS = 2000;
+
+/** For work that should not wait on a silent provider. An answer that comes later is still recorded. */
+export const settleAttemptsBriefly = (
+  context: Context,
+  enrollmentIds: string[],
+) =>
+  waitAtMost(
+    BRIEF_MS,
+    Promise.all(enrollmentIds.map(id => settleAttemptsOf(context, id))),
+  );
+
 export async function settleAttempts(context: Context, stopping?: AbortSignal) {
   const doubts = await attemptsInDoubt(context.db).execute();
-  for (const wave of batches(doubts, WAVE, stopping))
-    await settle(context, wave);
+  await inWaves(doubts, stopping, wave => settle(context, wave));
 }
 
-export async function checkPayment(
-  context: CallerContext,
-  { id }: { id: string },
-) {
-  found(
-    await namedEnrollments(context.db)
-      .where('e.id', '=', id)
-      .where('ch.parentId', '=', context.caller.id)
-      .executeTakeFirst(),
-  );
-  await settleAttemptsOf(context, id);
-}
+export const checkPayment = (context: Context, { id }: { id: string }) =>
+  settleAttemptsOf(context, id);

@@ -1,130 +1,76 @@
 import {
-  type Bill,
-  found,
-  PAGE_SIZE,
-  pageOf,
+  balanceOf,
+  isAwaited,
   type Parsed,
-  type Payable,
-  SEAT_HOLD_MS,
+  Problem,
   type tuitionApi,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
-import { compiledOnce } from '../../db/compiledOnce';
 import type { Db } from '../../db/connect';
-import { lock } from '../../db/locks';
+import { idsOf } from '../../db/ids';
 import { transaction } from '../../db/transaction';
+import { settleAttemptsOf } from './attempts';
+import { owed } from './balances';
+import { reportTransfer } from './claims';
+import { assertAsShown, inBooks, payables, type Reader } from './invoices';
+import { lockBooks } from './locked';
+import { assertCharged, chargeCard } from './payOnce';
+import { assertCards } from './provider';
+import { readReceipt } from './receipts';
 
-export type Reader = Pick<CallerContext, 'db' | 'caller'>;
+// Pay all: everything that one family owes one branch, as one charge or one transfer.
 
-// Conditions on an invoice `i`, written out so that the partial indexes apply.
-export const owed = sql<boolean>`i.status in ('unpaid', 'failed')`;
-export const checking = sql<boolean>`exists (select from payments where invoice_id = i.id and status = 'pending')`;
-export const unresolved = sql<boolean>`(i.claim_open or ${checking})`;
+type Bill = Parsed<typeof tuitionApi.bill>;
 
-// Conditions on an enrollment `e`.
-export const hasPlan = sql<boolean>`exists (select from subscriptions where enrollment_id = e.id and status <> 'cancelled')`;
-export const autopayOffered = sql<boolean>`(e.status in ('pending', 'active') and not ${hasPlan}
-  and not exists (select from invoices where enrollment_id = e.id and month = e.end_month))`;
+export const readBill = async (
+  { db }: Reader,
+  { id: familyId, branchId }: Bill,
+) => ({
+  items: await payables(
+    db,
+    sql<boolean>`${inBooks({ familyId, branchId })} and ${owed}`,
+  ),
+});
 
-/** Enrollments joined to the child, class and branch that they are for. */
-export const namedEnrollments = (db: Db) =>
-  db
-    .selectFrom('enrollments as e')
-    .innerJoin('children as ch', 'ch.id', 'e.childId')
-    .innerJoin('classes as c', 'c.id', 'e.classId')
-    .innerJoin('branches as b', 'b.id', 'c.branchId')
-    .select([
-      'ch.name as childName',
-      'c.title as classTitle',
-      'b.name as branchName',
-    ]);
+/** Those that no payment is awaited for or, with none such, the others, which then say why not. */
+async function lockPayable(trx: Db, bill: Bill) {
+  await lockBooks(trx, { familyId: bill.id, branchId: bill.branchId });
+  const { items } = await readBill({ db: trx }, bill);
+  return items.every(isAwaited)
+    ? items
+    : items.filter(each => !isAwaited(each));
+}
 
-export const namedInvoices = (db: Db) =>
-  namedEnrollments(db).innerJoin('invoices as i', 'i.enrollmentId', 'e.id');
-
-export const bills = (db: Db) =>
-  namedInvoices(db).select([
-    'i.id',
-    'i.enrollmentId',
-    'i.month',
-    'i.amount',
-    'i.status',
-    'i.paidAt',
-    'i.paymentId',
-    'i.claimOpen',
-    'i.claimedAt',
-    checking.as('checking'),
-    sql<string | null>`case when e.status = 'pending'
-      then e.created_at + ${sql.lit(SEAT_HOLD_MS)} * interval '1 millisecond' end`.as(
-      'seatHeldUntil',
-    ),
-  ]);
-
-const billsOf = (db: Db, parentId: string) =>
-  bills(db).where('ch.parentId', '=', parentId);
-
-/** Everything that a family owes, oldest first. */
-export const owedBills = compiledOnce<[parentId: string], Bill>(
-  (db, parentId) =>
-    billsOf(db, parentId).where(owed).orderBy('i.month').orderBy('i.id'),
-);
-
-export async function listBills(
-  { db, caller }: CallerContext,
-  { status, cursor }: Parsed<typeof tuitionApi.bills>,
+export async function payAll(
+  context: CallerContext,
+  { cardToken, shownAmount, ...bill }: Parsed<typeof tuitionApi.payAll>,
 ) {
-  let query = billsOf(db, caller.id);
-  if (status) query = query.where(owed);
-  if (cursor)
-    query = query.where(
-      sql<boolean>`(i.month, i.id) < (select month, id from invoices where id = ${cursor})`,
-    );
-  return pageOf(
-    await query
-      .orderBy('i.month', 'desc')
-      .orderBy('i.id', 'desc')
-      .limit(sql.lit(PAGE_SIZE + 1))
-      .execute(),
-  );
+  assertCards(context);
+  for (const invoice of (await readBill(context, bill)).items)
+    if (invoice.checking) await settleAttemptsOf(context, invoice.enrollmentId);
+  const id = await chargeCard(context, {
+    step: 'bill',
+    invoices: trx => lockPayable(trx, bill),
+    card: { cardToken },
+    shownAmount,
+  });
+  await assertCharged(context, id);
+  return { payment: await readReceipt(context, { id }) };
 }
 
-export async function readBill(
-  { db, caller }: Reader,
-  { id }: { id: string },
-): Promise<Payable> {
-  return found(
-    await billsOf(db, caller.id)
-      .select(eb => [
-        'b.phone as branchPhone',
-        sql<Payable['bank']>`case when b.bank_name is not null then
-          json_build_object('name', b.bank_name, 'account', b.bank_account, 'holder', b.bank_holder) end`.as(
-          'bank',
-        ),
-        autopayOffered.as('autopayOffered'),
-        eb
-          .selectFrom('payments')
-          .select('declineReason')
-          .whereRef('invoiceId', '=', 'i.id')
-          .orderBy('number', 'desc')
-          .limit(1)
-          .as('declineReason'),
-      ])
-      .where('i.id', '=', id)
-      .executeTakeFirst(),
-  );
-}
-
-/** Changes an invoice or plan that `read` lets the caller see, under its enrollment's lock, and reads it again. */
-export const changeLocked = <T extends { enrollmentId: string }>(
-  { db, caller }: Reader,
-  id: string,
-  read: (reader: Reader, input: { id: string }) => Promise<T>,
-  change: (trx: Db, record: T) => Promise<unknown>,
+export const claimAll = (
+  context: CallerContext,
+  { shownAmount, ...bill }: Parsed<typeof tuitionApi.claimAll>,
 ) =>
-  transaction(db, async trx => {
-    const current = () => read({ db: trx, caller }, { id });
-    await lock(trx, { enrollments: (await current()).enrollmentId });
-    await change(trx, await current());
-    return current();
+  transaction(context.db, async trx => {
+    const invoices = await lockPayable(trx, bill);
+    if (invoices.length === 0) throw new Problem('nothing_owed');
+    if (invoices.some(each => each.checking))
+      throw new Problem('payment_checking');
+    if (!invoices.some(each => each.claimOpen)) {
+      assertAsShown(shownAmount, balanceOf(invoices));
+      await reportTransfer(context, trx, idsOf(invoices));
+    }
+    return readBill({ db: trx }, bill);
   });

@@ -1,16 +1,18 @@
-import type { SweepStep } from '../../jobs/sweep';
+import type { SweepStep } from '../../context';
 import { settleAttempts } from './attempts';
-import { lapseClaims } from './claims';
+import { remindOfReports } from './claims';
 import { issueInvoices } from './issue';
-import { renewPlans } from './renewals';
+import { remindOfDueDays } from './reminders';
+import { renewSubscriptions } from './renewals';
 import { dropDiscardedCards } from './savedCards';
 
 export const tuitionDue: SweepStep[] = [
   settleAttempts,
-  lapseClaims,
+  remindOfReports,
   issueInvoices,
-  renewPlans,
+  renewSubscriptions,
   // Again, for the renewals whose answers were lost just now.
   settleAttempts,
   dropDiscardedCards,
+  remindOfDueDays,
 ];

@@ -1,11 +1,18 @@
-import { sql } from 'kysely';
+import { SEATED } from '@hoopbell/domain';
+import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
+import { idsOf } from '../../db/ids';
 import { lock } from '../../db/locks';
-import { notify } from '../notices/notify';
-import { namedEnrollments } from './bills';
+import { notify } from '../../notices/notify';
+import { followFeeCut } from './feeCuts';
+import { namedEnrollments } from './invoices';
+import { monthlyCharge } from './pricing';
 
-/** Call in the transaction that edits a class: keeps the old fee, and asks auto-paying families to agree to a higher one. */
+/**
+ * Call once the class's row has its new fee, in the same transaction. It keeps the old fee,
+ * passes a cut on to unpaid coming months, and asks auto-paying families to agree to a rise.
+ */
 export async function recordFeeChange(
   context: Context,
   trx: Db,
@@ -17,31 +24,60 @@ export async function recordFeeChange(
     .insertInto('pastFees')
     .values({ classId, amount: from, endedAt: context.clock.now() })
     .execute();
-  if (to < from) return;
+  if (to < from) {
+    const seats = await trx
+      .selectFrom('enrollments')
+      .select('id')
+      .where('classId', '=', classId)
+      .where('status', 'in', SEATED)
+      .execute();
+    return followFeeCut(
+      trx,
+      seats.map(seat => seat.id),
+      context.clock.now(),
+    );
+  }
 
-  const plans = namedEnrollments(trx)
+  await askConsent(context, trx, sql`e.class_id = ${classId}`, to - from);
+}
+
+/** Asks whoever auto-pays such enrollments `e` to agree to their monthly charge, which has just risen `by` so much. */
+export async function askConsent(
+  context: Context,
+  trx: Db,
+  enrollments: RawBuilder<boolean>,
+  by: number,
+) {
+  const subscriptions = namedEnrollments(trx)
     .innerJoin('subscriptions as s', 's.enrollmentId', 'e.id')
-    .where('c.id', '=', classId)
+    .where(enrollments)
     .where('s.status', '<>', 'cancelled');
-  const ids = (await plans.select('e.id').execute()).map(row => row.id);
+  const ids = idsOf(await subscriptions.select('e.id').execute());
   await lock(trx, { enrollments: ids });
   // Once a family has been billed a lowered fee, going back up is a rise like any other.
   await sql`
-    update subscriptions s set agreed_amount = least(agreed_amount, greatest(${from},
+    update subscriptions s set agreed_amount = least(agreed_amount, greatest(${monthlyCharge} - ${by},
       (select amount from invoices where enrollment_id = s.enrollment_id order by month desc limit 1)))
-    where enrollment_id = any(${ids}) and status <> 'cancelled'`.execute(trx);
-
-  const toAsk = await plans
-    .select(['ch.parentId', 'e.childId'])
-    .where('s.agreedAmount', '<', to)
+    from enrollments e join classes c on c.id = e.class_id
+    where e.id = s.enrollment_id and e.id = any(${ids}) and s.status <> 'cancelled'`.execute(
+    trx,
+  );
+  const toAsk = await subscriptions
+    .select([
+      's.parentId',
+      'e.childId',
+      's.id as subscriptionId',
+      monthlyCharge.as('amount'),
+    ])
+    .where('s.agreedAmount', '<', monthlyCharge)
     .execute();
   await notify(
     context,
     trx,
-    toAsk.map(({ parentId, ...names }) => ({
-      parentId,
+    toAsk.map(({ parentId, ...data }) => ({
+      to: { parentId },
       kind: 'fee_consent_needed',
-      data: { ...names, amount: to },
+      data,
     })),
   );
 }

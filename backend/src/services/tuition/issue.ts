@@ -1,71 +1,104 @@
 import { seoulMonth } from '@hoopbell/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
+import { batches } from '../../batches';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
-import { lock } from '../../db/locks';
+import { idsOf } from '../../db/ids';
 import { transaction } from '../../db/transaction';
+import { onLeave } from '../../seats/terms';
+import { lockBooksOf } from '../enrollment/locking';
 import { announceInvoices } from './announce';
-import { chargeable } from './planState';
-import { batches } from './provider';
+import { owed } from './balances';
+import { feeOnFirst } from './classFees';
+import { creditNewInvoices } from './lessonCredits';
+import { priceMonths } from './pricing';
+import { storeInvoices } from './storeInvoices';
+import { chargeable } from './subscriptionState';
 
 /** Few enough that a parent who pays meanwhile hardly waits for the lock. */
 const BATCH = 250;
 
-/** The enrollments' months up to now that have no invoice, each at the fee of its 1st. */
-export const unbilledMonths = (enrollmentIds: string[], now: Date) => sql<{
-  month: string;
-  amount: number;
-}>`
-  select e.id as enrollment_id, to_char(first, 'YYYY-MM') as month, coalesce(
-    (select amount from past_fees
-     where class_id = e.class_id and ended_at > first at time zone 'Asia/Seoul'
-     order by ended_at, id limit 1),
-    (select monthly_fee from classes where id = e.class_id)) as amount
-  from enrollments e, generate_series(
-    (e.start_month || '-01')::timestamp,
-    (least(e.end_month, ${seoulMonth(now)}) || '-01')::timestamp, '1 month') first
-  where e.id = any(${enrollmentIds}) and to_char(first, 'YYYY-MM') <> all (
-    select month from invoices where enrollment_id = e.id)`;
+/** Each `month` up to now that the enrollment `e` is to be billed for, and has no invoice for. */
+const monthsToBill = (now: Date) => sql`
+  lateral (
+    select to_char(first, 'YYYY-MM') from generate_series(
+      (e.start_month || '-01')::timestamp,
+      (least(e.end_month, ${seoulMonth(now)}) || '-01')::timestamp, '1 month') first
+    except select month from invoices where enrollment_id = e.id offset 0) unbilled (month)
+  where not ${onLeave(sql.ref('month'))}`;
 
-/** Gives the new invoices, and whether a plan will pay each. The caller holds the locks. */
+/** Prices the months up to now that have no invoice, each at the fee of its 1st, for the enrollments `e` that meet `condition`. */
+export const unbilledMonths = (
+  db: Db,
+  condition: RawBuilder<unknown>,
+  now: Date,
+) =>
+  priceMonths(
+    db,
+    sql`
+    select e.id, month, ${feeOnFirst(sql.ref('month'))}
+    from enrollments e, ${monthsToBill(now)} and ${condition}`,
+  );
+
+/** Locks the enrollments, bills the active ones up to this month, and gives the new invoices' ids. */
 export async function issueFor(trx: Db, enrollmentIds: string[], now: Date) {
-  const { rows } = await sql<{ id: string; covered: boolean }>`
-    insert into invoices as i (enrollment_id, month, amount, created_at)
-    select *, ${now} from (${unbilledMonths(enrollmentIds, now)}) due
-    where (select status from enrollments where id = due.enrollment_id) = 'active'
-    returning id, exists (
-      select from subscriptions s
-      where s.status <> 'cancelled' and ${chargeable}
-    ) as covered`.execute(trx);
-  return rows;
+  await lockBooksOf(trx, enrollmentIds);
+  const active = sql`e.id = any(${enrollmentIds}) and e.status = 'active'`;
+  const ids = await storeInvoices(
+    trx,
+    await unbilledMonths(trx, active, now),
+    now,
+  );
+  if (ids.length > 0) await creditNewInvoices(trx, ids, now);
+  return ids;
+}
+
+/** Tells each family what it has to pay, or that its credit has. Auto-pay speaks for itself. */
+export async function announceIssued(
+  context: Context,
+  trx: Db,
+  invoiceIds: string[],
+) {
+  const { rows } = await sql<{ id: string; owed: boolean }>`
+    select id, ${owed} as owed from invoices i where id = any(${invoiceIds}) and amount > 0
+      and (select count(*) from subscriptions s
+        where ${Boolean(context.billing)} and s.status <> 'cancelled' and ${chargeable}) = 0`.execute(
+    trx,
+  );
+  await announceInvoices(
+    context,
+    trx,
+    'invoice_issued',
+    idsOf(rows.filter(row => row.owed)),
+  );
+  await announceInvoices(
+    context,
+    trx,
+    'paid_by_credit',
+    idsOf(rows.filter(row => !row.owed)),
+  );
 }
 
 export async function issueInvoices(context: Context, stopping?: AbortSignal) {
   const now = context.clock.now();
-  // Missing months are issued together, so only the latest needs looking for.
+  // Missing months are issued together, so only the latest needs looking for, unless that is on leave.
   const { rows } = await sql<{ id: string }>`
     select id from enrollments e
     where status = 'active' and start_month <= ${seoulMonth(now)} and not exists (
       select from invoices where enrollment_id = e.id and month = least(e.end_month, ${seoulMonth(now)}))
-    order by id`.execute(context.db);
+    and (not ${onLeave(sql`least(e.end_month, ${seoulMonth(now)})`)} or exists (select from ${monthsToBill(now)}))
+    -- A family is locked and priced as one, so its enrollments go in the same batch.
+    order by (select family_id from children where id = e.child_id), id`.execute(
+    context.db,
+  );
 
-  for (const ids of batches(
-    rows.map(row => row.id),
-    BATCH,
-    stopping,
-  )) {
-    await transaction(context.db, async trx => {
-      await lock(trx, { enrollments: ids });
-      const issued = await issueFor(trx, ids, now);
-      const toPay = issued.filter(
-        ({ covered }) => !(covered && context.billing),
+  const left = batches(idsOf(rows), BATCH, stopping);
+  async function issueWhatIsLeft() {
+    for (const ids of left)
+      await transaction(context.db, async trx =>
+        announceIssued(context, trx, await issueFor(trx, ids, now)),
       );
-      await announceInvoices(
-        context,
-        trx,
-        'invoice_issued',
-        toPay.map(invoice => invoice.id),
-      );
-    });
   }
+  // Two connections share the batches, which leaves the others to the app.
+  await Promise.all([issueWhatIsLeft(), issueWhatIsLeft()]);
 }

@@ -10,56 +10,116 @@ import {
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
-import { assertAdminOf } from '../access';
-import { bills, namedInvoices, owed, type Reader } from './bills';
-import { namedPayments } from './receipts';
+import { namesakeInClass } from '../../seats/namesakes';
+import {
+  creditUsed,
+  familyCredit,
+  isOwedBack,
+  money,
+  unsettledIds,
+} from './balances';
+import { deskRecords } from './corrections';
+import { needsContact } from './erasure';
+import {
+  agreedAmount,
+  invoiceEntries,
+  namedInvoices,
+  onAutopay,
+  owedOrReported,
+  type Reader,
+  reported,
+} from './invoices';
+import { writtenOff } from './lines';
+import { namedPayments, receipted } from './receipts';
 
-/** How many open invoices of a class the month's overview names. */
-const OPEN_LISTED = 3;
+/** The family owes the invoice `i`, or the branch owes a refund or an answer on it. */
+export const isOpen = sql<boolean>`(${owedOrReported} or ${isOwedBack})`;
 
-const surplusHeld = sql`payments where invoice_id = i.id and surplus and refunded < amount`;
-const open = sql<boolean>`(${owed} or exists (select from ${surplusHeld}))`;
+/** The same, for a query over all months, which it keeps from reading the settled ones. */
+export const isOpenOfAnyMonth = sql<boolean>`(i.id in ${unsettledIds} and ${isOpen})`;
 
 export const ledgerRows = (db: Db) =>
-  bills(db)
-    .innerJoin('parents as family', 'family.id', 'ch.parentId')
+  invoiceEntries(db)
+    .innerJoin('familyContacts as family', 'family.id', 'ch.familyId')
+    .crossJoinLateral(money.as('m'))
     .select([
       'e.classId',
-      'ch.parentId',
+      'family.parentId',
       'family.name as parentName',
-      'family.phone as parentPhone',
-      'i.remindedOn',
-      sql<number>`(select coalesce(sum(amount - refunded), 0) from ${surplusHeld})`.as(
-        'refundOwed',
+      sql<
+        string | null
+      >`coalesce(family.phone, case when ${needsContact} then family.debt_phone end)`.as(
+        'parentPhone',
       ),
+      sql<boolean>`family.deleted_at is not null`.as('accountDeleted'),
+      namesakeInClass.as('namesakeHint'),
+      'i.remindedOn',
+      onAutopay.as('autopay'),
+      reported.as('reported'),
+      'm.owedBack as refundOwed',
+      sql<string | null>`case when m.owed_back > 0 then i.refund_due_on end`.as(
+        'refundDueOn',
+      ),
+      'm.refunded',
+      writtenOff.as('writtenOff'),
     ]);
 
 export async function readLedgerRow(
-  { db, caller }: Reader,
+  { db }: Reader,
   { id }: { id: string },
 ): Promise<LedgerRow> {
   return found(
     await ledgerRows(db)
       .where('i.id', '=', id)
-      .where('b.id', '=', caller.adminBranchId)
+
       .executeTakeFirst(),
   );
 }
 
-export const readInvoiceLedger = async (
-  context: CallerContext,
+export async function readInvoiceLedger(
+  { db }: Reader,
   { id }: { id: string },
-) => ({
-  ...(await readLedgerRow(context, { id })),
-  payments: await namedPayments(context.db)
+) {
+  const row = await ledgerRows(db)
+    .select([
+      'i.refundLines',
+      'm.held',
+      'm.drawn',
+      creditUsed.as('creditUsed'),
+      familyCredit.as('credit'),
+      agreedAmount.as('agreedAmount'),
+    ])
     .where('i.id', '=', id)
-    .where('p.status', '=', 'succeeded')
+    .executeTakeFirstOrThrow();
+  const payments = await namedPayments(db)
+    .where('i.id', '=', id)
+    .where(receipted)
     .orderBy('p.number')
-    .execute(),
-});
+    .execute();
+  const adjustments = await deskRecords(
+    db,
+    'adjustments',
+    sql`invoice_id = ${id}`,
+  );
+  return {
+    ...row,
+    credited: Math.max(-row.drawn, 0),
+    payments: payments.filter(payment => !payment.undone),
+    undonePayments: payments.filter(payment => payment.undone),
+    adjustments: adjustments.filter(({ kind }) => kind !== 'write_off'),
+    writeOffs: adjustments
+      .filter(({ kind }) => kind === 'write_off')
+      .map(each => ({ ...each, amount: -each.amount })),
+    conversions: await deskRecords(
+      db,
+      'refunds',
+      sql`invoice_id = ${id} and payment_id is null`,
+    ),
+  };
+}
 
 export async function listClassLedger(
-  { db, caller, clock }: CallerContext,
+  { db, clock }: CallerContext,
   {
     id,
     month = seoulMonth(clock.now()),
@@ -67,15 +127,10 @@ export async function listClassLedger(
     cursor,
   }: Parsed<typeof tuitionApi.classLedger>,
 ) {
-  const offer = db
-    .selectFrom('classes')
-    .select('branchId')
-    .where('id', '=', id);
-  assertAdminOf(caller, found(await offer.executeTakeFirst()).branchId);
   let query = ledgerRows(db)
     .where('c.id', '=', id)
     .where('i.month', '=', month);
-  if (status) query = query.where(open);
+  if (status) query = query.where(isOpen);
   if (cursor) {
     const last = namedInvoices(db)
       .clearSelect()
@@ -90,70 +145,4 @@ export async function listClassLedger(
       .limit(PAGE_SIZE + 1)
       .execute(),
   );
-}
-
-export async function readPaymentStatus(
-  { db, caller, clock }: CallerContext,
-  {
-    id,
-    month = seoulMonth(clock.now()),
-  }: Parsed<typeof tuitionApi.paymentStatus>,
-) {
-  assertAdminOf(caller, id);
-  const ofBranch = db
-    .selectFrom('classes as c')
-    .innerJoin('enrollments as e', 'e.classId', 'c.id')
-    .innerJoin('invoices as i', 'i.enrollmentId', 'e.id')
-    .where('c.branchId', '=', id);
-
-  const takings = await ofBranch
-    .leftJoin('payments as p', 'p.id', 'i.paymentId')
-    .select([
-      'c.id',
-      'c.title',
-      'c.weekday',
-      'c.startTime',
-      sql<number>`coalesce(sum(i.amount) filter (where i.status <> 'void'), 0)`.as(
-        'billed',
-      ),
-      sql<number>`coalesce(sum(i.amount) filter (where ${owed}), 0)`.as('owed'),
-      sql<number>`coalesce(sum(p.amount - p.refunded), 0)`.as('collected'),
-      sql<number>`coalesce(sum(p.refunded), 0)`.as('refunded'),
-      // Reported transfers and refunds owed come first: they wait for the branch, not the family.
-      sql<
-        string[]
-      >`coalesce(array_agg(i.id order by not i.claim_open, ${owed}, i.id) filter (where ${open}), '{}')`.as(
-        'openIds',
-      ),
-    ])
-    .where('i.month', '=', month)
-    .groupBy('c.id')
-    .orderBy(
-      sql`bool_or(i.claim_open) desc, bool_or(${open}) desc, c.weekday, c.start_time`,
-    )
-    .execute();
-
-  const listed = takings.flatMap(({ openIds }) =>
-    openIds.slice(0, OPEN_LISTED),
-  );
-  const rows = await ledgerRows(db)
-    .where(eb => eb('i.id', '=', eb.fn.any(eb.val(listed))))
-    .orderBy('i.claimOpen', 'desc')
-    .orderBy('ch.name')
-    .execute();
-
-  return {
-    classes: takings.map(({ openIds, ...offer }) => ({
-      ...offer,
-      openCount: openIds.length,
-      open: rows.filter(row => row.classId === offer.id),
-    })),
-    otherMonths: await ofBranch
-      .select(eb => ['i.month', eb.fn.countAll<number>().as('openCount')])
-      .where('i.month', '<>', month)
-      .where(open)
-      .groupBy('i.month')
-      .orderBy('i.month')
-      .execute(),
-  };
 }

@@ -1,16 +1,19 @@
 import {
   formats,
   type Parsed,
-  seoulDay,
   seoulMonth,
+  statusWord,
   type tuitionApi,
   type TuitionWord,
   tuitionWords,
 } from '@hoopbell/domain';
 import { stringify } from 'csv-stringify/sync';
+import { audit } from '../../audit/audit';
 import type { CallerContext } from '../../context';
-import { assertAdminOf } from '../access';
+import { spend } from '../../limits/throttle';
+import { movements } from './balances';
 import { ledgerRows } from './ledger';
+import { LEDGER_CSVS } from './limits';
 
 const COLUMNS = [
   'month',
@@ -26,16 +29,24 @@ const COLUMNS = [
   'method',
   'date',
   'number',
+  'received',
+  'returned',
+  'writtenOff',
+  'movements',
+  'balance',
+  'creditUsed',
+  'credited',
 ] satisfies TuitionWord[];
 
 export async function exportLedger(
-  { db, caller, clock, language }: CallerContext,
+  context: CallerContext,
   {
     id,
-    month = seoulMonth(clock.now()),
+    month = seoulMonth(context.clock.now()),
   }: Parsed<typeof tuitionApi.paymentStatusCsv>,
 ) {
-  assertAdminOf(caller, id);
+  const { db, caller, language } = context;
+  await spend(context, LEDGER_CSVS, caller.id);
   const word = tuitionWords(language);
   const f = formats[language];
   const rows = await ledgerRows(db)
@@ -45,8 +56,13 @@ export async function exportLedger(
       'c.startTime',
       'p.number',
       'p.method',
-      'p.refunded',
-      'p.createdAt',
+      'p.paidOn',
+      'm.billed',
+      'm.collected',
+      'm.received',
+      'm.returned',
+      'm.drawn',
+      movements.as('movements'),
     ])
     .where('b.id', '=', id)
     .where('i.month', '=', month)
@@ -56,6 +72,12 @@ export async function exportLedger(
     .orderBy('ch.name')
     .execute();
 
+  await audit(context, db, {
+    action: 'tuition.exported',
+    branchId: id,
+    after: { month, count: rows.length },
+  });
+
   const csv = stringify(
     rows.map(row => ({
       month: f.monthYear(month),
@@ -64,14 +86,23 @@ export async function exportLedger(
       parent: row.parentName,
       // Stored with hyphens, which keep Excel from dropping the leading zero.
       phone: row.parentPhone,
-      status: word(row.status),
-      amount: row.status === 'void' ? 0 : row.amount,
-      collected: row.refunded === null ? 0 : row.amount - row.refunded,
-      refund: row.refunded ?? 0,
+      status: word(statusWord(row)),
+      amount: row.billed,
+      collected: row.collected,
+      refund: row.refunded,
       refundOwed: row.refundOwed,
       method: row.method && word(row.method),
-      date: row.createdAt && seoulDay(row.createdAt),
+      date: row.paidOn,
       number: row.number,
+      received: row.received,
+      returned: row.returned,
+      writtenOff: row.writtenOff,
+      movements: row.movements
+        .map(({ day, kind, amount }) => `${day} ${word(kind)} ${amount}`)
+        .join('; '),
+      balance: row.balance,
+      creditUsed: Math.max(row.drawn, 0),
+      credited: Math.max(-row.drawn, 0),
     })),
     {
       columns: COLUMNS.map(key => ({ key, header: word(key) })),

@@ -1,21 +1,27 @@
 import { seoulDay } from '@hoopbell/domain';
-import { sql } from 'kysely';
+import { type Insertable, sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
+import type { NewSubscription } from '../../db/columns';
 import type { Db } from '../../db/connect';
-import { lock } from '../../db/locks';
+import { idsOf } from '../../db/ids';
+import type { Tables } from '../../db/tables';
 import { transaction } from '../../db/transaction';
-import type { NewPlan } from '../../db/tables/tuition';
+import { notify, payersOf } from '../../notices/notify';
 import type { ChargeResult, Decline } from '../../ports/billing';
-import { notify } from '../notices/notify';
+import { lockBooksOf } from '../enrollment/locking';
 import {
   announceInvoices,
   announcePayments,
+  announceTogether,
   announceToStaff,
   billedFacts,
 } from './announce';
-import { owed } from './bills';
-import { beginPlan, countFailure, realignPlans } from './planState';
+import { owed } from './balances';
+import { sameSumAs } from './invoices';
 import { discardCard } from './savedCards';
+import { settle, settlePaid } from './settle';
+import { beginSubscription, countFailure } from './subscriptionState';
 
 /** A payment that is stored, but not yet known to have succeeded or failed. */
 export interface Attempt {
@@ -27,63 +33,80 @@ export interface Attempt {
 type Outcome = Attempt & ChargeResult;
 
 /** A parent who is waiting for the answer needs no notice of it. */
-export type Audience = 'waiting' | 'away';
+export type Presence = 'waiting' | 'away';
 
-const idsOf = (rows: { id: string }[]) => rows.map(row => row.id);
+/** Stores one sum as a pending payment of each invoice that it is for, and gives the first one's id. */
+export async function storePayment(
+  trx: Db,
+  parts: Omit<Insertable<Tables['payments']>, 'status'>[],
+) {
+  const id = randomUUID();
+  await trx
+    .insertInto('payments')
+    .values(
+      parts.map((part, at) => ({
+        ...part,
+        ...(at === 0 ? { id } : { partOf: id }),
+        status: 'pending' as const,
+      })),
+    )
+    .execute();
+  return id;
+}
 
 /**
- * The one way in which money is booked, whatever the method. It pays the invoice, or
- * is owed back if that is no longer owed. An attempt that had been given up for lost
- * is booked too. The caller holds the enrollments' locks.
+ * The one way in which stored payments are booked, whatever the method. A card's charge for an
+ * invoice that is no longer owed is owed back. An attempt that had been given up for lost is
+ * booked too. The caller holds the families' locks.
  */
-export async function credit(
+export async function bookPayments(
   context: Context,
   trx: Db,
-  attempts: (Attempt & { providerRef?: string })[],
-  audience: Audience,
+  payments: { id: string; providerRef?: string }[],
+  payer: Presence,
+  paidAt?: Date,
 ) {
-  if (attempts.length === 0) return;
+  if (payments.length === 0) return;
   const now = context.clock.now();
-  const ids = idsOf(attempts);
-  const refs = attempts.map(attempt => attempt.providerRef);
-  const { rows } = await sql<
-    Attempt & { surplus: boolean; newPlan: NewPlan | null }
-  >`
-    with booked as (
-      update payments p set status = 'succeeded', decline_reason = null,
-        provider_ref = (${refs}::text[])[array_position(${ids}::uuid[], p.id)],
-        surplus = (select not ${owed} from invoices i where i.id = p.invoice_id)
-      where p.id = any(${ids}) and p.status <> 'succeeded'
-      returning p.id, p.invoice_id, p.surplus, p.new_plan),
-    paid as (
-      update invoices i set status = 'paid', paid_at = ${now}, claim_open = false,
-        payment_id = (select id from booked where invoice_id = i.id)
-      where i.id = any(array(select invoice_id from booked where not surplus))
-      returning i.enrollment_id),
-    activated as (
-      update enrollments set status = 'active'
-      where id = any(array(select enrollment_id from paid)) and status = 'pending')
-    select * from booked`.execute(trx);
-
-  await realignPlans(
+  const ids = idsOf(payments);
+  const refs = payments.map(payment => payment.providerRef);
+  const { rows } = await sql<{
+    id: string;
+    invoiceId: string;
+    surplus: boolean;
+    newSubscription: NewSubscription | null;
+  }>`
+    update payments p set status = 'succeeded', decline_reason = null,
+      provider_ref = (${refs}::text[])[array_position(${ids}::uuid[], coalesce(p.part_of, p.id))],
+      surplus = p.surplus or p.recorded_by is null and (select not ${owed} from invoices i where i.id = p.invoice_id)
+    where (p.id = any(${ids}) or p.part_of = any(${ids})) and p.status <> 'succeeded'
+    returning p.id, p.invoice_id, p.surplus, p.new_subscription`.execute(trx);
+  await settlePaid(
     trx,
-    attempts.map(attempt => attempt.enrollmentId),
+    rows.map(row => row.invoiceId),
+    now,
+    paidAt,
   );
-  for (const { id, invoiceId, surplus, newPlan } of rows) {
-    if (newPlan) await beginPlan(trx, newPlan, now);
+
+  for (const { id, invoiceId, surplus, newSubscription } of rows) {
+    if (newSubscription) await beginSubscription(trx, newSubscription, now);
     if (!surplus) continue;
     await announcePayments(context, trx, 'payment_surplus', [id]);
-    await announceToStaff(context, trx, 'refund_owed', invoiceId);
+    await announceToStaff(context, trx, 'refund_owed', [invoiceId]);
   }
-  if (audience === 'waiting') return;
-  const paying = rows.filter(row => !row.surplus);
-  await announcePayments(context, trx, 'payment_received', idsOf(paying));
+  if (payer === 'waiting') return;
+  await announcePayments(
+    context,
+    trx,
+    'payment_received',
+    idsOf(rows.filter(row => !row.surplus)),
+  );
 }
 
 async function failRenewal(
   context: Context,
   trx: Db,
-  planId: string,
+  subscriptionId: string,
   { invoiceId, reason }: Attempt & Decline,
 ) {
   const stillOwed = await trx
@@ -96,20 +119,24 @@ async function failRenewal(
   if (!stillOwed) return;
   const retryOn = await countFailure(
     trx,
-    planId,
+    subscriptionId,
     seoulDay(context.clock.now()),
   );
   if (retryOn === undefined)
     return announceInvoices(context, trx, 'payment_failed', [invoiceId]);
 
-  const { parentId, ...facts } = await billedFacts(trx)
+  const { familyId, ...facts } = await billedFacts(trx)
     .where('i.id', '=', invoiceId)
     .executeTakeFirstOrThrow();
   const data = { ...facts, reason };
   await notify(context, trx, [
     retryOn
-      ? { parentId, kind: 'autopay_failed', data: { ...data, retryOn } }
-      : { parentId, kind: 'autopay_given_up', data },
+      ? {
+          to: payersOf(familyId),
+          kind: 'autopay_failed',
+          data: { ...data, retryOn },
+        }
+      : { to: payersOf(familyId), kind: 'autopay_given_up', data },
   ]);
 }
 
@@ -117,52 +144,58 @@ async function fail(
   context: Context,
   trx: Db,
   outcome: Attempt & Decline,
-  audience: Audience,
+  payer: Presence,
 ) {
-  const { id, invoiceId, reason, providerRef } = outcome;
+  const { id, reason, providerRef } = outcome;
   const attempt = await trx
     .selectFrom('payments')
-    .select(['subscriptionId', 'newPlan'])
+    .select(['subscriptionId', 'newSubscription'])
     .where('id', '=', id)
     .where('status', '=', 'pending')
     .executeTakeFirst();
   if (!attempt) return;
-  await trx
-    .updateTable('payments')
+  const parts = await trx
+    .updateTable('payments as p')
     .set({
       status: 'failed',
       declineReason: reason,
       providerRef,
-      newPlan: null,
+      newSubscription: null,
     })
-    .where('id', '=', id)
+    .where(sameSumAs(id))
+    .returning('invoiceId')
     .execute();
-  if (attempt.newPlan) await discardCard(trx, attempt.newPlan);
+  const invoiceIds = parts.map(part => part.invoiceId);
+  if (attempt.newSubscription) await discardCard(trx, attempt.newSubscription);
 
   if (attempt.subscriptionId) {
-    // A charge that never left is no fault of the card, so the plan simply stays due.
+    // A charge that never left is no fault of the card, so the subscription simply stays due.
     if (reason !== 'not_sent')
       await failRenewal(context, trx, attempt.subscriptionId, outcome);
-  } else if (audience === 'away') {
-    await announceInvoices(context, trx, 'payment_failed', [invoiceId]);
+  } else if (payer === 'away') {
+    await announceTogether(context, trx, 'payment_failed', invoiceIds);
   }
+  // Credit that came meanwhile has been waiting for this answer.
+  await settle(trx, invoiceIds, context.clock.now());
 }
 
 /** Stores what the provider said. Hearing the same outcome twice changes nothing. */
 export async function recordOutcomes(
   context: Context,
   answers: (Outcome | undefined)[],
-  audience: Audience,
+  payer: Presence,
 ) {
   const outcomes = answers.filter(answer => answer !== undefined);
   if (outcomes.length === 0) return outcomes;
   await transaction(context.db, async trx => {
-    await lock(trx, { enrollments: outcomes.map(each => each.enrollmentId) });
+    await lockBooksOf(
+      trx,
+      outcomes.map(each => each.enrollmentId),
+    );
     const successes = outcomes.filter(each => each.status === 'succeeded');
-    await credit(context, trx, successes, audience);
+    await bookPayments(context, trx, successes, payer);
     for (const outcome of outcomes)
-      if (outcome.status === 'failed')
-        await fail(context, trx, outcome, audience);
+      if (outcome.status === 'failed') await fail(context, trx, outcome, payer);
   });
   return outcomes;
 }

@@ -1,42 +1,37 @@
 import {
+  balanceOf,
+  type InvoiceEntry,
   isOwed,
   type Parsed,
   Problem,
   type tuitionApi,
 } from '@hoopbell/domain';
 import type { CallerContext } from '../../context';
+import type { NewSubscription } from '../../db/columns';
 import type { Db } from '../../db/connect';
-import { lock } from '../../db/locks';
-import { transaction } from '../../db/transaction';
-import type { RequestMark } from '../../db/tables/columns';
-import type { NewPlan } from '../../db/tables/tuition';
 import type { CardSource } from '../../ports/billing';
+import { once } from '../../repeats/once';
 import { sendAttempts, settleAttemptsOf } from './attempts';
-import { readBill } from './bills';
+import { assertAsShown, readInvoice } from './invoices';
+import { readLocked } from './locked';
+import { recordOutcomes, storePayment } from './outcomes';
 import { assertCards, declined } from './provider';
 import { readReceipt } from './receipts';
-import { madeBefore, markOf } from '../repeats';
-
-export const paymentMadeBefore = (
-  trx: Db,
-  invoiceId: string,
-  mark: RequestMark,
-) =>
-  madeBefore(mark, key =>
-    trx
-      .selectFrom('payments')
-      .selectAll()
-      .where('invoiceId', '=', invoiceId)
-      .where('idempotencyKey', '=', key),
-  );
 
 interface Order {
-  invoiceId: string;
-  enrollmentId: string;
+  /** Tells this charge from others that the same request makes. */
+  step: string;
+  /** Locks and reads the invoices that it pays. */
+  invoices(trx: Db): Promise<InvoiceEntry[]>;
   card: CardSource;
-  mark: RequestMark;
-  newPlan?: NewPlan;
+  newSubscription?: NewSubscription;
+  shownAmount?: number;
 }
+
+export const oneInvoice = (id: string) => ({
+  step: id,
+  invoices: async (trx: Db) => [await readLocked(trx, id, readInvoice)],
+});
 
 /**
  * Charges a card while its owner waits, and gives the payment's id. The attempt is
@@ -44,39 +39,49 @@ interface Order {
  */
 export async function chargeCard(
   context: CallerContext,
-  { invoiceId, enrollmentId, card, mark, newPlan }: Order,
+  { step, card, newSubscription, shownAmount, ...order }: Order,
 ) {
-  const { db, caller, clock } = context;
-  const { id, amount, isNew } = await transaction(db, async trx => {
-    await lock(trx, { enrollments: enrollmentId });
-    const earlier = await paymentMadeBefore(trx, invoiceId, mark);
-    if (earlier) return { ...earlier, isNew: false };
+  const { caller, clock } = context;
+  let attempts: Parameters<typeof sendAttempts>[1] = [];
 
-    const bill = await readBill({ db: trx, caller }, { id: invoiceId });
-    if (!isOwed(bill)) throw new Problem('nothing_owed');
-    if (bill.checking) throw new Problem('payment_checking');
-    if (bill.claimOpen) throw new Problem('transfer_claimed');
-    const attempt = await trx
-      .insertInto('payments')
-      .values({
-        ...mark,
+  async function storeAttempt(trx: Db) {
+    const invoices = await order.invoices(trx);
+    const [first] = invoices;
+    if (!first || !invoices.every(isOwed)) throw new Problem('nothing_owed');
+    if (invoices.some(each => each.checking))
+      throw new Problem('payment_checking');
+    if (invoices.some(each => each.claimOpen))
+      throw new Problem('transfer_claimed');
+    const amount = balanceOf(invoices);
+    assertAsShown(shownAmount, amount);
+    const id = await storePayment(
+      trx,
+      invoices.map(invoice => ({
         parentId: caller.id,
-        invoiceId,
-        amount: bill.amount,
+        invoiceId: invoice.id,
+        amount: invoice.balance,
         method: 'cardToken' in card ? 'card_once' : 'autopay',
-        status: 'pending',
-        newPlan: newPlan && JSON.stringify(newPlan),
+        newSubscription: newSubscription && JSON.stringify(newSubscription),
         createdAt: clock.now(),
-      })
-      .returning(['id', 'amount'])
-      .executeTakeFirstOrThrow();
-    return { ...attempt, isNew: true };
-  });
+      })),
+    );
+    attempts = [
+      {
+        id,
+        invoiceId: first.id,
+        enrollmentId: first.enrollmentId,
+        amount,
+        card,
+      },
+    ];
+    return id;
+  }
 
-  if (isNew)
-    await sendAttempts(
+  const { id, repeated } = await once(context, storeAttempt, step);
+  if (!repeated)
+    await recordOutcomes(
       context,
-      [{ id, invoiceId, enrollmentId, amount, card }],
+      await sendAttempts(context, attempts),
       'waiting',
     );
   return id;
@@ -97,19 +102,18 @@ export async function payOnce(
   context: CallerContext,
   input: Parsed<typeof tuitionApi.pay>,
 ) {
-  const { id, cardToken } = input;
-  const { enrollmentId, checking } = await readBill(context, { id });
+  const { id, cardToken, shownAmount } = input;
+  const { enrollmentId, checking } = await readInvoice(context, { id });
   assertCards(context);
   if (checking) await settleAttemptsOf(context, enrollmentId);
   const paymentId = await chargeCard(context, {
-    invoiceId: id,
-    enrollmentId,
+    ...oneInvoice(id),
     card: { cardToken },
-    mark: markOf(context, input),
+    shownAmount,
   });
   await assertCharged(context, paymentId);
   return {
-    invoice: await readBill(context, { id }),
+    invoice: await readInvoice(context, { id }),
     payment: await readReceipt(context, { id: paymentId }),
   };
 }

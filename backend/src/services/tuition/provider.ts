@@ -4,9 +4,10 @@ import {
   Problem,
   tuitionWords,
 } from '@hoopbell/domain';
-import { once } from 'node:events';
+import { batches } from '../../batches';
 import type { Context, RequestContext } from '../../context';
 import type { BillingService } from '../../ports/billing';
+import { within } from '../../timeLimit';
 
 /** Less than the app's own 15 seconds, so that a parent hears "checking" rather than nothing. */
 const PATIENCE_MS = 12_000;
@@ -17,9 +18,17 @@ export const UNSEEN_MS = 5 * MINUTE;
 /** How many calls the provider is sent at once. */
 export const WAVE = 40;
 
-export function* batches<T>(items: T[], size: number, stopping?: AbortSignal) {
-  for (let at = 0; at < items.length && !stopping?.aborted; at += size)
-    yield items.slice(at, at + size);
+/** Works through a list a wave at a time. Once the provider lets a wave time out, the rest wait for the next sweep, so that other due work goes on. */
+export async function inWaves<T>(
+  items: T[],
+  stopping: AbortSignal | undefined,
+  work: (wave: T[]) => Promise<unknown>,
+) {
+  for (const wave of batches(items, WAVE, stopping)) {
+    const started = performance.now();
+    await work(wave);
+    if (performance.now() - started >= PATIENCE_MS) return;
+  }
 }
 
 /** The provider's answer, or undefined when none came and anything may have happened. */
@@ -29,20 +38,12 @@ export async function askProvider<T>(
 ) {
   if (!billing) return undefined;
   const waiting = new AbortController();
-  const timer = setTimeout(() => waiting.abort(), PATIENCE_MS);
   try {
-    return await Promise.race([
-      call(billing, waiting.signal),
-      once(waiting.signal, 'abort').then(() =>
-        Promise.reject(waiting.signal.reason),
-      ),
-    ]);
+    return await within(PATIENCE_MS, call(billing, waiting.signal));
   } catch (err) {
     waiting.abort();
     log.warn({ err }, 'no answer from the billing provider');
     return undefined;
-  } finally {
-    clearTimeout(timer);
   }
 }
 

@@ -1,13 +1,18 @@
 import {
   formats,
+  Problem,
   receiptFacts,
+  receiptLines,
   refundable,
   seoulDay,
+  signedAmount,
   tuitionWords,
 } from '@hoopbell/domain';
 import type { CallerContext } from '../../context';
+import { drawSlip } from '../../files/slip';
+import { spend } from '../../limits/throttle';
+import { RECEIPT_PDFS } from './limits';
 import { readReceipt } from './receipts';
-import { drawSlip } from './slip';
 
 export async function exportReceipt(
   context: CallerContext,
@@ -17,6 +22,8 @@ export async function exportReceipt(
   const word = tuitionWords(language);
   const f = formats[language];
   const receipt = await readReceipt(context, input);
+  if (receipt.undone) throw new Problem('already_undone');
+  await spend(context, RECEIPT_PDFS, context.caller.id);
   const paid = { label: word('amount'), value: f.won(receipt.amount) };
   const left = {
     label: word(receipt.surplus ? 'refundOwed' : 'net'),
@@ -28,7 +35,13 @@ export async function exportReceipt(
       .join(' · '),
     value: `−${f.won(amount)}`,
   }));
-  const facts = receiptFacts(receipt, language);
+  const groups = [
+    receiptFacts(receipt, language),
+    receiptLines(receipt, language).map(({ label, amount }) => ({
+      label,
+      value: signedAmount(amount, language),
+    })),
+  ].filter(group => group.length > 0);
   const adjusted = receipt.surplus || refunds.length > 0;
 
   return {
@@ -36,7 +49,7 @@ export async function exportReceipt(
     type: 'application/pdf',
     base64: await drawSlip({
       title: word('receipt'),
-      groups: adjusted ? [facts, [paid, ...refunds]] : [facts],
+      groups: adjusted ? [...groups, [paid, ...refunds]] : groups,
       total: adjusted ? left : paid,
       footer: [
         `HoopBell ${receipt.branchName}`,

@@ -3,15 +3,22 @@ import {
   PAGE_SIZE,
   pageOf,
   type Parsed,
-  type Payment,
   type Receipt,
+  refundable,
   type tuitionApi,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
-import { compiledOnce } from '../../db/compiledOnce';
 import type { Db } from '../../db/connect';
-import { namedInvoices, type Reader } from './bills';
+import { hotRead } from '../../db/hotRead';
+import { ofFamilies } from '../families/children';
+import { creditUsed, familyCredit, money, owedBackOfPayment } from './balances';
+import { correctionOf, deskRecords } from './corrections';
+import { namedInvoices, type Reader, sameSumAs } from './invoices';
+import { invoiceLines } from './lines';
+
+/** The payment `p` succeeded or was undone, which is the only way for one that staff recorded to fail. */
+export const receipted = sql<boolean>`(p.status = 'succeeded' or p.recorded_by is not null)`;
 
 export const namedPayments = (db: Db) =>
   namedInvoices(db)
@@ -24,62 +31,82 @@ export const namedPayments = (db: Db) =>
       'i.month',
       'p.amount',
       'p.refunded',
-      'p.surplus',
+      // It may have come to pay the invoice since, in place of a payment that was undone or refunded.
+      sql<boolean>`p.surplus and p.id is distinct from i.payment_id`.as(
+        'surplus',
+      ),
       'p.method',
       'p.providerRef',
       'p.status',
       'p.createdAt',
+      'p.paidOn',
+      owedBackOfPayment.as('refundOwed'),
+      correctionOf('paymentId', 'p').as('undone'),
     ]);
 
-const paymentsPage = compiledOnce(
-  (db, parentId: string, status?: Payment['status'], cursor?: string) => {
-    let query = namedPayments(db).where('p.parentId', '=', parentId);
-    if (status) query = query.where('p.status', '=', status);
-    if (cursor)
-      query = query.where('p.number', '<', eb =>
-        eb.selectFrom('payments').select('number').where('id', '=', cursor),
-      );
-    return query.orderBy('p.number', 'desc').limit(sql.lit(PAGE_SIZE + 1));
-  },
+const paymentsPage = hotRead(
+  { familyIds: 'uuid[]', status: 'text', cursor: 'uuid' },
+  ({ familyIds, status, cursor }, db) =>
+    namedPayments(db)
+      .where(ofFamilies(familyIds))
+      .where(
+        sql<boolean>`case when ${status} = 'receipted' then ${receipted} else p.status = coalesce(${status}, p.status) end`,
+      )
+      .where(
+        sql<boolean>`(${cursor} is null or p.number < (select number from payments where id = ${cursor}))`,
+      )
+      .orderBy('p.number', 'desc')
+      .limit(sql.lit(PAGE_SIZE + 1)),
 );
 
 export const listPayments = async (
-  { db, caller }: CallerContext,
+  { db, scope: { familyIds } }: CallerContext,
   { status, cursor }: Parsed<typeof tuitionApi.payments>,
-) => pageOf(await paymentsPage(db, caller.id, status, cursor));
+) => pageOf(await paymentsPage(db, { familyIds, status, cursor }));
 
 export async function readReceipt(
-  { db, caller }: Reader,
+  { db }: Reader,
   { id }: { id: string },
 ): Promise<Receipt> {
   const payment = found(
     await namedPayments(db)
       .leftJoin('parents as staff', 'staff.id', 'p.recordedBy')
+      .crossJoin('academy')
+      .crossJoinLateral(money.as('m'))
       .select([
+        invoiceLines.as('lines'),
+        creditUsed.as('creditUsed'),
+        familyCredit.as('credit'),
+        'm.owed as balance',
+        'm.held',
+        'm.drawn',
         'c.branchId',
+        'academy.businessName',
+        'academy.registrationNumber',
+        'academy.representative',
         'b.address as branchAddress',
         'b.phone as branchPhone',
         'staff.name as recordedBy',
       ])
       .where('p.id', '=', id)
-      .where('p.status', '=', 'succeeded')
-      .where(eb =>
-        eb('p.parentId', '=', caller.id).or('b.id', '=', caller.adminBranchId),
-      )
+      .where(receipted)
+
       .executeTakeFirst(),
   );
-  const refunds = await db
-    .selectFrom('refunds as r')
-    .innerJoin('parents as staff', 'staff.id', 'r.recordedBy')
-    .select([
-      'r.id',
-      'r.amount',
-      'r.reason',
-      'r.createdAt',
-      'staff.name as recordedBy',
-    ])
-    .where('r.paymentId', '=', id)
-    .orderBy('r.createdAt')
+  const refunds = await deskRecords(db, 'refunds', sql`payment_id = ${id}`);
+  const parts = await namedPayments(db)
+    .where(sameSumAs(id))
+    .orderBy('p.number')
     .execute();
-  return { ...payment, refunds };
+  const credited = Math.max(-payment.drawn, 0);
+  const creditLeft = Math.min(credited, payment.credit);
+  return {
+    ...payment,
+    credited,
+    creditLeft,
+    refundable: Math.min(refundable(payment), payment.held + creditLeft),
+    together: parts.length > 1 ? parts : [],
+    refunds: refunds.filter(refund => !refund.undone),
+    undoneRefunds: refunds.filter(refund => refund.undone),
+  };
 }

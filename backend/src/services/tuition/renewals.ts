@@ -1,35 +1,37 @@
 import { seoulDay } from '@hoopbell/domain';
 import { sql } from 'kysely';
+import { batches } from '../../batches';
 import type { Context } from '../../context';
+import { idsOf } from '../../db/ids';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
 import { sendAttempts } from './attempts';
-import { unresolved } from './bills';
-import type { Attempt } from './outcomes';
-import { chargeable, realignPlans } from './planState';
-import { batches, WAVE } from './provider';
+import { amountOwed } from './balances';
+import { type Attempt, recordOutcomes } from './outcomes';
+import { WAVE } from './provider';
+import { paymentAwaited } from './reportHold';
+import { chargeableInvoices, realignSubscriptions } from './subscriptionState';
 
 const dueBy = (now: Date) =>
   sql<boolean>`s.status <> 'cancelled' and s.next_charge_date <= ${seoulDay(now)}`;
 
 /**
- * Gives each plan its turn: its oldest invoice is charged if the plan is still due once
+ * Gives each subscription its turn: its oldest invoice is charged if the subscription is still due once
  * locked. All of them go out at once, so no stored attempt waits behind another.
  */
-export async function renew(context: Context, enrollmentIds: string[]) {
-  if (!context.billing) return { sent: 0, answers: [] };
+async function chargeDue(context: Context, enrollmentIds: string[]) {
+  if (!context.billing) return [];
   const { rows } = await transaction(context.db, async trx => {
     await lock(trx, { enrollments: enrollmentIds });
-    await realignPlans(trx, enrollmentIds);
+    await realignSubscriptions(trx, enrollmentIds);
     const now = context.clock.now();
     return sql<Attempt & { amount: number; providerRef: string }>`
       with turn as (
-        select gen_random_uuid() as id, s.id as subscription_id, s.enrollment_id, s.provider_ref, oldest.*,
-          (select parent_id from children where id = (select child_id from enrollments where id = s.enrollment_id))
+        select gen_random_uuid() as id, s.id as subscription_id, s.enrollment_id, s.provider_ref, s.parent_id, oldest.*
         from subscriptions s, lateral (
-          select i.id as invoice_id, i.amount from invoices i where ${chargeable} order by i.month limit 1) oldest
+          select i.id as invoice_id, ${amountOwed} as amount from ${chargeableInvoices} order by i.month limit 1) oldest
         where s.enrollment_id = any(${enrollmentIds}) and ${dueBy(now)}
-          and not (select bool_or(${unresolved}) from invoices i where i.enrollment_id = s.enrollment_id)),
+          and not ${paymentAwaited(sql.ref('s.enrollment_id'), now)}),
       stored as (
         insert into payments (id, parent_id, invoice_id, subscription_id, amount, method, status, created_at)
         select id, parent_id, invoice_id, subscription_id, amount, 'autopay', 'pending', ${now} from turn)
@@ -37,35 +39,46 @@ export async function renew(context: Context, enrollmentIds: string[]) {
       trx,
     );
   });
-  const answers = await sendAttempts(
+  return sendAttempts(
     context,
     rows.map(({ providerRef, ...attempt }) => ({
       ...attempt,
       card: { providerRef },
     })),
-    'away',
   );
-  return { sent: rows.length, answers };
 }
 
-/** Goes round again while charges succeed, as a plan may have several months to catch up on. */
-export async function renewPlans(context: Context, stopping?: AbortSignal) {
+/** Charges what is due, and gives the answers that came. */
+export const renew = async (context: Context, enrollmentIds: string[]) =>
+  recordOutcomes(context, await chargeDue(context, enrollmentIds), 'away');
+
+/** Goes round again while charges succeed, as a subscription may have several months to catch up on. */
+export async function renewSubscriptions(
+  context: Context,
+  stopping?: AbortSignal,
+) {
   for (let again = Boolean(context.billing); again;) {
     again = false;
     const due = await context.db
       .selectFrom('subscriptions as s')
-      .select('enrollmentId')
+      .innerJoin('enrollments as e', 'e.id', 's.enrollmentId')
+      .innerJoin('children as ch', 'ch.id', 'e.childId')
+      .select('e.id')
       .where(dueBy(context.clock.now()))
-      .orderBy('enrollmentId')
+      // A family is locked as one, so its charges go in the same wave.
+      .orderBy(sql`ch.family_id, e.id`)
       .execute();
-    for (const wave of batches(due, WAVE, stopping)) {
-      const { sent, answers } = await renew(
-        context,
-        wave.map(plan => plan.enrollmentId),
-      );
+    let answers: Awaited<ReturnType<typeof chargeDue>> = [];
+    for (const wave of batches(idsOf(due), WAVE, stopping)) {
+      // One wave's answers are stored while the next is charged.
+      [, answers] = await Promise.all([
+        recordOutcomes(context, answers, 'away'),
+        chargeDue(context, wave),
+      ]);
       // The provider is down: leave the rest for the next sweep rather than put them all in doubt.
-      if (sent > WAVE / 2 && answers.length === 0) return;
-      again ||= answers.some(answer => answer.status === 'succeeded');
+      if (answers.length > WAVE / 2 && !answers.some(Boolean)) return;
+      again ||= answers.some(answer => answer?.status === 'succeeded');
     }
+    await recordOutcomes(context, answers, 'away');
   }
 }

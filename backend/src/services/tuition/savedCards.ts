@@ -1,23 +1,23 @@
 import { Problem } from '@hoopbell/domain';
 import type { Context, RequestContext } from '../../context';
 import type { Db } from '../../db/connect';
-import { askProvider, assertCards, batches, declined, WAVE } from './provider';
+import { askProvider, assertCards, declined, inWaves } from './provider';
 
-/** A plan's id with the provider's reference to its card. */
-interface PlanCard {
+/** A subscription's id with the provider's reference to its card. */
+interface SavedCard {
   id: string;
   providerRef: string;
 }
 
 export async function saveCard(
   context: RequestContext,
-  plan: { id: string; enrollmentId: string },
+  subscription: { id: string; enrollmentId: string },
   cardToken: string,
 ) {
   assertCards(context);
   const saved = await askProvider(context, billing =>
-    billing.startAutopay(plan.enrollmentId, {
-      subscriptionId: plan.id,
+    billing.startAutopay(subscription.enrollmentId, {
+      subscriptionId: subscription.id,
       cardToken,
     }),
   );
@@ -27,13 +27,13 @@ export async function saveCard(
 }
 
 /** Whether the provider confirmed that it has dropped the card. */
-export const dropCard = (context: Context, { id, providerRef }: PlanCard) =>
+export const dropCard = (context: Context, { id, providerRef }: SavedCard) =>
   askProvider(context, billing =>
     billing.cancelAutopay(id, providerRef).then(() => true),
   );
 
 /** Leaves a card for the sweep to drop, which keeps asking until the provider answers. */
-export async function discardCard(trx: Db, { id, providerRef }: PlanCard) {
+export async function discardCard(trx: Db, { id, providerRef }: SavedCard) {
   await trx
     .insertInto('discardedCards')
     .values({ subscriptionId: id, providerRef })
@@ -49,8 +49,8 @@ export async function dropDiscardedCards(
     .selectFrom('discardedCards')
     .select(['subscriptionId as id', 'providerRef'])
     .execute();
-  for (const wave of batches(cards, WAVE, stopping)) {
-    await Promise.all(
+  await inWaves(cards, stopping, wave =>
+    Promise.all(
       wave.map(async card => {
         if (!(await dropCard(context, card))) return;
         await context.db
@@ -59,6 +59,6 @@ export async function dropDiscardedCards(
           .where('providerRef', '=', card.providerRef)
           .execute();
       }),
-    );
-  }
+    ),
+  );
 }

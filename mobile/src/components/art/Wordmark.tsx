@@ -2,10 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Text, TSpan } from 'react-native-svg';
 import { colors, fonts, hardShadow, outline } from '../../theme';
 
-export function Wordmark() {
+/** `bare` is smaller, and off its plate. */
+export function Wordmark({ bare }: { bare?: boolean }) {
+  const scale = bare ? 0.78 : 1;
   return (
-    <View accessible role="img" aria-label="HoopBell" style={styles.plate}>
-      <Svg aria-hidden width={174} height={48}>
+    <View
+      accessible
+      role="img"
+      aria-label="HoopBell"
+      style={!bare && styles.plate}
+    >
+      <Svg
+        aria-hidden
+        viewBox="0 0 174 48"
+        width={174 * scale}
+        height={48 * scale}
+      >
         <Text
           x={17}
           y={35}

@@ -1,22 +1,18 @@
 import {
   attendanceApi,
-  type CalendarEntry,
   MARKS,
   monthOf,
   scheduleHorizon,
 } from '@hoopbell/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { useEffect } from 'react';
 import { useRead } from '../../api/useRead';
 import {
   Card,
   ChildChips,
   Counter,
-  EmptyState,
   IconButton,
   Loaded,
   MonthGrid,
@@ -34,24 +30,12 @@ import type { TabRoutes } from '../../navigation/routes';
 import { useAppDispatch } from '../../store';
 import { childChosen } from '../../store/session';
 import { DayCell } from './DayCell';
+import { EmptyMonth } from './EmptyMonth';
 import { EntryCard } from './EntryCard';
 import { statusLooks } from './statusLooks';
+import { useMonthView, useShownDay } from './useMonthView';
 
 const TOTALS = [...MARKS, 'upcoming'] as const;
-
-/** The tapped day, or else the latest class up to today, or else the first one. */
-function dayToShow(
-  entries: CalendarEntry[],
-  tapped: string | undefined,
-  today: string,
-) {
-  const days = entries.map(entry => entry.date);
-  return (
-    days.find(day => day === tapped) ??
-    days.filter(day => day <= today).at(-1) ??
-    days[0]
-  );
-}
 
 export function CalendarScreen({
   route: { params },
@@ -62,26 +46,20 @@ export function CalendarScreen({
   const dispatch = useAppDispatch();
   const today = useToday();
   const { children, child } = useChosenChild();
-  const [view, setView] = useState<{ month: string; day?: string }>();
-  const month = view?.month ?? monthOf(today);
+
+  const { view, month, setView } = useMonthView(today);
   const calendar = useRead(
     attendanceApi.calendar,
     child ? { id: child.id, month } : null,
   );
   const entries = calendar.data?.items ?? [];
-  const shownDay = dayToShow(entries, view?.day, today);
+  const { shownDay, scroller } = useShownDay(entries, view, today);
 
   useEffect(() => {
     if (!params) return;
     dispatch(childChosen(params.childId));
     setView({ month: monthOf(params.date), day: params.date });
-  }, [params, dispatch]);
-
-  // On a short phone, the chosen day's cards lie below the fold.
-  const scroller = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (shownDay && shownDay === view?.day) scroller.current?.scrollToEnd();
-  }, [view, shownDay]);
+  }, [params, dispatch, setView]);
 
   return (
     <Screen
@@ -126,17 +104,14 @@ export function CalendarScreen({
             )}
           </Card>
           <Loaded read={calendar} skeleton={[54, 96]}>
-            {() =>
+            {({ enrolledFrom, backOn }) =>
               entries.length === 0 ? (
-                <EmptyState
-                  icon={CalendarDays}
-                  title={t('noSessions')}
-                  hint={t('noSessionsHint', { name: child.name })}
-                  action={{
-                    label: t('findClass'),
-                    onPress: () =>
-                      navigation.navigate('Tabs', { screen: 'Classes' }),
-                  }}
+                <EmptyMonth
+                  name={child.name}
+                  month={month}
+                  enrolledFrom={enrolledFrom}
+                  backOn={backOn}
+                  onMonth={next => setView({ month: next })}
                 />
               ) : (
                 <Row gap={6} align="stretch">
@@ -160,6 +135,7 @@ export function CalendarScreen({
               <EntryCard
                 key={entry.sessionId}
                 entry={entry}
+                name={child.name}
                 childId={child.id}
                 today={today}
               />

@@ -1,40 +1,46 @@
-import type { CalendarEntry } from '@hoopbell/domain';
+import { type CalendarEntry, isRider } from '@hoopbell/domain';
 import Bus from 'lucide-react-native/icons/bus';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Text, Touch } from '../../components';
+import { type Glyph, Icon, Row, Text, Touch } from '../../components';
 import { useFormats, useText } from '../../i18n';
+import { absencesText } from '../../i18n/absences';
 import { attendanceText } from '../../i18n/attendance';
-import { colors, cx, size, tones } from '../../theme';
-import { statusLooks } from './statusLooks';
+import { colors, cx, size, type Tone, tones } from '../../theme';
+import { NOT_COMING, rideText, statusLooks } from './statusLooks';
 
-interface Props {
+interface Tappable {
   day: string;
-  entries: CalendarEntry[];
-  isToday: boolean;
   selected: boolean;
   onPress(): void;
 }
 
-function ClassDay({
+interface BoxProps extends Tappable {
+  tone: Tone;
+  looks: { icon: Glyph; tone: Tone }[];
+  /** What the icons say, for screen readers. */
+  words: string[];
+  /** Today, with its class still to come. */
+  ahead: boolean;
+  rides?: boolean;
+}
+
+export function DayBox({
   day,
-  entries,
-  isToday,
+  tone,
+  looks,
+  words,
+  ahead,
+  rides,
   selected,
   onPress,
-  lead,
-}: Props & { lead: CalendarEntry }) {
-  const t = useText(attendanceText);
+}: BoxProps) {
   const f = useFormats();
-  const { text, tint } = tones[statusLooks[lead.status].tone];
-  const ahead = isToday && lead.status === 'upcoming';
-  const rides = entries.some(entry => entry.shuttle);
-  const words = [
-    ...entries.map(entry => t(entry.status)),
-    ...(rides ? [t('ridesShuttle')] : []),
-  ];
+  const { text, tint } = tones[tone];
   return (
     <Touch
       aria-label={`${f.day(day)}: ${words.join(', ')}`}
+      aria-current={selected}
       hitSlop={4}
       onPress={onPress}
       style={[
@@ -46,12 +52,12 @@ function ClassDay({
         {Number(day.slice(8))}
       </Text>
       <Row gap={0} wrap>
-        {entries.map(({ sessionId, status }) => (
+        {looks.map((look, index) => (
           <Icon
-            key={sessionId}
-            glyph={statusLooks[status].icon}
+            key={index}
+            glyph={look.icon}
             size={13}
-            color={ahead ? 'ink' : tones[statusLooks[status].tone].text}
+            color={ahead ? 'ink' : tones[look.tone].text}
           />
         ))}
       </Row>
@@ -64,17 +70,46 @@ function ClassDay({
   );
 }
 
-export function DayCell(props: Props) {
-  const { day, entries, isToday } = props;
-  // With two classes on one day, an absence is what the parent must not miss.
-  const lead = entries.find(entry => entry.status === 'absent') ?? entries[0];
-  if (lead) return <ClassDay {...props} lead={lead} />;
-  return (
+export const PlainDay = memo(
+  ({ day, isToday }: { day: string; isToday: boolean }) => (
     <View style={cx(styles, 'plain', { today: isToday })}>
       <Text variant="secondary" color="ink" bold={isToday}>
         {Number(day.slice(8))}
       </Text>
     </View>
+  ),
+);
+
+const isTold = (entry: CalendarEntry) =>
+  entry.status === 'upcoming' && entry.absenceNotice;
+const lookOf = (entry: CalendarEntry) =>
+  isTold(entry) ? NOT_COMING : statusLooks[entry.status];
+
+export function DayCell({
+  entries,
+  isToday,
+  ...box
+}: Tappable & { entries: CalendarEntry[]; isToday: boolean }) {
+  const t = useText(attendanceText);
+  const absences = useText(absencesText);
+  // With two classes on one day, an absence is what the parent must not miss.
+  const lead = entries.find(entry => entry.status === 'absent') ?? entries[0];
+  if (!lead) return <PlainDay day={box.day} isToday={isToday} />;
+  const ride = entries.find(isRider);
+  return (
+    <DayBox
+      {...box}
+      tone={lookOf(lead).tone}
+      looks={entries.map(lookOf)}
+      words={[
+        ...entries.map(entry =>
+          isTold(entry) ? absences('notComing') : t(entry.status),
+        ),
+        ...(ride ? [t(rideText(ride))] : []),
+      ]}
+      ahead={isToday && lead.status === 'upcoming'}
+      rides={Boolean(ride)}
+    />
   );
 }
 

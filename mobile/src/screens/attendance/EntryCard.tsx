@@ -1,11 +1,23 @@
-import { type CalendarEntry, makeupDeadline } from '@hoopbell/domain';
+import { type CalendarEntry, isRider, makeupDeadline } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import Bus from 'lucide-react-native/icons/bus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { Badge, Button, Card, Row, Stack, Text } from '../../components';
+import {
+  Badge,
+  Button,
+  Callout,
+  Card,
+  Row,
+  Stack,
+  Text,
+} from '../../components';
+import { useMayForChild } from '../../hooks/useFamilies';
 import { useFormats, useText } from '../../i18n';
+import { absencesText } from '../../i18n/absences';
 import { attendanceText } from '../../i18n/attendance';
-import { statusLooks } from './statusLooks';
+import { CantComeButton } from '../absences/CantComeButton';
+import { useNotComing } from '../absences/useNotComing';
+import { NOT_COMING, rideText, statusLooks } from './statusLooks';
 
 interface Props {
   entry: CalendarEntry;
@@ -17,6 +29,7 @@ function MakeupOffer({ entry, childId, today }: Props) {
   const t = useText(attendanceText);
   const f = useFormats();
   const navigation = useNavigation();
+  const mayRequest = useMayForChild('makeup.request')(childId);
   const deadline = makeupDeadline(entry.date);
   const date = f.date(deadline);
 
@@ -31,6 +44,7 @@ function MakeupOffer({ entry, childId, today }: Props) {
       />
     );
   }
+  if (!mayRequest) return null;
   if (today > deadline)
     return <Text variant="secondary">{t('makeupClosed', { date })}</Text>;
   return (
@@ -52,8 +66,10 @@ function MakeupOffer({ entry, childId, today }: Props) {
   );
 }
 
-export function EntryCard(props: Props) {
-  const { entry } = props;
+export function EntryCard({ name, ...props }: Props & { name: string }) {
+  const { entry, childId } = props;
+  const absences = useText(absencesText);
+  const notComing = useNotComing();
   const t = useText(attendanceText);
   const f = useFormats();
   const { fill, icon } = statusLooks[entry.status];
@@ -73,12 +89,27 @@ export function EntryCard(props: Props) {
         </Stack>
         <Stack gap={4} align="flex-end">
           <Badge fill={fill} icon={icon} label={t(entry.status)} />
-          {entry.shuttle && (
-            <Badge fill="orange" icon={Bus} label={t('ridesShuttle')} />
+          {isRider(entry) && (
+            <Badge fill="orange" icon={Bus} label={t(rideText(entry))} />
           )}
         </Stack>
       </Row>
       {entry.status === 'absent' && <MakeupOffer {...props} />}
+      {entry.status === 'excused' && (
+        <Text variant="secondary">{absences('excusedNoMakeup')}</Text>
+      )}
+      {entry.status === 'upcoming' && (
+        <>
+          {entry.absenceNotice && (
+            <Callout
+              tone="warning"
+              icon={NOT_COMING.icon}
+              text={notComing(entry.absenceNotice)}
+            />
+          )}
+          <CantComeButton childId={childId} name={name} session={entry} />
+        </>
+      )}
     </Card>
   );
 }

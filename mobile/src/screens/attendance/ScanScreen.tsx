@@ -1,13 +1,12 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useCallback, useState } from 'react';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { useRuntime } from '../../api/runtime';
-import { Button, EmptyState, Screen, Text } from '../../components';
+import { Button, EmptyState, Screen } from '../../components';
 import { useText } from '../../i18n';
 import { attendanceText } from '../../i18n/attendance';
 import { commonText } from '../../i18n/common';
 import type { CameraFault } from '../../ports/scanner';
-import { colors, outline } from '../../theme';
 import { CheckInResult } from './CheckInResult';
 
 export function ScanScreen() {
@@ -50,32 +49,8 @@ export function ScanScreen() {
         </>
       )}
       {code === undefined && !fault && (
-        <>
-          <View style={styles.viewfinder}>
-            <Scanner onCode={onCode} onFault={setFault} />
-            <View style={styles.target} />
-          </View>
-          <Text center>{t('scanHint')}</Text>
-        </>
+        <Scanner onCode={onCode} onFault={setFault} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  viewfinder: {
-    ...outline,
-    aspectRatio: 3 / 4,
-    backgroundColor: colors.ink,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-  },
-  target: {
-    width: '64%',
-    aspectRatio: 1,
-    borderWidth: 4,
-    borderColor: colors.orange,
-    pointerEvents: 'none',
-  },
-});

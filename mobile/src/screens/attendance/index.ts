@@ -1,4 +1,6 @@
 import type { ScreenGroup } from '../../navigation/routes';
-import { ScanScreen } from './ScanScreen';
+import { onDemand } from '../system/onDemand';
 
-export const attendanceScreens: ScreenGroup = { Scan: ScanScreen };
+export const attendanceScreens: ScreenGroup = {
+  Scan: onDemand(async () => (await import('./ScanScreen')).ScanScreen),
+};

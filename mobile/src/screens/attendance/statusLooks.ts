@@ -1,5 +1,6 @@
 import type { CalendarEntry } from '@hoopbell/domain';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Minus from 'lucide-react-native/icons/minus';
@@ -20,3 +21,14 @@ export const statusLooks: Record<
   cancelled: { icon: Ban, tone: 'warning', fill: 'yellow' },
   not_recorded: { icon: Minus, tone: 'neutral', fill: 'white' },
 };
+
+/** A session still to be marked, to which the family has said that the child can't come. */
+export const NOT_COMING = {
+  icon: CalendarX,
+  tone: 'warning',
+  fill: 'yellow',
+} as const;
+
+/** Korean tells a ride that is planned from one that was taken. */
+export const rideText = ({ status }: CalendarEntry) =>
+  status === 'upcoming' ? 'ridePlanned' : 'ridesShuttle';

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
-  ScrollView,
+  type ScrollView,
   StatusBar,
   StyleSheet,
   useWindowDimensions,
@@ -14,9 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Stack, Text } from '../../components';
 import { CourtScene } from '../../components/art/CourtScene';
 import { Wordmark } from '../../components/art/Wordmark';
+import { FormScroll } from '../../components/FormScroll';
 import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
-import { colors, cx, size, space } from '../../theme';
+import { colors, column, cx, size, space } from '../../theme';
 
 const PICTURE_SHARE = 0.32;
 
@@ -37,6 +38,7 @@ export function CourtPage({ title, hint, first, children }: Props) {
   const { width, height } = useWindowDimensions();
   const minHeight = Math.round(height * PICTURE_SHARE);
   const [pictureHeight, setPictureHeight] = useState(minHeight);
+  const [pageWidth, setPageWidth] = useState<number>(column.maxWidth);
   const scroller = useRef<ScrollView>(null);
 
   // The picture makes way for the keyboard, so that the fields and their button stay in view.
@@ -51,19 +53,22 @@ export function CourtPage({ title, hint, first, children }: Props) {
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {focused && <StatusBar barStyle="light-content" />}
       <View style={[styles.underStatusBar, { height: insets.top }]} />
-      <ScrollView
+      <FormScroll
         ref={scroller}
-        keyboardShouldPersistTaps="handled"
         bounces={false}
         contentContainerStyle={styles.spare}
       >
         <View
           style={[cx(styles, 'picture', { spare: first }), { minHeight }]}
-          onLayout={({ nativeEvent }) =>
-            setPictureHeight(nativeEvent.layout.height || minHeight)
-          }
+          onLayout={({ nativeEvent: { layout } }) => {
+            setPictureHeight(layout.height || minHeight);
+            setPageWidth(layout.width || column.maxWidth);
+          }}
         >
-          <CourtScene width={width} height={pictureHeight} />
+          <CourtScene
+            width={Math.min(width, pageWidth)}
+            height={pictureHeight}
+          />
           {!first && (
             <View style={styles.back}>
               <IconButton
@@ -78,6 +83,7 @@ export function CourtPage({ title, hint, first, children }: Props) {
           </View>
         </View>
         <Stack
+          role="form"
           gap={space.gutter}
           style={[
             cx(styles, 'form', { spare: !first }),
@@ -92,7 +98,7 @@ export function CourtPage({ title, hint, first, children }: Props) {
           </Stack>
           {children}
         </Stack>
-      </ScrollView>
+      </FormScroll>
     </KeyboardAvoidingView>
   );
 }

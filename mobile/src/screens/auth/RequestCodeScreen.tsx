@@ -1,14 +1,23 @@
-import { authApi } from '@hoopbell/domain';
-import { useWriteForm } from '../../api/useWriteForm';
-import { Button, ErrorCallout, Link, Loaded, Text } from '../../components';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { authApi, issueCodes } from '@hoopbell/domain';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useAction } from '../../api/useWrite';
+import { Button, Loaded, Menu, MenuRow, Stack, Text } from '../../components';
 import { useOnward } from '../../hooks/useOnward';
 import { useText } from '../../i18n';
 import { authText } from '../../i18n/auth';
+import { lockedOutText } from '../../i18n/lockedOut';
 import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme';
+import { CallBranch } from './CallBranch';
+import { CodeRefusal } from './CodeRefusal';
 import { CourtPage } from './CourtPage';
 import { IdentifierField } from './IdentifierField';
-import { resendTime } from './Resend';
 import { useCodeChannels } from './useCodeChannels';
+import { useCodeRequest } from './useCodeRequest';
+import { useThisDevice } from './useThisDevice';
 
 const purposes = {
   signIn: {
@@ -28,44 +37,71 @@ export function RequestCodeScreen({
   route: { params },
 }: ScreenProps<'RequestCode'>) {
   const t = useText(authText);
+  const lockedOut = useText(lockedOutText);
   const onward = useOnward();
+  const requestCode = useCodeRequest();
+  const { deviceKeys } = useThisDevice();
   const { capabilities, canSend, promise } = useCodeChannels();
   const { title, endpoint, next } = purposes[params.purpose];
-  const { form, control, submit, pending, error } = useWriteForm(
-    endpoint,
-    { identifier: params.identifier },
-    (answer, { identifier }) =>
-      onward(() =>
-        navigation.navigate(next, { identifier, resendAt: resendTime(answer) }),
-      ),
-  );
+  const form = useForm({
+    defaultValues: { identifier: params.identifier },
+    mode: 'onTouched',
+    resolver: zodResolver(endpoint.input, issueCodes, { raw: true }),
+  });
+  const ask = useAction(async (identifier: string) => {
+    const request = await requestCode(endpoint, { identifier, deviceKeys });
+    onward(() => navigation.navigate(next, { identifier, request }));
+  });
+  const submit = () =>
+    form.handleSubmit(({ identifier }) => ask.run(identifier))();
   const enterCode = form.handleSubmit(({ identifier }) =>
     navigation.navigate(next, { identifier }),
   );
+  const fromDesk = {
+    label: lockedOut('haveDeskCode'),
+    onPress: () => navigation.navigate('DeskCode', form.getValues()),
+  };
 
   return (
     <CourtPage title={t(title)} hint={promise}>
       <Loaded read={capabilities} skeleton={[70, 48]}>
         {() =>
-          canSend && (
+          canSend ? (
             <>
               <IdentifierField
-                control={control}
+                control={form.control}
                 name="identifier"
                 enterKeyHint="send"
                 onSubmitEditing={submit}
               />
-              <ErrorCallout error={error} />
+              <CodeRefusal error={ask.error} />
               <Button
                 main
                 label={t('sendCode')}
-                busy={pending}
+                busy={ask.pending}
                 onPress={submit}
               />
-              <Link label={t('haveCode')} onPress={enterCode} />
-              <Text variant="secondary" center>
-                {t('askBranch')}
-              </Text>
+              <Button
+                kind="secondary"
+                label={t('haveCode')}
+                onPress={enterCode}
+              />
+              <Stack style={styles.help}>
+                <Text variant="secondary">{t('askBranch')}</Text>
+                <Menu>
+                  <CallBranch inMenu />
+                  <MenuRow
+                    icon={KeyRound}
+                    title={fromDesk.label}
+                    onPress={fromDesk.onPress}
+                  />
+                </Menu>
+              </Stack>
+            </>
+          ) : (
+            <>
+              <Button main {...fromDesk} />
+              <CallBranch />
             </>
           )
         }
@@ -73,3 +109,5 @@ export function RequestCodeScreen({
     </CourtPage>
   );
 }
+
+const styles = StyleSheet.create({ help: { marginTop: space.chip } });

@@ -1,44 +1,43 @@
 import { useState } from 'react';
 import { useAction } from '../../api/useWrite';
-import { ErrorCallout, Link, Text, useToast } from '../../components';
+import { Link, Text, useToast } from '../../components';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useText } from '../../i18n';
 import { authText } from '../../i18n/auth';
-
-interface CodeSent {
-  resendAfter: number;
-}
-
-export const resendTime = ({ resendAfter }: CodeSent) =>
-  Date.now() + resendAfter * 1000;
+import { CodeRefusal } from './CodeRefusal';
+import type { CodeRequest } from './useCodeRequest';
 
 /** Counts down to when a new code may be asked for, and then offers it. */
 export function Resend({
   firstAt,
   request,
+  onSent,
 }: {
   firstAt: number | undefined;
-  request(): Promise<CodeSent>;
+  request(): Promise<CodeRequest>;
+  onSent(): void;
 }) {
   const t = useText(authText);
   const toast = useToast();
   const [allowedAt, setAllowedAt] = useState(firstAt);
   const time = useCountdown(allowedAt);
-  const resend = useAction<void, CodeSent>(request, {
-    onSuccess(answer) {
-      setAllowedAt(resendTime(answer));
+  const resend = useAction<void, CodeRequest>(request, {
+    onSuccess({ resendAt }) {
+      setAllowedAt(resendAt);
+      onSent();
       toast(t('resent'));
     },
   });
+  const refused = useCountdown(resend.error?.retryAt);
   return (
     <>
-      <ErrorCallout error={resend.error} />
+      <CodeRefusal error={resend.error} />
       {time ? (
         <Text color="muted" center>
           {t('resendIn', { time })}
         </Text>
       ) : (
-        <Link label={t('resend')} onPress={resend.run} />
+        !refused && <Link label={t('resend')} onPress={resend.run} />
       )}
     </>
   );

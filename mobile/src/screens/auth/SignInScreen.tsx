@@ -1,6 +1,7 @@
 import { authApi } from '@hoopbell/domain';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../api/runtime';
 import { useWriteForm } from '../../api/useWriteForm';
 import {
@@ -9,28 +10,42 @@ import {
   FormField,
   Link,
   Row,
+  Stack,
   Text,
 } from '../../components';
 import { useText } from '../../i18n';
 import { authText } from '../../i18n/auth';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store';
+import { space } from '../../theme';
 import { CourtPage } from './CourtPage';
 import { IdentifierField } from './IdentifierField';
+import { StaySignedIn } from './StaySignedIn';
+import { useThisDevice } from './useThisDevice';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const t = useText(authText);
-  const { session, ports } = useRuntime();
+  const { session } = useRuntime();
+  const device = useThisDevice();
+  const [submitHeight, setSubmitHeight] = useState(0);
+  const given = route.params?.identifier;
   const lastIdentifier = useAppSelector(state => state.session.identifier);
+  const invitation = useAppSelector(state => state.session.invitation);
   const { form, control, submit, pending, error } = useWriteForm(
     authApi.signIn,
     {
-      identifier: route.params?.identifier ?? lastIdentifier,
+      identifier: given ?? lastIdentifier,
       password: '',
-      deviceName: ports.deviceName,
+      ...device,
     },
     (answer, { identifier }) => session.begin(answer, identifier),
   );
+  // Coming back from a code's screen brings what was typed there.
+  const { setValue } = form;
+  useEffect(() => {
+    if (given) setValue('identifier', given);
+  }, [given, setValue]);
+
   const askForCode = (purpose: 'signIn' | 'reset') =>
     navigation.navigate('RequestCode', {
       purpose,
@@ -54,11 +69,20 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <View style={styles.forgot}>
+      <StaySignedIn>
         <Link label={t('forgot')} onPress={() => askForCode('reset')} />
-      </View>
-      <ErrorCallout error={error} />
-      <Button main label={t('signIn')} busy={pending} onPress={submit} />
+      </StaySignedIn>
+      {/* The button stays put when a retry clears the error, or a double tap would land on the next one. */}
+      <Stack
+        gap={space.gutter}
+        style={[styles.submit, pending && { minHeight: submitHeight }]}
+        onLayout={({ nativeEvent }) =>
+          setSubmitHeight(nativeEvent.layout.height)
+        }
+      >
+        <ErrorCallout error={error} />
+        <Button main label={t('signIn')} busy={pending} onPress={submit} />
+      </Stack>
       <Button
         kind="secondary"
         icon={MessageSquareText}
@@ -69,7 +93,11 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
         <Text color="muted">{t('newHere')}</Text>
         <Link
           label={t('createAccount')}
-          onPress={() => navigation.navigate('SignUp')}
+          onPress={() =>
+            invitation
+              ? navigation.popTo('Invitation', { code: invitation })
+              : navigation.navigate('SignUp')
+          }
         />
       </Row>
     </CourtPage>
@@ -77,6 +105,6 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
 }
 
 const styles = StyleSheet.create({
-  forgot: { alignSelf: 'flex-end', marginVertical: -12 },
+  submit: { justifyContent: 'flex-end' },
   newHere: { marginTop: 'auto', justifyContent: 'center' },
 });

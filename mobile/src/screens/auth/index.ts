@@ -1,4 +1,6 @@
 import type { ScreenGroup } from '../../navigation/routes';
+import { needing } from '../system/NoSuchPageScreen';
+import { DeskCodeScreen } from './DeskCodeScreen';
 import { NewPasswordScreen } from './NewPasswordScreen';
 import { RequestCodeScreen } from './RequestCodeScreen';
 import { SignInCodeScreen } from './SignInCodeScreen';
@@ -8,7 +10,8 @@ import { StartScreen } from './StartScreen';
 export const authScreens: ScreenGroup = {
   Welcome: StartScreen,
   SignIn: SignInScreen,
-  RequestCode: RequestCodeScreen,
-  SignInCode: SignInCodeScreen,
-  NewPassword: NewPasswordScreen,
+  DeskCode: DeskCodeScreen,
+  RequestCode: needing(['purpose'], RequestCodeScreen),
+  SignInCode: needing(['identifier'], SignInCodeScreen),
+  NewPassword: needing(['identifier'], NewPasswordScreen),
 };

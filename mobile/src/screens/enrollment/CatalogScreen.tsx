@@ -17,9 +17,10 @@ import { useChosenChild } from '../../hooks/useChosenChild';
 import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { enrollmentText } from '../../i18n/enrollment';
-import { useCurrentBranch } from '../family/useCurrentBranch';
+import { useCurrentBranch } from '../branches/useCurrentBranch';
 import { ClassList } from './ClassList';
 import { Dropdown } from './Dropdown';
+import { FamilyRefusal } from './FamilyRefusal';
 
 const SKELETON = [44, 44, 156, 156];
 
@@ -61,7 +62,7 @@ export function CatalogScreen() {
       }
     >
       <Loaded read={classes} skeleton={SKELETON}>
-        {({ items }) =>
+        {({ items, family }) =>
           items.length === 0 ? (
             <EmptyState
               icon={LayoutGrid}
@@ -74,7 +75,8 @@ export function CatalogScreen() {
               {() => (
                 <>
                   {whoFor}
-                  <ClassList offers={items} child={child} />
+                  <FamilyRefusal family={family} />
+                  <ClassList classes={items} child={child} family={family} />
                 </>
               )}
             </Loaded>

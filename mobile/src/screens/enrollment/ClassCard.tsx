@@ -1,4 +1,5 @@
-import type { Offer } from '@hoopbell/domain';
+import type { ReactNode } from 'react';
+import type { CatalogClass } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Divider, Row, Stack, Text } from '../../components';
@@ -8,28 +9,42 @@ import { space } from '../../theme';
 import { ClassSummary } from './ClassSummary';
 
 interface Props {
-  offer: Offer;
+  academyClass: CatalogClass;
   startMonth: string;
+  /** It has no session left in the month that the list is showing. */
+  later: boolean;
   /** Why the chosen child cannot enroll. */
   barred: string | undefined;
+  children?: ReactNode;
 }
 
-export function ClassCard({ offer, startMonth, barred }: Props) {
+export function ClassCard({
+  academyClass,
+  startMonth,
+  later,
+  barred,
+  children,
+}: Props) {
   const t = useText(enrollmentText);
   const f = useFormats();
   const navigation = useNavigation();
   return (
-    <Card flush role="group" aria-label={offer.title}>
+    <Card flush role="group" aria-label={academyClass.title}>
       <View style={styles.top}>
-        <ClassSummary offer={offer} muted={Boolean(barred)} />
+        <ClassSummary academyClass={academyClass} muted={Boolean(barred)} />
       </View>
       <Divider />
       <Row style={styles.bottom}>
         <Stack grow gap={0}>
           <Text variant="title">
-            {f.won(offer.monthlyFee)}{' '}
+            {f.won(academyClass.monthlyFee)}{' '}
             <Text variant="secondary">{t('perMonth')}</Text>
           </Text>
+          {later && !barred && (
+            <Text variant="secondary">
+              {t('from', { month: f.month(startMonth) })}
+            </Text>
+          )}
           {barred !== undefined && (
             <Text variant="secondary" color="warning">
               {barred}
@@ -38,13 +53,17 @@ export function ClassCard({ offer, startMonth, barred }: Props) {
         </Stack>
         <Button
           label={t('enroll')}
-          name={t('enrollIn', { title: offer.title })}
+          name={t('enrollIn', { title: academyClass.title })}
           disabled={Boolean(barred)}
           onPress={() =>
-            navigation.navigate('Enroll', { classId: offer.id, startMonth })
+            navigation.navigate('Enroll', {
+              classId: academyClass.id,
+              startMonth,
+            })
           }
         />
       </Row>
+      {children}
     </Card>
   );
 }

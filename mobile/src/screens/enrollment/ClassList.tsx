@@ -1,9 +1,12 @@
 import {
+  type CatalogClass,
   type Child,
   type Class,
   CLASS_TYPES,
+  type FamilyStanding,
   monthOf,
-  type Offer,
+  nearestStart,
+  seatsIn,
   startMonths,
 } from '@hoopbell/domain';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -13,32 +16,53 @@ import { useToday } from '../../hooks/useNow';
 import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { enrollmentText } from '../../i18n/enrollment';
+import { WaitRow } from '../term/WaitRow';
 import { ClassCard } from './ClassCard';
 import { StartMonthPicker } from './StartMonthPicker';
 import { useWhyNot } from './useWhyNot';
 
 /** A branch's classes by type, judged for one child and start month. Those they can join come first. */
 export function ClassList({
-  offers,
+  classes,
   child,
+  family,
 }: {
-  offers: Offer[];
+  classes: CatalogClass[];
   child: Child | undefined;
+  family: FamilyStanding;
 }) {
   const t = useText(enrollmentText);
   const common = useText(commonText);
   const today = useToday();
   const whyNot = useWhyNot(child);
-  const [type, setType] = useState<Class['type']>('team');
+  const [chosenType, setType] = useState<Class['type']>();
+  const type =
+    chosenType ??
+    CLASS_TYPES.find(each => classes.some(offered => offered.type === each)) ??
+    'team';
   const [picked, setPicked] = useState<string>();
 
-  const months = startMonths(today);
-  const startMonth = months.find(month => month === picked) ?? monthOf(today);
-  const cards = offers
-    .filter(offer => offer.type === type)
-    .map(offer => ({ offer, barred: whyNot(offer, startMonth) }))
+  const months = startMonths(today).filter(month =>
+    classes.some(academyClass => academyClass.startMonths.includes(month)),
+  );
+  const startMonth =
+    months.find(month => month === picked) ?? months[0] ?? monthOf(today);
+  const cards = classes
+    .filter(academyClass => academyClass.type === type)
+    .map(academyClass => {
+      const start =
+        academyClass.startMonths.find(
+          month => month >= startMonth && seatsIn(academyClass, month) > 0,
+        ) ?? nearestStart(academyClass, startMonth);
+      return {
+        academyClass,
+        startMonth: start,
+        later: start > startMonth,
+        barred: whyNot(academyClass, start, family),
+      };
+    })
     .sort((a, b) => Number(!b.barred) - Number(!a.barred));
-  const otherType = offers[0]?.type;
+  const otherType = classes[0]?.type;
 
   return (
     <>
@@ -60,7 +84,17 @@ export function ClassList({
         />
       </Row>
       {cards.map(card => (
-        <ClassCard key={card.offer.id} startMonth={startMonth} {...card} />
+        <ClassCard key={card.academyClass.id} {...card}>
+          {child && (
+            <WaitRow
+              key={child.id}
+              academyClass={card.academyClass}
+              child={child}
+              family={family}
+              fromMonth={card.startMonth}
+            />
+          )}
+        </ClassCard>
       ))}
       {cards.length === 0 && otherType && (
         <EmptyState

@@ -4,42 +4,57 @@ import { Row, Stack, Text } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { enrollmentText } from '../../i18n/enrollment';
-import { colors, cx, outline, space, tones } from '../../theme';
+import { colors, cx, space } from '../../theme';
+import { WeeklySlot } from './WeeklySlot';
 
 const MOST_PIPS = 12;
 
 /** When a class meets, whom it is for, and how full it is. */
 export function ClassSummary({
-  offer,
+  academyClass,
   muted,
 }: {
-  offer: Class;
+  academyClass: Class;
   muted?: boolean;
 }) {
   const t = useText(enrollmentText);
   const common = useText(commonText);
   const f = useFormats();
-  const pips = Math.min(offer.capacity, MOST_PIPS);
-  const taken = pips - Math.ceil((offer.seatsLeft / offer.capacity) * pips);
+  const pips = Math.min(academyClass.capacity, MOST_PIPS);
+  const taken =
+    pips - Math.ceil((academyClass.seatsLeft / academyClass.capacity) * pips);
+  const { nextGrades: next } = academyClass;
+  const later = academyClass.laterSeats.find(
+    each => each.seatsLeft > academyClass.seatsLeft,
+  );
   const audience = [
-    f.grades(offer.gradeMin, offer.gradeMax),
-    common(offer.gender),
-    offer.type === 'team' && offer.district,
+    f.grades(academyClass.gradeMin, academyClass.gradeMax),
+    common(academyClass.gender),
+    academyClass.type === 'team' && academyClass.district,
   ];
-  const color = muted ? 'muted' : 'white';
+
   return (
     <Row gap={space.gap}>
-      <View style={cx(styles, 'slot', { muted })}>
-        <Text variant="label" color={color}>
-          {f.weekday(offer.weekday)}
-        </Text>
-        <Text bold color={color}>
-          {offer.startTime}
-        </Text>
-      </View>
+      <WeeklySlot
+        weekday={academyClass.weekday}
+        startTime={academyClass.startTime}
+        muted={muted}
+      />
       <Stack grow gap={1}>
-        <Text variant="title">{offer.title}</Text>
-        <Text variant="secondary">{audience.filter(Boolean).join(' · ')}</Text>
+        <Text variant="title">{academyClass.title}</Text>
+        {academyClass.type !== 'private' && (
+          <Text variant="secondary">
+            {audience.filter(Boolean).join(' · ')}
+          </Text>
+        )}
+        {next && (
+          <Text variant="secondary" bold color="blue">
+            {t('gradesFrom', {
+              grades: f.grades(next.gradeMin, next.gradeMax),
+              month: f.month(next.month),
+            })}
+          </Text>
+        )}
         <Row wrap style={styles.seats}>
           <Row gap={2}>
             {Array.from({ length: pips }, (_, index) => (
@@ -52,10 +67,20 @@ export function ClassSummary({
           <Text
             variant="secondary"
             bold
-            color={offer.seatsLeft > 0 ? 'success' : 'danger'}
+            color={academyClass.seatsLeft > 0 ? 'success' : 'danger'}
           >
-            {t('seatsLeft', { count: offer.seatsLeft })}
+            {academyClass.seatsLeft > 0
+              ? t('seatsLeft', { count: academyClass.seatsLeft })
+              : t('noSeats')}
           </Text>
+          {later && (
+            <Text variant="secondary" bold color="success">
+              {t('seatsFrom', {
+                count: later.seatsLeft,
+                month: f.month(later.month),
+              })}
+            </Text>
+          )}
         </Row>
       </Stack>
     </Row>
@@ -63,16 +88,6 @@ export function ClassSummary({
 }
 
 const styles = StyleSheet.create({
-  slot: {
-    ...outline,
-    minWidth: 58,
-    minHeight: 58,
-    padding: 4,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.blue,
-  },
-  muted: { backgroundColor: tones.neutral.tint },
   seats: { rowGap: 2, marginTop: 2 },
   pip: { width: 10, height: 10, borderWidth: 1, borderColor: colors.ink },
   taken: { backgroundColor: colors.ink },

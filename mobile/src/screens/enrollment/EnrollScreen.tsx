@@ -1,4 +1,9 @@
-import { enrollmentApi, seatHeldUntil } from '@hoopbell/domain';
+import {
+  enrollmentApi,
+  nearestStart,
+  seatHeldUntil,
+  seoulMonth,
+} from '@hoopbell/domain';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useRead } from '../../api/useRead';
@@ -17,6 +22,7 @@ import {
   Section,
   Stack,
   Text,
+  useToast,
 } from '../../components';
 import { useChosenChild } from '../../hooks/useChosenChild';
 import { useNow } from '../../hooks/useNow';
@@ -26,25 +32,46 @@ import { enrollmentText } from '../../i18n/enrollment';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
 import { ClassSummary } from './ClassSummary';
+import { FirstMonthPrice } from './FirstMonthPrice';
 import { useWhyNot } from './useWhyNot';
 
 export function EnrollScreen({ navigation, route }: ScreenProps<'Enroll'>) {
   const t = useText(enrollmentText);
   const f = useFormats();
   const onward = useOnward();
-  const heldUntil = seatHeldUntil(useNow());
+  const toast = useToast();
+  const now = useNow();
   const { classId } = route.params;
   const { child } = useChosenChild();
   const whyNot = useWhyNot(child);
-  const [startMonth, setStartMonth] = useState(route.params.startMonth);
-  const read = useRead(enrollmentApi.offer, { id: classId });
+  const [picked, setPicked] = useState(route.params.startMonth);
+  const read = useRead(enrollmentApi.academyClass, { id: classId });
   const enroll = useWrite(enrollmentApi.enroll, {
-    onSuccess: ({ invoice }) =>
-      onward(() => navigation.replace('Pay', { invoiceId: invoice.id })),
+    onSuccess({ enrollment, invoice }) {
+      const paid = enrollment.status === 'active';
+      if (paid) toast(t('enrolledPaid', { month: f.month(invoice.month) }));
+      onward(() =>
+        paid
+          ? navigation.replace('Enrollments', { childId: enrollment.childId })
+          : navigation.replace('Pay', { invoiceId: invoice.id }),
+      );
+    },
+    // The month's last session may have ended while the screen was open.
+    onError: error => error.fields.startMonth && read.refetch(),
   });
-  const barred = read.data && whyNot(read.data, startMonth);
-  const start = read.data?.starts.find(each => each.month === startMonth);
+
+  // The screen may have been left open into a new month.
+  const thisMonth = seoulMonth(now);
+  const wanted = picked < thisMonth ? thisMonth : picked;
+  const startMonth = read.data ? nearestStart(read.data, wanted) : wanted;
+  const barred = read.data && whyNot(read.data, startMonth, read.data.family);
   const named = { month: f.month(startMonth) };
+
+  const monthlyFee = read.data?.monthlyFee ?? 0;
+  const price = read.data?.prices.find(
+    each => each.childId === child?.id && each.month === startMonth,
+  );
+  const amount = price?.toPay ?? monthlyFee;
 
   const footer = read.data && (
     <Footer>
@@ -55,16 +82,22 @@ export function EnrollScreen({ navigation, route }: ScreenProps<'Enroll'>) {
       )}
       <Detail
         total
-        label={t('feeFor', named)}
-        value={f.won(read.data.monthlyFee)}
+        label={t(amount === monthlyFee ? 'feeFor' : 'toPay', named)}
+        value={f.won(amount)}
       />
       <Button
         main
-        label={t('enrollAndPay')}
+        label={t(amount > 0 ? 'enrollAndPay' : 'enroll')}
         disabled={Boolean(barred)}
         busy={enroll.pending}
         onPress={() =>
-          child && enroll.run({ childId: child.id, classId, startMonth })
+          child &&
+          enroll.run({
+            childId: child.id,
+            classId,
+            startMonth,
+            shown: { monthlyFee, amount },
+          })
         }
       />
     </Footer>
@@ -73,10 +106,10 @@ export function EnrollScreen({ navigation, route }: ScreenProps<'Enroll'>) {
   return (
     <Screen title={t('enroll')} read={read} footer={footer}>
       <Loaded read={read} skeleton={[92, 44, 72, 72, 72]}>
-        {offer => (
+        {academyClass => (
           <>
             <Card>
-              <ClassSummary offer={offer} />
+              <ClassSummary academyClass={academyClass} />
             </Card>
             <Section title={t('child')}>
               <ChildChips />
@@ -87,35 +120,44 @@ export function EnrollScreen({ navigation, route }: ScreenProps<'Enroll'>) {
                 role="radiogroup"
                 aria-label={t('startMonth')}
               >
-                {offer.starts.map(({ month, sessionsLeft: count }, ahead) => (
-                  <ChoiceCard
-                    key={month}
-                    title={f.monthYear(month)}
-                    barred={whyNot(offer, month)}
-                    selected={month === startMonth && !barred}
-                    onPress={() => setStartMonth(month)}
-                    trailing={
-                      !whyNot(offer, month) && (
-                        <Text variant="secondary">
-                          {t(ahead ? 'sessions' : 'sessionsLeft', { count })}
-                        </Text>
-                      )
-                    }
-                  />
-                ))}
+                {academyClass.starts
+                  .filter(({ month }) => month >= thisMonth)
+                  .map(({ month, sessionsLeft: count }) => (
+                    <ChoiceCard
+                      key={month}
+                      title={f.monthYear(month)}
+                      barred={whyNot(academyClass, month, academyClass.family)}
+                      selected={month === startMonth && !barred}
+                      onPress={() => setPicked(month)}
+                      trailing={
+                        !whyNot(academyClass, month, academyClass.family) && (
+                          <Text variant="secondary">
+                            {t(
+                              month > thisMonth ? 'sessions' : 'sessionsLeft',
+                              { count },
+                            )}
+                          </Text>
+                        )
+                      }
+                    />
+                  ))}
               </Stack>
             </Section>
-            {start?.sessionsLeft === 0 && (
-              <Callout tone="warning" text={t('noSessionsLeft', named)} />
-            )}
-            {!barred && (
+            {!barred && price && <FirstMonthPrice {...price} />}
+            {!barred && amount > 0 && (
               <Callout
                 tone="info"
                 icon={Timer}
-                text={t('held', { time: f.moment(heldUntil) })}
+                text={t('held', { time: f.moment(seatHeldUntil(now)) })}
               />
             )}
-            <Text variant="secondary">{t('billing')}</Text>
+            <Text variant="secondary">
+              {t(
+                price?.lines.some(line => line.sessions)
+                  ? 'billingProrated'
+                  : 'billing',
+              )}
+            </Text>
           </>
         )}
       </Loaded>

@@ -1,5 +1,6 @@
 import {
   type EnrollmentEntry,
+  firstMonthOf,
   isSeated,
   monthOf,
   seoulDay,
@@ -22,11 +23,13 @@ export function EnrollmentFrame({
   const f = useFormats();
 
   function term() {
-    const { startMonth, lastDay, createdAt } = entry;
-    const month = f.monthYear(startMonth);
+    const { lastDay, createdAt, movedFrom } = entry;
+    const month = movedFrom
+      ? f.fullDate(movedFrom.firstDay)
+      : f.monthYear(firstMonthOf(entry));
     if (!lastDay) return t('from', { month });
     const neverBegan =
-      monthOf(lastDay) < startMonth || lastDay < seoulDay(createdAt);
+      monthOf(lastDay) < firstMonthOf(entry) || lastDay < seoulDay(createdAt);
     return neverBegan
       ? t('madeOn', { date: f.fullDate(seoulDay(createdAt)) })
       : t('span', { month, date: f.fullDate(lastDay) });
@@ -46,7 +49,7 @@ export function EnrollmentFrame({
             </Text>
             <Text variant="title">{entry.classTitle}</Text>
           </Stack>
-          <EnrollmentBadge status={entry.status} />
+          <EnrollmentBadge entry={entry} />
         </Row>
         <Text variant="secondary">
           {f.longWeekday(entry.weekday)} {entry.startTime} · {entry.branchName}

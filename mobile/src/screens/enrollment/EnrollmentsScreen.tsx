@@ -1,12 +1,15 @@
-import { enrollmentApi, familyApi, serverApi } from '@hoopbell/domain';
+import { enrollmentApi, familiesApi } from '@hoopbell/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState } from 'react';
+import { useGivenRecord } from '../../api/useGivenRecord';
 import { usePagedRead, useRead } from '../../api/useRead';
 import { Chips, EmptyState, PagedList, Screen } from '../../components';
 import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { historyText } from '../../i18n/enrollmentHistory';
 import type { ScreenProps } from '../../navigation/routes';
+import { OwnPlaces } from '../term/OwnPlaces';
+import { useTakesCards } from '../tuition/useCheckout';
 import { EndEnrollmentSheet } from './EndEnrollmentSheet';
 import { EnrollmentCard } from './EnrollmentCard';
 
@@ -18,11 +21,25 @@ export function EnrollmentsScreen({
   const common = useText(commonText);
   const [childId, setChildId] = useState(route.params?.childId ?? null);
   const [endingId, setEndingId] = useState<string>();
-  const children = useRead(familyApi.children, {}).data?.items ?? [];
-  const takesCards = useRead(serverApi.capabilities, {}).data?.cards ?? false;
-  const enrollments = usePagedRead(
+  const children = useRead(familiesApi.children, {}).data?.items ?? [];
+  const takesCards = useTakesCards();
+  const everyone = usePagedRead(enrollmentApi.enrollments, {});
+  const chosen = usePagedRead(
     enrollmentApi.enrollments,
     childId ? { childId } : {},
+  );
+  // The whole family's list serves while a child's own is on its way, and offline.
+  const known = everyone.data?.filter(entry => entry.childId === childId);
+  const enrollments = {
+    ...chosen,
+    data:
+      chosen.data ??
+      (known?.length || !everyone.hasNextPage ? known : undefined),
+  };
+  const given = useGivenRecord(
+    enrollmentApi.enrollments,
+    {},
+    route.params?.enrollmentId,
   );
 
   return (
@@ -35,11 +52,16 @@ export function EnrollmentsScreen({
             ...children.map(({ id, name }) => ({ value: id, label: name })),
           ]}
           value={childId}
-          onChange={setChildId}
+          onChange={id => {
+            setChildId(id);
+            navigation.setParams({ enrollmentId: undefined });
+          }}
         />
       )}
+      <OwnPlaces childId={childId} />
       <PagedList
         read={enrollments}
+        given={given}
         empty={
           <EmptyState
             icon={ClipboardList}

@@ -1,8 +1,13 @@
 import type { ScreenGroup } from '../../navigation/routes';
-import { EnrollmentsScreen } from './EnrollmentsScreen';
-import { EnrollScreen } from './EnrollScreen';
+import { onDemand } from '../system/onDemand';
 
 export const enrollmentScreens: ScreenGroup = {
-  Enroll: EnrollScreen,
-  Enrollments: EnrollmentsScreen,
+  Enroll: onDemand(
+    async () => (await import('./EnrollScreen')).EnrollScreen,
+    'classId',
+    'startMonth',
+  ),
+  Enrollments: onDemand(
+    async () => (await import('./EnrollmentsScreen')).EnrollmentsScreen,
+  ),
 };

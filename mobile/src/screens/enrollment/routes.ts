@@ -1,4 +1,4 @@
 export type EnrollmentRoutes = {
   Enroll: { classId: string; startMonth: string };
-  Enrollments: { childId: string } | undefined;
+  Enrollments: { childId?: string; enrollmentId?: string } | undefined;
 };

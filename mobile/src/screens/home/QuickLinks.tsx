@@ -7,6 +7,7 @@ import { Card, Icon, Row, Text } from '../../components';
 import { useText } from '../../i18n';
 import { homeText } from '../../i18n/home';
 import { space } from '../../theme';
+import { useRecordScreens } from '../myPage/useRecordScreens';
 
 const LINKS = [
   ['Payments', ReceiptText],
@@ -17,9 +18,11 @@ const LINKS = [
 export function QuickLinks() {
   const t = useText(homeText);
   const navigation = useNavigation();
+  const shown = useRecordScreens();
+  const links = LINKS.filter(([screen]) => shown[screen]);
   return (
     <Row align="stretch" style={styles.links}>
-      {LINKS.map(([screen, icon]) => (
+      {links.map(([screen, icon]) => (
         <Card
           key={screen}
           grow

@@ -1,4 +1,9 @@
 import type { ScreenGroup } from '../../navigation/routes';
-import { InboxScreen } from './InboxScreen';
+import { onDemand } from '../system/onDemand';
 
-export const inboxScreens: ScreenGroup = { Inbox: InboxScreen };
+export const inboxScreens: ScreenGroup = {
+  Inbox: onDemand(async () => (await import('./InboxScreen')).InboxScreen),
+  NoticeSettings: onDemand(
+    async () => (await import('./NoticeSettingsScreen')).NoticeSettingsScreen,
+  ),
+};

@@ -1,3 +1,4 @@
 export type InboxRoutes = {
   Inbox: undefined;
+  NoticeSettings: undefined;
 };

@@ -26,6 +26,7 @@ export function useInbox() {
   // Someone who has come to read notices can tell what the system is asking about.
   useEffect(() => {
     void ports.push?.requestPermission().then(setAlertsAllowed);
+    ports.askForIconBadge?.();
   }, [ports]);
 
   const isNew = ({ id, read }: Notice) => !read || seenNow.includes(id);

@@ -1,14 +1,13 @@
 import { type Makeup, makeupsApi } from '@hoopbell/domain';
 import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
-import { useState } from 'react';
 import { useWrite } from '../../api/useWrite';
 import { Button, IconButton, Row, useToast } from '../../components';
 import { useDial } from '../../hooks/useDial';
 import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { makeupsText } from '../../i18n/makeups';
-import { DeclineSheet } from './DeclineSheet';
+import { DeclineButton } from './DeclineButton';
 import { MakeupCard } from './MakeupCard';
 
 export function ApprovalCard({ makeup }: { makeup: Makeup }) {
@@ -16,7 +15,7 @@ export function ApprovalCard({ makeup }: { makeup: Makeup }) {
   const common = useText(commonText);
   const toast = useToast();
   const dial = useDial();
-  const [declining, setDeclining] = useState(false);
+
   const { id, targetSessionId, childName: name, parentPhone } = makeup;
   // A refusal often takes the card off the list, so a toast tells of it.
   const approve = useWrite(makeupsApi.approve, {
@@ -40,13 +39,7 @@ export function ApprovalCard({ makeup }: { makeup: Makeup }) {
       }
     >
       <Row gap={10} align="stretch">
-        <Button
-          kind="secondary"
-          flex={1}
-          label={t('decline')}
-          name={t('declineFor', { name })}
-          onPress={() => setDeclining(true)}
-        />
+        <DeclineButton kind="decline" makeup={makeup} />
         <Button
           flex={2}
           icon={Check}
@@ -56,11 +49,7 @@ export function ApprovalCard({ makeup }: { makeup: Makeup }) {
           onPress={() => approve.run({ id, targetSessionId })}
         />
       </Row>
-      <DeclineSheet
-        makeup={makeup}
-        open={declining}
-        onClose={() => setDeclining(false)}
-      />
+      <DeclineButton kind="another" makeup={makeup} />
     </MakeupCard>
   );
 }

@@ -1,21 +1,31 @@
 import { makeupsApi } from '@hoopbell/domain';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
+import { useGivenRecord } from '../../api/useGivenRecord';
 import { usePagedRead } from '../../api/useRead';
 import { EmptyState, PagedList, Screen, Segmented } from '../../components';
 import { useAdminBranchId } from '../../hooks/useAccount';
 import { useText } from '../../i18n';
 import { makeupsText } from '../../i18n/makeups';
+import type { ScreenProps } from '../../navigation/routes';
 import { ApprovalCard } from './ApprovalCard';
-import { MakeupCard } from './MakeupCard';
+import { DecidedCard } from './DecidedCard';
 
 const VIEWS = ['waiting', 'history'] as const;
 
-export function MakeupApprovalsScreen() {
+export function MakeupApprovalsScreen({
+  navigation,
+  route,
+}: ScreenProps<'MakeupApprovals'>) {
   const t = useText(makeupsText);
   const id = useAdminBranchId();
   const [view, setView] = useState<(typeof VIEWS)[number]>('waiting');
   const makeups = usePagedRead(makeupsApi.ofBranch, { id, view });
+  const given = useGivenRecord(
+    makeupsApi.ofBranch,
+    { id },
+    route.params?.makeupId,
+  );
   return (
     <Screen title={t('approvals')} read={makeups}>
       <Segmented
@@ -23,10 +33,14 @@ export function MakeupApprovalsScreen() {
         label={t('approvals')}
         options={VIEWS.map(value => ({ value, label: t(value) }))}
         value={view}
-        onChange={setView}
+        onChange={chosen => {
+          setView(chosen);
+          navigation.setParams({ makeupId: undefined });
+        }}
       />
       <PagedList
         read={makeups}
+        given={given}
         empty={
           <EmptyState
             icon={Repeat}
@@ -36,10 +50,10 @@ export function MakeupApprovalsScreen() {
         }
       >
         {makeup =>
-          view === 'waiting' ? (
+          makeup.status === 'pending' && makeup.target ? (
             <ApprovalCard makeup={makeup} />
           ) : (
-            <MakeupCard forStaff makeup={makeup} />
+            <DecidedCard makeup={makeup} />
           )
         }
       </PagedList>

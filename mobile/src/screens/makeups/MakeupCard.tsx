@@ -1,4 +1,4 @@
-import { type Makeup, problemText, seoulDay } from '@hoopbell/domain';
+import { type Makeup, seoulDay, slotLostText } from '@hoopbell/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -22,12 +22,26 @@ function Setback({ makeup }: { makeup: Makeup }) {
   const language = useLanguage();
   const { status, declineReason: reason, slotLost } = makeup;
   if (status === 'withdrawn')
-    return <Callout tone="neutral" text={t('withdrawnWhy')} />;
+    return (
+      <Callout
+        tone="neutral"
+        text={t(
+          makeup.withdrawnByFamily ? 'withdrawnByFamily' : 'withdrawnWhy',
+        )}
+      />
+    );
   if (reason)
     return <Callout tone="neutral" text={t('declinedBecause', { reason })} />;
+  if (makeup.turnedDownReason)
+    return (
+      <Callout
+        tone="warning"
+        text={t('anotherAsked', { reason: makeup.turnedDownReason })}
+      />
+    );
   return (
     slotLost && (
-      <Callout tone="warning" text={problemText(slotLost, language)} />
+      <Callout tone="warning" text={slotLostText(slotLost, language)} />
     )
   );
 }

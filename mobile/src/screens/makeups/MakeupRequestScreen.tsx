@@ -1,12 +1,10 @@
 import { MAKEUP_TEXT_LIMIT } from '@hoopbell/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {
-  Button,
   Card,
   EmptyState,
-  ErrorCallout,
-  Footer,
   FormField,
+  FormFooter,
   Loaded,
   Screen,
   useToast,
@@ -27,7 +25,7 @@ export function MakeupRequestScreen({
   const t = useText(makeupsText);
   const attendance = useText(attendanceText);
   const toast = useToast();
-  const { offer, slot, ...form } = useMakeupForm(route.params, () => {
+  const { slots, slot, ...form } = useMakeupForm(route.params, () => {
     toast(t('sent'));
     guard.leave(() => navigation.popTo('Tabs', { screen: 'MyPage' }));
   });
@@ -36,26 +34,23 @@ export function MakeupRequestScreen({
   return (
     <Screen
       title={
-        offer.data?.request ? t('changeSlot') : attendance('requestMakeup')
+        slots.data?.request ? t('changeSlot') : attendance('requestMakeup')
       }
-      subtitle={offer.data?.childName}
-      read={offer}
+      subtitle={slots.data?.childName}
+      read={slots}
       footer={
-        Boolean(offer.data?.items.length) && (
-          <Footer>
-            <ErrorCallout error={form.error} />
-            <Button
-              main
-              label={t(slot ? 'send' : 'pickSlotFirst')}
-              disabled={!slot}
-              busy={form.pending}
-              onPress={form.submit}
-            />
-          </Footer>
+        Boolean(slots.data?.items.length) && (
+          <FormFooter
+            error={form.error}
+            label={t(slot ? 'send' : 'pickSlotFirst')}
+            disabled={!slot}
+            busy={form.pending}
+            onPress={form.submit}
+          />
         )
       }
     >
-      <Loaded read={offer} skeleton={[70, 72, 72, 72]}>
+      <Loaded read={slots} skeleton={[70, 72, 72, 72]}>
         {({ childName, missed, request, items }) => (
           <>
             <Card tone="neutral">
@@ -76,6 +71,9 @@ export function MakeupRequestScreen({
                   slots={items}
                   value={slot?.id}
                   onChange={form.chooseSlot}
+                  readLater={
+                    slots.hasNextPage ? slots.fetchNextPage : undefined
+                  }
                 />
                 <FormField
                   multiline

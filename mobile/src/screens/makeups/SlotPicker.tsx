@@ -14,13 +14,22 @@ interface Props {
   slots: MakeupSlot[];
   value: string | undefined;
   onChange(id: string): void;
+  /** Given while there are later slots than these. */
+  readLater?(): Promise<unknown>;
 }
 
-export function SlotPicker({ slots, value, onChange }: Props) {
+export function SlotPicker({ slots, value, onChange, readLater }: Props) {
   const t = useText(makeupsText);
   const f = useFormats();
   const dayName = useDayName();
   const [shown, setShown] = useState(SHOWN_FIRST);
+
+  function showLater() {
+    setShown(shown + SHOWN_NEXT);
+    // One tap ahead, so that nobody waits for them.
+    if (shown + 2 * SHOWN_NEXT > slots.length) void readLater?.();
+  }
+
   return (
     <Section title={t('pickSlot')}>
       <Stack role="radiogroup" aria-label={t('pickSlot')} gap={space.chip}>
@@ -38,11 +47,8 @@ export function SlotPicker({ slots, value, onChange }: Props) {
           />
         ))}
       </Stack>
-      {slots.length > shown && (
-        <Link
-          label={t('laterSlots')}
-          onPress={() => setShown(shown + SHOWN_NEXT)}
-        />
+      {(slots.length > shown || readLater) && (
+        <Link label={t('laterSlots')} onPress={showLater} />
       )}
     </Section>
   );

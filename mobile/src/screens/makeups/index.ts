@@ -1,13 +1,19 @@
 import type { ScreenGroup } from '../../navigation/routes';
-import { MakeupApprovalsScreen } from './MakeupApprovalsScreen';
-import { MakeupRequestScreen } from './MakeupRequestScreen';
-import { MakeupsScreen } from './MakeupsScreen';
+import { onDemand } from '../system/onDemand';
 
 export const makeupScreens: ScreenGroup = {
-  MakeupRequest: MakeupRequestScreen,
-  Makeups: MakeupsScreen,
+  MakeupRequest: onDemand(
+    async () => (await import('./MakeupRequestScreen')).MakeupRequestScreen,
+    'childId',
+    'missedSessionId',
+  ),
+  Makeups: onDemand(
+    async () => (await import('./MakeupsScreen')).MakeupsScreen,
+  ),
 };
 
 export const makeupAdminScreens: ScreenGroup = {
-  MakeupApprovals: MakeupApprovalsScreen,
+  MakeupApprovals: onDemand(
+    async () => (await import('./MakeupApprovalsScreen')).MakeupApprovalsScreen,
+  ),
 };

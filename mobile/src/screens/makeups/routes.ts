@@ -1,5 +1,5 @@
 export type MakeupsRoutes = {
   MakeupRequest: { childId: string; missedSessionId: string };
-  Makeups: undefined;
-  MakeupApprovals: undefined;
+  Makeups: { makeupId?: string } | undefined;
+  MakeupApprovals: { makeupId?: string } | undefined;
 };

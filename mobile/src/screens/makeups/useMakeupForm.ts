@@ -1,9 +1,27 @@
 import { makeupsApi } from '@hoopbell/domain';
-import { useEffect } from 'react';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useWhileInView } from '../../api/inView';
 import { useRuntime } from '../../api/runtime';
-import { useRead } from '../../api/useRead';
+import { readKey } from '../../api/useRead';
 import { useWriteForm } from '../../api/useWriteForm';
 import type { MakeupsRoutes } from './routes';
+
+/** An absence with its pending request, and the slots of every page read so far. */
+function useSlots(absence: MakeupsRoutes['MakeupRequest']) {
+  const { call } = useRuntime();
+  return useInfiniteQuery({
+    ...useWhileInView({
+      queryKey: [...readKey(makeupsApi.slots, absence), 'pages'],
+    }),
+    queryFn: ({ pageParam }) =>
+      call(makeupsApi.slots, { ...absence, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: ({ pages }) =>
+      pages[0] && { ...pages[0], items: pages.flatMap(page => page.items) },
+  });
+}
 
 /** The slots for an absence, and the form that requests one or moves its pending request. */
 export function useMakeupForm(
@@ -11,8 +29,8 @@ export function useMakeupForm(
   onSent: () => void,
 ) {
   const { ports } = useRuntime();
-  const offer = useRead(makeupsApi.slots, absence);
-  const request = offer.data?.request;
+  const slots = useSlots(absence);
+  const request = slots.data?.request;
   const { form, ...sending } = useWriteForm(
     request ? makeupsApi.changeSlot : makeupsApi.request,
     { ...absence, targetSessionId: '', note: '' },
@@ -23,6 +41,7 @@ export function useMakeupForm(
     },
   );
   const [slotId, note] = form.watch(['targetSessionId', 'note']);
+  const [sentSlotId, setSentSlotId] = useState<string>();
   const savedNote = request?.note ?? '';
 
   useEffect(() => {
@@ -31,9 +50,15 @@ export function useMakeupForm(
 
   return {
     ...sending,
-    offer,
+    submit() {
+      setSentSlotId(slotId);
+      return sending.submit();
+    },
+    /** A refusal is about the slot that was sent, and goes when another is picked. */
+    error: slotId === sentSlotId ? sending.error : null,
+    slots,
     /** Undefined again if the chosen slot stops being offered. */
-    slot: offer.data?.items.find(({ id }) => id === slotId),
+    slot: slots.data?.items.find(({ id }) => id === slotId),
     chooseSlot: (id: string) => form.setValue('targetSessionId', id),
     noteEdited: note !== savedNote,
   };

@@ -1,20 +1,12 @@
-import {
-  type Child,
-  type Endpoint,
-  familyApi,
-  LAST_GRADE,
-} from '@hoopbell/domain';
+import { type Child, familiesApi } from '@hoopbell/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import type * as z from 'zod';
 import { useRead } from '../../api/useRead';
-import { useWriteForm } from '../../api/useWriteForm';
 import {
-  Button,
-  ErrorCallout,
   FieldError,
-  Footer,
+  FormFooter,
   IconButton,
+  Loaded,
   Screen,
   useToast,
 } from '../../components';
@@ -25,35 +17,40 @@ import { myPageText } from '../../i18n/myPage';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store';
 import { childChosen } from '../../store/session';
-import { blankChild, ChildFields } from '../family/ChildFields';
-import { asTyped } from '../family/fieldsAt';
+import { ChildFields } from '../families/ChildFields';
+import { NoSuchPageScreen } from '../system/NoSuchPageScreen';
 import { DeleteChildSheet } from './DeleteChildSheet';
-
-type Save = Endpoint<z.ZodType<unknown, Partial<Child>>, z.ZodType<Child>>;
-
-const valuesOf = (child: Child) => ({
-  ...child,
-  birthDate: asTyped(child.birthDate),
-  // With no grade chosen, a child who has finished school stays so.
-  grade: child.grade > LAST_GRADE ? undefined : child.grade,
-});
+import { FamilyChoice } from './FamilyChoice';
+import { MisfitSheet } from './MisfitSheet';
+import { useChildForm } from './useChildForm';
 
 export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
+  const t = useText(myPageText);
+  const { childId } = route.params;
+  const read = useRead(familiesApi.children, {});
+  const listed = read.data?.items.find(({ id }) => id === childId);
+  // As first read: a later read must not replace what is typed, nor the child's removal close the form.
+  const [child, setChild] = useState(listed);
+  if (listed && !child) setChild(listed);
+
+  if (child || !childId) return <ChildForm child={child} />;
+  if (read.data) return <NoSuchPageScreen />;
+  return (
+    <Screen title={t('editChild')}>
+      <Loaded read={read}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+function ChildForm({ child }: { child: Child | undefined }) {
   const t = useText(myPageText);
   const common = useText(commonText);
   const toast = useToast();
   const dispatch = useAppDispatch();
-  const { data } = useRead(familyApi.children, {});
-  // As it was in the list that opened this screen; a later read must not replace what is typed.
-  const [child] = useState(
-    data?.items.find(({ id }) => id === route.params.childId),
-  );
   const [deleting, setDeleting] = useState(false);
 
-  const save: Save = child ? familyApi.editChild : familyApi.addChild;
-  const { form, submit, pending, error } = useWriteForm(
-    save,
-    child ? valuesOf(child) : blankChild,
+  const { form, submit, pending, error, misfits, ...editor } = useChildForm(
+    child,
     ({ id, name }) => {
       dispatch(childChosen(id));
       toast(t('childSaved', { name }));
@@ -76,17 +73,34 @@ export function ChildFormScreen({ route }: ScreenProps<'ChildForm'>) {
         )
       }
       footer={
-        <Footer>
-          <ErrorCallout error={error} />
+        <FormFooter
+          error={error}
+          label={common('save')}
+          busy={pending}
+          onPress={submit}
+        >
           {isSubmitted && Object.keys(errors).length > 0 && (
             <FieldError error="invalid_input" />
           )}
-          <Button main label={common('save')} busy={pending} onPress={submit} />
-        </Footer>
+        </FormFooter>
       }
     >
+      {!child && (
+        <FamilyChoice
+          value={form.watch('familyId')}
+          onChange={id => form.setValue('familyId', id)}
+        />
+      )}
       <ChildFields form={form} />
       {guard.sheet}
+      {child && misfits && (
+        <MisfitSheet
+          name={child.name}
+          misfits={misfits}
+          onConfirm={editor.acceptMisfits}
+          onClose={editor.dismissError}
+        />
+      )}
       {child && deleting && (
         <DeleteChildSheet
           child={child}

@@ -1,4 +1,5 @@
 import {
+  ACCESS_NAMES,
   type Child,
   enrollmentApi,
   isSeated,
@@ -7,18 +8,24 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Shirt from 'lucide-react-native/icons/shirt';
+import Users from 'lucide-react-native/icons/users';
 import { usePagedRead } from '../../api/useRead';
 import { Menu, MenuRow } from '../../components';
-import { useFormats, useText } from '../../i18n';
+import { useMayForChild } from '../../hooks/useFamilies';
+import { useFormats, useLanguage, useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
+import { guardiansText } from '../../i18n/guardians';
 import { myPageText } from '../../i18n/myPage';
 
-/** Each child with the classes they are in, and a row to add another. */
+/** Each child with the classes they are in, a row to add another, and one for those who look after them. */
 export function ChildrenMenu({ family }: { family: Child[] }) {
   const t = useText(myPageText);
   const common = useText(commonText);
+  const guardians = useText(guardiansText);
   const f = useFormats();
   const navigation = useNavigation();
+  const mayEdit = useMayForChild('family.edit');
+  const viewOnly = ACCESS_NAMES.view[useLanguage()];
   const seats =
     usePagedRead(enrollmentApi.enrollments, {}).data?.filter(isSeated) ?? [];
 
@@ -39,8 +46,12 @@ export function ChildrenMenu({ family }: { family: Child[] }) {
           icon={Shirt}
           fill="yellow"
           title={name}
-          hint={`${f.grade(grade)} · ${school}\n${classesOf(id)}`.trim()}
-          onPress={() => navigation.navigate('ChildForm', { childId: id })}
+          hint={`${[f.grade(grade), school].filter(Boolean).join(' · ')}\n${mayEdit(id) ? classesOf(id) : viewOnly}`.trim()}
+          onPress={
+            mayEdit(id)
+              ? () => navigation.navigate('ChildForm', { childId: id })
+              : undefined
+          }
         />
       ))}
       {family.length < MAX_CHILDREN && (
@@ -51,6 +62,13 @@ export function ChildrenMenu({ family }: { family: Child[] }) {
           onPress={() => navigation.navigate('ChildForm', {})}
         />
       )}
+      <MenuRow
+        icon={Users}
+        fill="green"
+        title={guardians('guardians')}
+        hint={guardians('menuHint')}
+        onPress={() => navigation.navigate('Guardians')}
+      />
     </Menu>
   );
 }

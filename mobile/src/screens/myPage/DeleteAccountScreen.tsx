@@ -1,93 +1,88 @@
-import { familyApi } from '@hoopbell/domain';
-import Bus from 'lucide-react-native/icons/bus';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Trash from 'lucide-react-native/icons/trash';
+import { type Deletion, familiesApi, shownDeletion } from '@hoopbell/domain';
 import { useState } from 'react';
 import { useRuntime } from '../../api/runtime';
+import { useQuote } from '../../api/useQuote';
 import { useWriteForm } from '../../api/useWriteForm';
 import {
-  Button,
   ConfirmSheet,
-  ErrorCallout,
-  Footer,
   FormField,
-  Menu,
-  MenuRow,
+  FormFooter,
+  Loaded,
   Screen,
   useToast,
 } from '../../components';
 import { useText } from '../../i18n';
 import { myPageText } from '../../i18n/myPage';
 import { securityText } from '../../i18n/security';
-
-const EFFECTS = [
-  ['plansStop', RefreshCw],
-  ['seatsGo', Bus],
-  ['detailsGo', Trash],
-  ['booksStay', ReceiptText],
-] as const;
+import { DeletionEffects, DeletionWarnings } from './DeletionEffects';
 
 export function DeleteAccountScreen() {
   const t = useText(myPageText);
   const security = useText(securityText);
   const toast = useToast();
   const { session } = useRuntime();
-  const [asking, setAsking] = useState(false);
+  const quote = useQuote(familiesApi.accountDeletion, {});
+  const [asking, setAsking] = useState<Deletion>();
   const { form, control, submit, pending, error } = useWriteForm(
-    familyApi.deleteAccount,
+    familiesApi.deleteAccount,
     { password: '' },
     () => {
       toast(t('accountDeleted'));
       return session.signOut();
     },
+    {
+      toInput: values => ({
+        ...values,
+        shown: asking && shownDeletion(asking),
+      }),
+    },
   );
-  const ask = form.handleSubmit(() => setAsking(true));
+  const ask = form.handleSubmit(() => setAsking(quote.data));
 
   return (
     <Screen
       title={t('deleteAccount')}
+      read={quote}
       footer={
-        <Footer>
-          <ErrorCallout error={error} />
-          <Button
-            main
+        quote.data && (
+          <FormFooter
+            error={error}
             kind="danger"
             label={t('deleteAccount')}
             busy={pending}
             onPress={ask}
           />
-        </Footer>
+        )
       }
     >
-      <Menu>
-        {EFFECTS.map(([effect, icon]) => (
-          <MenuRow
-            key={effect}
-            icon={icon}
-            title={t(effect)}
-            hint={t(`${effect}Hint`)}
-          />
-        ))}
-      </Menu>
-      <FormField
-        secret
-        control={control}
-        name="password"
-        label={security('currentPassword')}
-        autoComplete="current-password"
-      />
+      <Loaded read={quote} skeleton={[240, 72]}>
+        {loaded => (
+          <>
+            <DeletionWarnings deletion={loaded} />
+            <DeletionEffects deletion={loaded} />
+            <FormField
+              secret
+              control={control}
+              name="password"
+              label={security('currentPassword')}
+              autoComplete="current-password"
+            />
+          </>
+        )}
+      </Loaded>
       {asking && (
         <ConfirmSheet
           title={t('deleteAccount')}
           message={t('noWayBack')}
           confirmLabel={t('deleteForGood')}
           onConfirm={() => {
-            setAsking(false);
+            setAsking(undefined);
             void submit();
           }}
-          onClose={() => setAsking(false)}
-        />
+          onClose={() => setAsking(undefined)}
+        >
+          <DeletionWarnings deletion={asking} />
+        </ConfirmSheet>
       )}
     </Screen>
   );

@@ -1,12 +1,10 @@
-import { familyApi } from '@hoopbell/domain';
+import { familiesApi } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Bus from 'lucide-react-native/icons/bus';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import FileText from 'lucide-react-native/icons/file-text';
-import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -18,7 +16,6 @@ import {
   Avatar,
   Card,
   IconButton,
-  LanguageSwitch,
   Loaded,
   Menu,
   MenuRow,
@@ -28,42 +25,40 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
-import { useDial } from '../../hooks/useDial';
+import { useLatestAccount } from '../../hooks/useLatestAccount';
 import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
-import { legalText } from '../../i18n/legal';
 import { myPageText } from '../../i18n/myPage';
+import { noticeSettingsText } from '../../i18n/noticeSettings';
 import { securityText } from '../../i18n/security';
 import { space } from '../../theme';
-import { useCurrentBranch } from '../family/useCurrentBranch';
 import { OpenMakeups } from '../makeups/OpenMakeups';
+import { NumberPrompt } from '../security/NumberPrompt';
 import { SignOutSheet } from '../security/SignOutSheet';
+import { AcademyMenu } from './AcademyMenu';
 import { ChildrenMenu } from './ChildrenMenu';
+import { LanguageChoice } from './LanguageChoice';
+import { useRecordScreens } from './useRecordScreens';
+import { WorkMenu } from './WorkMenu';
 
 const RECORDS = [
   ['Enrollments', ClipboardList],
   ['Payments', ReceiptText],
   ['Subscriptions', RefreshCw],
   ['Makeups', Repeat],
-] as const;
-
-const DOCUMENTS = [
-  ['terms', FileText],
-  ['privacy', Lock],
+  ['Rides', Bus],
 ] as const;
 
 export function MyPageScreen() {
   const t = useText(myPageText);
   const common = useText(commonText);
   const security = useText(securityText);
-  const legal = useText(legalText);
+  const notices = useText(noticeSettingsText);
   const navigation = useNavigation();
-  const dial = useDial();
-  const { name, phone, email } = useAccount();
-  const branch = useCurrentBranch();
-  const desk = branch?.phone;
-  const children = useRead(familyApi.children, {});
+  const { name, phone, email } = useLatestAccount();
+  const children = useRead(familiesApi.children, {});
+  const shown = useRecordScreens();
+  const records = RECORDS.filter(([screen]) => shown[screen]);
   const [leaving, setLeaving] = useState(false);
 
   return (
@@ -87,15 +82,17 @@ export function MyPageScreen() {
           </Stack>
         </Row>
       </Card>
+      <NumberPrompt />
+      <WorkMenu isParent={Boolean(children.data?.items.length)} />
       <OpenMakeups />
       <Section title={common('children')}>
         <Loaded read={children} skeleton={[120]}>
           {({ items }) => <ChildrenMenu family={items} />}
         </Loaded>
       </Section>
-      <Section title={t('records')}>
+      <Section title={shown.Payments ? t('records') : common('Classes')}>
         <Menu>
-          {RECORDS.map(([screen, icon]) => (
+          {records.map(([screen, icon]) => (
             <MenuRow
               key={screen}
               icon={icon}
@@ -106,35 +103,16 @@ export function MyPageScreen() {
           ))}
         </Menu>
       </Section>
-      <Section title={t('academy')}>
+      <AcademyMenu />
+      <Section title={t('account')}>
+        <LanguageChoice />
         <Menu>
           <MenuRow
-            icon={MapPin}
-            title={t('branch')}
-            hint={branch?.name}
-            onPress={() => navigation.navigate('BranchPicker')}
+            icon={BellRing}
+            title={notices('title')}
+            hint={notices('menuHint')}
+            onPress={() => navigation.navigate('NoticeSettings')}
           />
-          {desk ? (
-            <MenuRow
-              icon={Phone}
-              title={t('callBranch')}
-              hint={desk}
-              onPress={() => dial(desk)}
-            />
-          ) : null}
-          {DOCUMENTS.map(([document, icon]) => (
-            <MenuRow
-              key={document}
-              icon={icon}
-              title={legal(document)}
-              onPress={() => navigation.navigate('Legal', { document })}
-            />
-          ))}
-        </Menu>
-      </Section>
-      <Section title={t('account')}>
-        <LanguageSwitch />
-        <Menu>
           <MenuRow
             icon={ShieldCheck}
             title={security('security')}

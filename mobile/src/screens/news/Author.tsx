@@ -29,11 +29,12 @@ export function AuthorAvatar({
 export function AuthorName({ message }: { message: ChatMessage }) {
   const t = useText(newsText);
   return (
-    <Row gap={6}>
+    <Row wrap gap={6}>
       <Text variant="secondary" bold>
         {message.authorName}
       </Text>
       {message.staff && <Badge fill="orange" label={t('staff')} />}
+      {message.visitor && <Badge label={t('visitor')} />}
     </Row>
   );
 }

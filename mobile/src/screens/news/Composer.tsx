@@ -36,7 +36,7 @@ import {
 const COUNT_FROM = MESSAGE_MAX - 100;
 
 export function Composer({
-  room: { branchId, muted },
+  room: { branchId, muted, visitor },
   onSend,
 }: {
   room: Room;
@@ -63,7 +63,7 @@ export function Composer({
 
   return (
     <Stack gap={6} style={styles.bar}>
-      {count > 0 && (error || count >= COUNT_FROM) && (
+      {count > 0 && (error || count >= COUNT_FROM) ? (
         <Row>
           <Stack grow>
             <FieldError error={error?.issues[0]?.message} />
@@ -76,6 +76,10 @@ export function Composer({
             {count} / {MESSAGE_MAX}
           </Text>
         </Row>
+      ) : (
+        <Text variant="caption" bold={false} color="muted">
+          {t(visitor ? 'writingAsVisitor' : 'audience')}
+        </Text>
       )}
       <Row align="flex-end">
         <View style={cx(styles, 'frame', { focused })}>

@@ -1,22 +1,21 @@
-import { type ChatMessage, newsApi } from '@hoopbell/domain';
+import { type ChatMessage, excerptOf, newsApi } from '@hoopbell/domain';
 import { useWrite } from '../../api/useWrite';
 import { ConfirmSheet, useToast } from '../../components';
 import { useText } from '../../i18n';
 import { newsText } from '../../i18n/news';
-
-export type Measure = 'block' | 'mute' | 'remove';
+import { Quote } from './Quote';
 
 interface Props {
-  measure: Measure;
+  measure: 'block' | 'remove';
   message: ChatMessage;
   onClose(): void;
 }
 
-/** Confirms a measure against a message or its author. */
+/** Confirms removing a message, or blocking its author. */
 export function MeasureSheet({ measure, message, onClose }: Props) {
   const t = useText(newsText);
   const toast = useToast();
-  const { id, branchId, authorId, authorName: name } = message;
+  const { id, authorName: name } = message;
   const action = useWrite(newsApi[measure], {
     onSuccess() {
       toast(t(`${measure}Done`, { name }));
@@ -29,12 +28,12 @@ export function MeasureSheet({ measure, message, onClose }: Props) {
       message={t(`${measure}Warning`)}
       confirmLabel={t(measure)}
       action={action}
-      onConfirm={() =>
-        action.run(
-          measure === 'mute' ? { id: branchId, memberId: authorId } : { id },
-        )
-      }
+      onConfirm={() => action.run({ id })}
       onClose={onClose}
-    />
+    >
+      {measure === 'remove' && (
+        <Quote message={{ ...message, body: excerptOf(message.body) }} />
+      )}
+    </ConfirmSheet>
   );
 }

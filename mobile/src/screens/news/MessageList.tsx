@@ -22,7 +22,7 @@ import {
   IconButton,
   Stack,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useBranchFor } from '../../hooks/useAccount';
 import { useText } from '../../i18n';
 import { newsText } from '../../i18n/news';
 import { space, tones } from '../../theme';
@@ -41,6 +41,7 @@ const keyOf = (item: Item) => ('id' in item ? item.id : item.clientId);
 
 const continues = (message: ChatMessage, before: ChatMessage) =>
   before.authorId === message.authorId &&
+  before.visitor === message.visitor &&
   !before.removedAt &&
   Date.parse(message.createdAt) - Date.parse(before.createdAt) < RUN_MS;
 
@@ -62,6 +63,7 @@ export function MessageList({
 }: Props) {
   const t = useText(newsText);
   const account = useAccount();
+  const moderating = room.branchId === useBranchFor('news.moderate');
   const list = useRef<FlatList<Item>>(null);
   // While the reader looks back, newer messages wait, so that nothing moves under their eyes.
   const [heldAt, setHeldAt] = useState<number>();
@@ -87,6 +89,7 @@ export function MessageList({
       <MessageRow
         message={item}
         mine={item.authorId === account.id}
+        moderating={moderating}
         opensDay={opensDay}
         opensNews={item === firstNew}
         opensRun={opensDay || item === firstNew || !continues(item, before)}
@@ -105,11 +108,7 @@ export function MessageList({
         <EmptyState
           icon={MessagesSquare}
           title={t('empty')}
-          hint={t(
-            room.branchId === account.adminBranchId
-              ? 'emptyStaffHint'
-              : 'emptyHint',
-          )}
+          hint={t(moderating ? 'emptyStaffHint' : 'emptyHint')}
         />
       </ScrollView>
     );

@@ -2,7 +2,7 @@ import { type ChatMessage, seoulDay, seoulTime } from '@hoopbell/domain';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row, Stack, Text } from '../../components';
+import { Row, Stack, Text, Touch } from '../../components';
 import { useDayName } from '../../hooks/useDayName';
 import { useText } from '../../i18n';
 import { newsText } from '../../i18n/news';
@@ -34,6 +34,8 @@ function DaySeparator({ day }: { day: string }) {
 interface Props {
   message: ChatMessage;
   mine: boolean;
+  /** The reader is the room's staff. */
+  moderating: boolean;
   opensDay: boolean;
   /** The first message that the reader had not seen. */
   opensNews: boolean;
@@ -42,16 +44,37 @@ interface Props {
 }
 
 export const MessageRow = memo(
-  ({ message, mine, opensDay, opensNews, opensRun, onChoose }: Props) => {
+  ({
+    message,
+    mine,
+    moderating,
+    opensDay,
+    opensNews,
+    opensRun,
+    onChoose,
+  }: Props) => {
     const t = useText(newsText);
-    const { pinned, createdAt } = message;
-    const time = seoulTime(createdAt);
+    const { pinned, visitor, createdAt } = message;
+    const note = [
+      mine && visitor && t('visitor'),
+      pinned && t('pinned'),
+      seoulTime(createdAt),
+    ];
     const introduced = opensRun && !mine;
     return (
       <View>
         {opensDay && <DaySeparator day={seoulDay(createdAt)} />}
         {opensNews && <Separator color="danger" label={t('newFromHere')} />}
-        {message.removedAt ? (
+        {message.removedAt && moderating && !message.staff ? (
+          <Touch onPress={() => onChoose(message)}>
+            <Text variant="secondary" center>
+              {t('wasRemoved')} ·{' '}
+              <Text variant="secondary" bold color="blue">
+                {t('seeAuthor')}
+              </Text>
+            </Text>
+          </Touch>
+        ) : message.removedAt ? (
           <Text variant="secondary" center style={styles.opensRun}>
             {t('wasRemoved')}
           </Text>
@@ -69,7 +92,7 @@ export const MessageRow = memo(
                 body={message.body}
                 fill={mine ? 'blue' : 'white'}
                 icon={pinned ? Pin : undefined}
-                note={pinned ? `${t('pinned')} · ${time}` : time}
+                note={note.filter(Boolean).join(' · ')}
                 onPress={() => onChoose(message)}
               />
             </Stack>

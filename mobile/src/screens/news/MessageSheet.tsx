@@ -5,7 +5,6 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
-import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 import { useRuntime } from '../../api/runtime';
 import {
@@ -16,11 +15,12 @@ import {
   SheetLayer,
   useToast,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useBranchFor } from '../../hooks/useAccount';
 import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { newsText } from '../../i18n/news';
-import { type Measure, MeasureSheet } from './MeasureSheet';
+import { AuthorSheet } from './AuthorSheet';
+import { MeasureSheet } from './MeasureSheet';
 import { Quote } from './Quote';
 import { ReportSheet } from './ReportSheet';
 import { usePinning } from './usePinning';
@@ -48,9 +48,9 @@ function Steps({ message, pins, onClose }: Props) {
   const { sharing } = useRuntime().ports;
   const account = useAccount();
   const pinning = usePinning(onClose);
-  const [next, setNext] = useState<Measure | 'report'>();
+  const [next, setNext] = useState<'report' | 'block' | 'remove'>();
   const { id, staff, authorName: name } = message;
-  const moderating = message.branchId === account.adminBranchId;
+  const moderating = message.branchId === useBranchFor('news.moderate');
   const mayObject = !moderating && message.authorId !== account.id;
   const pinned = pins.some(pin => pin.id === id);
   const [displaced] = displacedPins(pins);
@@ -68,8 +68,17 @@ function Steps({ message, pins, onClose }: Props) {
     return <ReportSheet message={message} onClose={onClose} />;
   if (next)
     return <MeasureSheet measure={next} message={message} onClose={onClose} />;
-  return (
-    <Sheet title={t('message')} onClose={onClose}>
+  if (message.removedAt)
+    return (
+      <AuthorSheet
+        title={t('removedMessage')}
+        authorId={message.authorId}
+        onClose={onClose}
+      />
+    );
+
+  const content = (
+    <>
       <Quote message={{ ...message, body: excerptOf(message.body) }} />
       <ErrorCallout error={pinning.error} />
       <Menu>
@@ -79,7 +88,13 @@ function Steps({ message, pins, onClose }: Props) {
             fill="yellow"
             title={t(pinned ? 'unpin' : 'pin')}
             hint={pinning.pending ? t('sending') : pinned ? undefined : pinHint}
-            onPress={() => pinning.run({ type: pinned ? 'unpin' : 'pin', id })}
+            onPress={() =>
+              pinning.run(
+                pinned
+                  ? { type: 'unpin', id }
+                  : { type: 'pin', id, displaces: displaced?.id ?? null },
+              )
+            }
           />
         )}
         <MenuRow icon={Share2} title={t('share')} onPress={share} />
@@ -98,13 +113,6 @@ function Steps({ message, pins, onClose }: Props) {
             onPress={() => setNext('block')}
           />
         )}
-        {moderating && !staff && (
-          <MenuRow
-            icon={VolumeX}
-            title={t('muteTitle', { name })}
-            onPress={() => setNext('mute')}
-          />
-        )}
         {moderating && (
           <MenuRow
             danger
@@ -114,6 +122,19 @@ function Steps({ message, pins, onClose }: Props) {
           />
         )}
       </Menu>
+    </>
+  );
+  return moderating && !staff ? (
+    <AuthorSheet
+      title={t('message')}
+      authorId={message.authorId}
+      onClose={onClose}
+    >
+      {content}
+    </AuthorSheet>
+  ) : (
+    <Sheet title={t('message')} onClose={onClose}>
+      {content}
     </Sheet>
   );
 }

@@ -8,9 +8,11 @@ import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import type { TabRoutes } from '../../navigation/routes';
 import { space } from '../../theme';
+import { ClosedRoom } from './ClosedRoom';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { MessageSheet } from './MessageSheet';
+import { NoticedPinSheet } from './NoticedPinSheet';
 import { PinBoard } from './PinBoard';
 import { RoomActions } from './RoomActions';
 import { RoomStatus } from './RoomStatus';
@@ -25,29 +27,28 @@ export function NewsScreen({
   const common = useText(commonText);
   const { adminBranchId, currentBranchId } = useAccount();
   const { read, rooms, blocked } = useRooms();
-  const roomOf = (id?: string) => rooms.find(each => each.branchId === id);
-  const branchId =
-    roomOf(route.params?.branchId)?.branchId ??
-    adminBranchId ??
-    currentBranchId;
-  const room = roomOf(branchId);
+  const { branchId = adminBranchId ?? currentBranchId, messageId } =
+    route.params ?? {};
+  const room = rooms.find(each => each.branchId === branchId);
   const { history, pins, older } = useTimeline(branchId);
   const { outgoing, send } = useOutbox(branchId);
   const [chosen, setChosen] = useState<ChatMessage>();
+  const show = (id: string) =>
+    navigation.setParams({ branchId: id, messageId: undefined });
 
   return (
     <Screen
       bare
       title={common('News')}
       subtitle={<RoomStatus room={room} />}
-      read={history}
+      read={room && history}
       actions={
         room && (
           <RoomActions
             room={room}
             rooms={rooms}
             blocked={blocked}
-            onSwitch={id => navigation.setParams({ branchId: id })}
+            onSwitch={show}
           />
         )
       }
@@ -64,7 +65,21 @@ export function NewsScreen({
             onChoose={setChosen}
           />
           <Composer room={room} onSend={send} />
+          {messageId !== undefined && (
+            <NoticedPinSheet
+              branchId={branchId}
+              messageId={messageId}
+              pins={pins}
+              onClose={() => show(branchId)}
+            />
+          )}
         </>
+      ) : history.error?.status === 403 ? (
+        <ClosedRoom
+          branchId={branchId}
+          barred={history.error.code === 'barred'}
+          onSwitch={show}
+        />
       ) : (
         <View style={styles.waiting}>
           <Loaded
@@ -80,7 +95,7 @@ export function NewsScreen({
           </Loaded>
         </View>
       )}
-      {chosen && (
+      {chosen?.branchId === branchId && messageId === undefined && (
         <MessageSheet
           message={chosen}
           pins={pins}

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet } from 'react-native';
 import { Button, FieldError, Row, Stack } from '../../components';
+import { useFailureText } from '../../hooks/useFailureText';
 import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { newsText } from '../../i18n/news';
@@ -16,6 +17,7 @@ export function OutgoingRow({
 }) {
   const t = useText(newsText);
   const common = useText(commonText);
+  const reason = useFailureText(state === 'sending' ? undefined : state);
   return (
     <Stack gap={6} align="flex-end" style={styles.row}>
       {state === 'sending' ? (
@@ -28,9 +30,11 @@ export function OutgoingRow({
             icon={CircleAlert}
             note={t('notSent')}
           />
-          <Stack style={styles.reason}>
-            <FieldError error={state} />
-          </Stack>
+          {retry && (
+            <Stack style={styles.reason}>
+              <FieldError error={reason} />
+            </Stack>
+          )}
           <Row>
             <Button
               small
@@ -38,7 +42,13 @@ export function OutgoingRow({
               label={t('discard')}
               onPress={discard}
             />
-            <Button small label={common('retry')} onPress={retry} />
+            {retry && (
+              <Button
+                small
+                label={retry.count > 1 ? t('retryAll') : common('retry')}
+                onPress={retry.run}
+              />
+            )}
           </Row>
         </>
       )}

@@ -16,7 +16,7 @@ import {
   Text,
   Touch,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
+import { useBranchFor } from '../../hooks/useAccount';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useText } from '../../i18n';
 import { newsText } from '../../i18n/news';
@@ -35,14 +35,14 @@ function PinsSheet({
   onClose(): void;
 }) {
   const t = useText(newsText);
-  const { adminBranchId } = useAccount();
+  const moderated = useBranchFor('news.moderate');
   const pinning = usePinning(onClose);
   return (
     <Sheet title={t('pinnedNews')} onClose={onClose}>
       <ErrorCallout error={pinning.error} />
       {pins.map(pin => (
         <Quote key={pin.id} message={pin}>
-          {pin.branchId === adminBranchId && (
+          {pin.branchId === moderated && (
             <Button
               small
               kind="secondary"

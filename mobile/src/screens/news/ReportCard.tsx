@@ -5,13 +5,14 @@ import { useWrite } from '../../api/useWrite';
 import { Button, Callout, ErrorCallout, Row, useToast } from '../../components';
 import { useText } from '../../i18n';
 import { newsText } from '../../i18n/news';
-import { type Measure, MeasureSheet } from './MeasureSheet';
+import { MeasureSheet } from './MeasureSheet';
+import { MuteSheet } from './MuteSheet';
 import { Quote } from './Quote';
 
 export function ReportCard({ message }: { message: ReportedMessage }) {
   const t = useText(newsText);
   const toast = useToast();
-  const [measure, setMeasure] = useState<Measure>();
+  const [measure, setMeasure] = useState<'mute' | 'remove'>();
   const keep = useWrite(newsApi.keep, {
     onSuccess: () => toast(t('keepDone')),
   });
@@ -33,15 +34,14 @@ export function ReportCard({ message }: { message: ReportedMessage }) {
           kind="secondary"
           label={t('keep')}
           busy={keep.pending}
-          onPress={() => keep.run({ id })}
+          onPress={() => keep.run({ id, reportCount: count })}
         />
         {!staff && (
           <Button
             small
             flex={1}
             kind="secondary"
-            label={t(authorMuted ? 'muted' : 'mute')}
-            disabled={authorMuted}
+            label={t(authorMuted ? 'unmute' : 'mute')}
             onPress={() => setMeasure('mute')}
           />
         )}
@@ -53,7 +53,14 @@ export function ReportCard({ message }: { message: ReportedMessage }) {
           onPress={() => setMeasure('remove')}
         />
       </Row>
-      {measure && (
+      {measure === 'mute' && (
+        <MuteSheet
+          member={{ id: message.authorId, name: message.authorName }}
+          muted={authorMuted}
+          onClose={() => setMeasure(undefined)}
+        />
+      )}
+      {measure === 'remove' && (
         <MeasureSheet
           measure={measure}
           message={message}

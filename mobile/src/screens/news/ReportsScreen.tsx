@@ -1,15 +1,12 @@
 import { newsApi } from '@hoopbell/domain';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
+import { useGivenRecord } from '../../api/useGivenRecord';
 import { usePagedRead } from '../../api/useRead';
 import { useWrite } from '../../api/useWrite';
 import {
-  Button,
   EmptyState,
-  Menu,
-  MenuRow,
   PagedList,
   Screen,
   Segmented,
@@ -18,14 +15,23 @@ import {
 import { useAdminBranchId } from '../../hooks/useAccount';
 import { useText } from '../../i18n';
 import { newsText } from '../../i18n/news';
+import type { ScreenProps } from '../../navigation/routes';
+import { PersonRow } from '../bars/PersonRow';
+import { RemovedList } from './RemovedList';
 import { ReportCard } from './ReportCard';
 
-export function ReportsScreen() {
+export function ReportsScreen({ route, navigation }: ScreenProps<'Reports'>) {
   const t = useText(newsText);
   const toast = useToast();
   const id = useAdminBranchId();
-  const [tab, setTab] = useState<'reported' | 'muted'>('reported');
+  const [tab, setTab] = useState<'reported' | 'removed' | 'muted'>('reported');
   const reported = usePagedRead(newsApi.reports, { id });
+  const given = useGivenRecord(
+    newsApi.reports,
+    { id },
+    route.params?.messageId,
+  );
+  const removed = usePagedRead(newsApi.removed, { id });
   const muted = usePagedRead(newsApi.muted, { id });
   const unmute = useWrite(newsApi.unmute, {
     onSuccess: () => toast(t('unmuteDone')),
@@ -33,20 +39,25 @@ export function ReportsScreen() {
   });
 
   return (
-    <Screen title={t('reports')} read={tab === 'muted' ? muted : reported}>
+    <Screen title={t('reports')} read={{ reported, removed, muted }[tab]}>
       <Segmented
         tabs
         label={t('reports')}
         value={tab}
-        onChange={setTab}
+        onChange={next => {
+          setTab(next);
+          navigation.setParams({ messageId: undefined });
+        }}
         options={[
-          { value: 'reported', label: t('messages') },
+          { value: 'reported', label: t('reported') },
+          { value: 'removed', label: t('removed') },
           { value: 'muted', label: t('mutedMembers') },
         ]}
       />
-      {tab === 'reported' ? (
+      {tab === 'reported' && (
         <PagedList
           read={reported}
+          given={given}
           empty={
             <EmptyState
               icon={ShieldCheck}
@@ -58,7 +69,9 @@ export function ReportsScreen() {
         >
           {message => <ReportCard message={message} />}
         </PagedList>
-      ) : (
+      )}
+      {tab === 'removed' && <RemovedList read={removed} />}
+      {tab === 'muted' && (
         <PagedList
           read={muted}
           empty={
@@ -70,21 +83,11 @@ export function ReportsScreen() {
           }
         >
           {member => (
-            <Menu>
-              <MenuRow
-                icon={VolumeX}
-                title={member.name}
-                trailing={
-                  <Button
-                    small
-                    kind="secondary"
-                    label={t('unmute')}
-                    name={`${t('unmute')}: ${member.name}`}
-                    onPress={() => unmute.run({ id, memberId: member.id })}
-                  />
-                }
-              />
-            </Menu>
+            <PersonRow
+              person={member}
+              action={t('unmute')}
+              onPress={() => unmute.run({ id, memberId: member.id })}
+            />
           )}
         </PagedList>
       )}

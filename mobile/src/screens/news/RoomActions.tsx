@@ -1,15 +1,17 @@
 import type { ChatMember, Room } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { ChoiceCard, IconButton, Sheet, Stack } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
+import { useBranchFor } from '../../hooks/useAccount';
 import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { newsText } from '../../i18n/news';
 import { BlockedSheet } from './BlockedSheet';
+import { ReadersSheet } from './ReadersSheet';
 
 interface Props {
   room: Room;
@@ -22,9 +24,14 @@ export function RoomActions({ room, rooms, blocked, onSwitch }: Props) {
   const t = useText(newsText);
   const common = useText(commonText);
   const navigation = useNavigation();
-  const { adminBranchId } = useAccount();
-  const [sheet, setSheet] = useState<'rooms' | 'blocked'>();
+  const moderated = useBranchFor('news.moderate');
+  const [sheet, setSheet] = useState<'rooms' | 'blocked' | 'readers'>();
   const close = () => setSheet(undefined);
+  // A screen reader hears the count that the badge shows.
+  const counted = (label: string, count: number) => ({
+    count,
+    label: count > 0 ? t('withCount', { label, count }) : label,
+  });
 
   return (
     <>
@@ -38,19 +45,26 @@ export function RoomActions({ room, rooms, blocked, onSwitch }: Props) {
       {rooms.length > 1 && (
         <IconButton
           icon={ArrowLeftRight}
-          label={t('switchRoom')}
-          count={rooms.reduce((sum, each) => sum + each.unread, -room.unread)}
+          {...counted(
+            t('switchRoom'),
+            rooms.reduce((sum, each) => sum + each.unread, -room.unread),
+          )}
           onPress={() => setSheet('rooms')}
         />
       )}
-      {room.branchId === adminBranchId && (
+      <IconButton
+        icon={Eye}
+        label={t('whoReads')}
+        onPress={() => setSheet('readers')}
+      />
+      {room.branchId === moderated && (
         <IconButton
           icon={Flag}
-          label={t('reports')}
-          count={room.reports}
+          {...counted(t('reports'), room.reports)}
           onPress={() => navigation.navigate('Reports')}
         />
       )}
+      {sheet === 'readers' && <ReadersSheet room={room} onClose={close} />}
       {sheet === 'blocked' && (
         <BlockedSheet blocked={blocked} onClose={close} />
       )}

@@ -1,4 +1,8 @@
 import type { ScreenGroup } from '../../navigation/routes';
-import { ReportsScreen } from './ReportsScreen';
+import { onDemand } from '../system/onDemand';
 
-export const newsAdminScreens: ScreenGroup = { Reports: ReportsScreen };
+export const newsAdminScreens: ScreenGroup = {
+  Reports: onDemand(
+    async () => (await import('./ReportsScreen')).ReportsScreen,
+  ),
+};

@@ -1,3 +1,4 @@
 export type NewsRoutes = {
-  Reports: undefined;
+  Reports: { messageId?: string } | undefined;
+  Visitors: undefined;
 };

@@ -1,4 +1,4 @@
-import { newsApi } from '@hoopbell/domain';
+import { newsApi, withHeard } from '@hoopbell/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useRuntime } from '../../api/runtime';
@@ -6,7 +6,7 @@ import { readKey } from '../../api/useRead';
 import { useAppSelector } from '../../store';
 import { heard, historyDropped } from '../../store/timelines';
 import { useRooms } from './useRooms';
-import { TIMELINE_KEY } from './useTimeline';
+import { keepPage, TIMELINE_KEY } from './useTimeline';
 
 function catchUp(queries: QueryClient) {
   for (const queryKey of [TIMELINE_KEY, readKey(newsApi.rooms, {})]) {
@@ -23,8 +23,12 @@ export function useNewsFeed() {
   const { rooms, blocked } = useRooms();
   const connected = useAppSelector(state => state.connection.live);
   const roomIds = rooms.map(room => room.branchId).join();
-  const blockedIds = blocked.map(member => member.id).join();
-  const lastBlockedIds = useRef(blockedIds);
+  // Blocking someone, or ceasing to be a visitor, changes what the history holds.
+  const sight = [
+    ...blocked.map(member => member.id),
+    ...rooms.filter(room => room.visitor).map(room => room.branchId),
+  ].join();
+  const lastSight = useRef(sight);
 
   useEffect(
     () =>
@@ -33,6 +37,11 @@ export function useNewsFeed() {
         if (!('revision' in event)) return;
         const { type, ...message } = event;
         store.dispatch(heard({ branchId: message.branchId, items: [message] }));
+        keepPage(
+          queries,
+          message.branchId,
+          page => page && withHeard(page, message),
+        );
         // Home, the inbox and Reports quote messages too.
         if (type !== 'message') void reread();
       }),
@@ -46,11 +55,11 @@ export function useNewsFeed() {
   }, [live, connected, roomIds]);
 
   useEffect(() => {
-    if (blockedIds === lastBlockedIds.current) return;
-    lastBlockedIds.current = blockedIds;
+    if (sight === lastSight.current) return;
+    lastSight.current = sight;
     store.dispatch(historyDropped());
     catchUp(queries);
-  }, [store, queries, blockedIds]);
+  }, [store, queries, sight]);
 
   return rooms.reduce((sum, room) => sum + room.unread, 0);
 }

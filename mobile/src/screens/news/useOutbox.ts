@@ -1,15 +1,15 @@
-import type { ProblemCode } from '@hoopbell/domain';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
-import type { ApiError } from '../../api/ApiError';
+import { ApiError } from '../../api/ApiError';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { discarded, submitted, type Unsent } from '../../store/outbox';
 import { useAsk } from './useAsk';
 
 export interface Outgoing extends Unsent {
   /** Unset for one left over from before a restart. */
-  state: 'sending' | ProblemCode | undefined;
-  retry(): void;
+  state: 'sending' | ApiError | undefined;
+  /** On the newest of those that failed. It sends them all. */
+  retry?: { count: number; run(): void };
   discard(): void;
 }
 
@@ -17,32 +17,48 @@ export interface Outgoing extends Unsent {
 export function useOutbox(branchId: string) {
   const ask = useAsk();
   const dispatch = useAppDispatch();
-  const unsent = useAppSelector(state => state.outbox.unsent);
   const [states, setStates] = useState<Record<string, Outgoing['state']>>({});
+  const unsent = useAppSelector(state => state.outbox.unsent).filter(
+    message => message.branchId === branchId,
+  );
+  const failed = unsent.filter(each => states[each.clientId] !== 'sending');
 
-  function deliver(message: Unsent) {
-    const set = (state: Outgoing['state']) =>
-      setStates(others => ({ ...others, [message.clientId]: state }));
-    set('sending');
-    ask({ type: 'message', ...message }).catch(({ code }: ApiError) =>
-      set(code),
-    );
+  const mark = (messages: Unsent[], state: Outgoing['state']) =>
+    setStates(others => ({
+      ...others,
+      ...Object.fromEntries(messages.map(each => [each.clientId, state])),
+    }));
+
+  /** One at a time and no further than the first failure, so that the room gets them in the order written. */
+  async function deliver(oldestFirst: Unsent[]) {
+    mark(oldestFirst, 'sending');
+    for (const [index, message] of oldestFirst.entries()) {
+      try {
+        await ask({ type: 'message', ...message });
+      } catch (error) {
+        if (!(error instanceof ApiError)) throw error;
+        return mark(oldestFirst.slice(index), error);
+      }
+    }
   }
 
+  const retry = {
+    count: failed.length,
+    run: () => deliver([...failed].reverse()),
+  };
+
   return {
-    outgoing: unsent
-      .filter(message => message.branchId === branchId)
-      .map((message): Outgoing => ({
-        ...message,
-        state: states[message.clientId],
-        retry: () => deliver(message),
-        discard: () => dispatch(discarded(message.clientId)),
-      })),
+    outgoing: unsent.map((message): Outgoing => ({
+      ...message,
+      state: states[message.clientId],
+      retry: message === failed[0] ? retry : undefined,
+      discard: () => dispatch(discarded(message.clientId)),
+    })),
 
     send(body: string) {
       const message = { clientId: nanoid(), branchId, body };
       dispatch(submitted(message));
-      deliver(message);
+      void deliver([message]);
     },
   };
 }

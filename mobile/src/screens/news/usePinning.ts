@@ -1,3 +1,4 @@
+import type { ClientEvent } from '@hoopbell/domain';
 import { useAction } from '../../api/useWrite';
 import { useToast } from '../../components';
 import { useText } from '../../i18n';
@@ -7,10 +8,13 @@ import { useAsk } from './useAsk';
 export function usePinning(onDone: () => void) {
   const t = useText(newsText);
   const toast = useToast();
-  return useAction<{ type: 'pin' | 'unpin'; id: string }, void>(useAsk(), {
-    onSuccess(_, { type }) {
-      toast(t(`${type}Done`));
-      onDone();
+  return useAction<Extract<ClientEvent, { type: 'pin' | 'unpin' }>, void>(
+    useAsk(),
+    {
+      onSuccess(_, { type }) {
+        toast(t(`${type}Done`));
+        onDone();
+      },
     },
-  });
+  );
 }

@@ -1,25 +1,44 @@
-import { type ChatMessage, MAX_PINS, newsApi, pinsOf } from '@hoopbell/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import {
+  type ChatMessage,
+  MAX_PINS,
+  newsApi,
+  type Output,
+  pinsOf,
+  withHeard,
+} from '@hoopbell/domain';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useWhileInView } from '../../api/inView';
 import { type Runtime, useRuntime } from '../../api/runtime';
-import type { Read } from '../../api/useRead';
+import { type Read, readKey } from '../../api/useRead';
 import { useAction } from '../../api/useWrite';
 import { useAppSelector } from '../../store';
 import { caughtUp, pageRead, selectTimeline } from '../../store/timelines';
 
 export const TIMELINE_KEY = ['timeline'];
 
+type NewestPage = Output<typeof newsApi.history>;
+const newestPageKey = (id: string) => readKey(newsApi.history, { id });
+
+/** Updates the copy of a room's newest page that is kept for offline. */
+export const keepPage = (
+  queries: QueryClient,
+  branchId: string,
+  update: (page?: NewestPage) => NewestPage | undefined,
+) => queries.setQueryData(newestPageKey(branchId), update);
+
 /** Reads the newest page the first time, and from then on only what has changed. */
 async function bringUpToDate(
-  { call, store }: Runtime,
+  { call, store, queries }: Runtime,
   branchId: string,
   signal: AbortSignal,
 ) {
   let since = selectTimeline(store.getState(), branchId).revision?.toString();
   if (!since) {
     const page = await call(newsApi.history, { id: branchId });
-    if (!signal.aborted) store.dispatch(pageRead({ branchId, ...page }));
+    if (signal.aborted) return null;
+    store.dispatch(pageRead({ branchId, ...page }));
+    keepPage(queries, branchId, () => page);
   }
   while (since) {
     const { items, nextCursor } = await call(newsApi.changes, {
@@ -28,6 +47,7 @@ async function bringUpToDate(
     });
     if (signal.aborted) break;
     store.dispatch(caughtUp({ branchId, items }));
+    keepPage(queries, branchId, page => page && items.reduce(withHeard, page));
     since = nextCursor;
   }
   return null;
@@ -38,33 +58,42 @@ export function useTimeline(branchId: string) {
   const { messages, revision, cursor } = useAppSelector(state =>
     selectTimeline(state, branchId),
   );
+  const offline = useAppSelector(state => state.connection.offline);
   const { error, dataUpdatedAt, refetch } = useQuery({
-    queryKey: [...TIMELINE_KEY, branchId],
+    ...useWhileInView({ queryKey: [...TIMELINE_KEY, branchId] }),
     queryFn: ({ signal }) => bringUpToDate(runtime, branchId, signal),
-    subscribed: useIsFocused(),
   });
   const older = useAction<void, void>(async () => {
     const page = await runtime.call(newsApi.history, { id: branchId, cursor });
     runtime.store.dispatch(pageRead({ branchId, cursor, ...page }));
   });
 
-  const unbroken = useMemo(
-    () =>
-      cursor
-        ? messages.slice(0, messages.findIndex(({ id }) => id === cursor) + 1)
-        : messages,
-    [messages, cursor],
-  );
+  const shown = useMemo(() => {
+    if (revision === undefined) return undefined;
+    const unbroken = cursor
+      ? messages.slice(0, messages.findIndex(({ id }) => id === cursor) + 1)
+      : messages;
+    return {
+      items: unbroken.filter(message => !message.withheld),
+      pins: pinsOf(messages),
+    };
+  }, [messages, revision, cursor]);
+  const kept =
+    !shown && (offline || error)
+      ? runtime.queries.getQueryState<NewestPage>(newestPageKey(branchId))
+      : undefined;
+  const page = shown ?? kept?.data;
+
   const history: Read<ChatMessage[]> = {
-    data: revision === undefined ? undefined : unbroken,
+    data: page?.items,
     error,
-    dataUpdatedAt,
+    dataUpdatedAt: kept?.dataUpdatedAt ?? dataUpdatedAt,
     refetch,
   };
   return {
     history,
     // Halfway through catching up, a pin that has given way may still be marked.
-    pins: useMemo(() => pinsOf(messages).slice(0, MAX_PINS), [messages]),
+    pins: page?.pins.slice(0, MAX_PINS) ?? [],
     older: cursor ? older : undefined,
   };
 }

@@ -10,8 +10,9 @@ import {
   Screen,
   Text,
 } from '../../components';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useFormats, useText } from '../../i18n';
-import { adminText } from '../../i18n/admin';
+import { sessionsText } from '../../i18n/sessions';
 import type { ScreenProps } from '../../navigation/routes';
 import { colors, space } from '../../theme';
 import { useRoster } from './useRoster';
@@ -20,8 +21,9 @@ import { useRoster } from './useRoster';
 const QUIET_ZONE = 36;
 const LARGEST_CODE = 420;
 
+/** Parents look at this screen, so it names no child. */
 function Code({ session, items }: Roster) {
-  const t = useText(adminText);
+  const t = useText(sessionsText);
   const f = useFormats();
   const side = Math.min(
     LARGEST_CODE,
@@ -37,7 +39,7 @@ function Code({ session, items }: Roster) {
     );
 
   const present = items.filter(row => row.status === 'present').length;
-  const expected = items.filter(row => !row.status).map(row => row.name);
+  const expected = items.filter(row => !row.status).length;
   return (
     <>
       <Card
@@ -57,9 +59,9 @@ function Code({ session, items }: Roster) {
         <LiveText variant="figure" color="success" center>
           {t('presentOf', { present, children: items.length })}
         </LiveText>
-        {expected.length > 0 && (
+        {expected > 0 && (
           <Text variant="secondary" center>
-            {t('stillExpected', { names: expected.join(', ') })}
+            {t('stillExpected', { count: expected })}
           </Text>
         )}
       </Card>
@@ -68,8 +70,9 @@ function Code({ session, items }: Roster) {
 }
 
 export function CheckInCodeScreen({ route }: ScreenProps<'CheckInCode'>) {
-  const t = useText(adminText);
+  const t = useText(sessionsText);
   const { roster, session, when } = useRoster(route.params.sessionId);
+  useKeepAwake();
   return (
     <Screen
       title={session?.title ?? t('checkInCode')}

@@ -1,23 +1,31 @@
 import {
   canMark,
+  distinctName,
   editDraft,
   isIdleRider,
   MARKS,
   type RosterRow,
+  seoulTime,
   showDraft,
   type Tap,
+  tripFlag,
 } from '@hoopbell/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Checkbox, Icon, Row, Text, Touch } from '../../components';
+import { Checkbox, Icon, Row, Text, Touch, useToast } from '../../components';
 import { useFormats, useText } from '../../i18n';
-import { adminText } from '../../i18n/admin';
+import { absencesText } from '../../i18n/absences';
 import { attendanceText } from '../../i18n/attendance';
+import { rosterSaveText } from '../../i18n/rosterSave';
+import { runsText } from '../../i18n/runs';
+import { sessionsText } from '../../i18n/sessions';
 import { useAppSelector } from '../../store';
 import { selectDraft } from '../../store/drafts';
 import { colors, outline, size, space, textOn } from '../../theme';
+import { useNotComing } from '../absences/useNotComing';
 import { statusLooks } from '../attendance/statusLooks';
+import { CareFlags } from '../care/CareFlags';
 import { useDraftUpdate } from './useRoster';
 
 export const SHUTTLE_COLUMN = 56;
@@ -34,25 +42,44 @@ interface Props {
 
 export const ChildRow = memo(
   ({ stored, sessionId, date, today, locked, onOpen }: Props) => {
-    const t = useText(adminText);
+    const t = useText(sessionsText);
     const attendance = useText(attendanceText);
+    const saveText = useText(rosterSaveText);
+    const runs = useText(runsText);
+    const absences = useText(absencesText);
+    const notComing = useNotComing();
     const f = useFormats();
+    const toast = useToast();
     const update = useDraftUpdate(sessionId);
     const row = useAppSelector(
       state => showDraft([stored], selectDraft(state, sessionId))[0] ?? stored,
       shallowEqual,
     );
-    const name = row.name || t('formerMember');
-    const unsaved =
-      row.status !== stored.status || row.shuttle !== stored.shuttle;
-    const flag =
-      row.status && isIdleRider(row)
+    const name = distinctName(row) || t('formerMember');
+    const unsaved = !shallowEqual(row, stored);
+    const ride = tripFlag(row);
+    const idle =
+      row.status && isIdleRider(row) && ride !== 'cameByVan'
         ? t('idleRider', { status: attendance(row.status) })
         : null;
-    const tap = (value: Omit<Tap, 'childId'>) =>
-      update(draft =>
-        editDraft(draft, [stored], [{ childId: row.childId, ...value }]),
+    const excused =
+      row.status === 'excused' && !row.makeup ? absences('noMakeup') : null;
+    const flag = row.lateScanAt
+      ? t('lateScanAt', { time: seoulTime(row.lateScanAt) })
+      : (idle ?? (ride ? runs(`flag_${ride}`) : excused));
+
+    function tap(value: Omit<Tap, 'childId'>) {
+      const [shown] = showDraft(
+        [stored],
+        update(draft =>
+          editDraft(draft, [stored], [{ childId: row.childId, ...value }]),
+        ),
       );
+      if (!shallowEqual(shown, { ...shown, ...value }))
+        toast(saveText('takenBack', { name }));
+      else if (value.status === 'excused' && row.absenceNotice && !row.makeup)
+        toast(absences('excusedCosts', { name }), 'failure');
+    }
 
     return (
       <Row gap={0} style={styles.row}>
@@ -64,7 +91,7 @@ export const ChildRow = memo(
             style={styles.unsaved}
           />
         )}
-        <Touch onPress={() => onOpen(row)} style={styles.name}>
+        <Touch onPress={() => onOpen(stored)} style={styles.name}>
           <Text bold>{name}</Text>
           {/* The flag lies over the details, so that no row moves from under a thumb. */}
           <View>
@@ -74,11 +101,7 @@ export const ChildRow = memo(
                   {attendance('makeup')} ·{' '}
                 </Text>
               )}
-              {row.unpaid && (
-                <Text variant="secondary" bold color="warning">
-                  {t('unpaid')} ·{' '}
-                </Text>
-              )}
+
               {[row.school, f.grade(row.grade).replace(' ', '\u00a0')]
                 .filter(Boolean)
                 .join(' · ')}
@@ -95,6 +118,16 @@ export const ChildRow = memo(
               </Text>
             )}
           </View>
+          {row.absenceNotice && (
+            <Text
+              variant="secondary"
+              bold
+              color={row.status === 'present' ? 'muted' : 'warning'}
+            >
+              {notComing(row.absenceNotice)}
+            </Text>
+          )}
+          <CareFlags healthOnly childId={row.childId} date={date} />
         </Touch>
         {MARKS.map(mark => {
           const chosen = row.status === mark;

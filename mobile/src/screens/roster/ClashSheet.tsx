@@ -2,12 +2,14 @@ import { type Clash, settleClash } from '@hoopbell/domain';
 import { useState } from 'react';
 import { Button, ChoiceCard, Sheet, Stack, Text } from '../../components';
 import { useFormats, useText } from '../../i18n';
-import { adminText } from '../../i18n/admin';
+import { sessionsText } from '../../i18n/sessions';
 import { attendanceText } from '../../i18n/attendance';
 import { space } from '../../theme';
 import { useDraftUpdate } from './useRoster';
 
 const SIDES = ['theirs', 'mine'] as const;
+
+const idOf = ({ childId, field }: Clash) => `${childId} ${field}`;
 
 interface Props {
   sessionId: string;
@@ -17,12 +19,12 @@ interface Props {
 }
 
 export function ClashSheet({ sessionId, clashes, onSettled, onClose }: Props) {
-  const t = useText(adminText);
+  const t = useText(sessionsText);
   const attendance = useText(attendanceText);
   const f = useFormats();
   const update = useDraftUpdate(sessionId);
   const [kept, setKept] = useState<Record<string, (typeof SIDES)[number]>>({});
-  const decided = clashes.every(clash => kept[clash.childId]);
+  const decided = clashes.every(clash => kept[idOf(clash)]);
   const author = ({ by, at, method }: Clash) =>
     at && method
       ? t(`setBy_${method}`, {
@@ -31,11 +33,17 @@ export function ClashSheet({ sessionId, clashes, onSettled, onClose }: Props) {
         })
       : undefined;
 
+  function describe(value: Clash['mine']) {
+    if (typeof value === 'boolean')
+      return t(value ? 'onShuttle' : 'offShuttle');
+    return value ? attendance(value) : t('unmarked');
+  }
+
   function settle() {
     update(draft =>
       clashes.reduce(
         (next, clash) =>
-          settleClash(next, clash, kept[clash.childId] ?? 'theirs'),
+          settleClash(next, clash, kept[idOf(clash)] ?? 'theirs'),
         draft,
       ),
     );
@@ -47,7 +55,7 @@ export function ClashSheet({ sessionId, clashes, onSettled, onClose }: Props) {
       <Text color="muted">{t('clashHint')}</Text>
       {clashes.map(clash => (
         <Stack
-          key={clash.childId}
+          key={idOf(clash)}
           role="radiogroup"
           aria-label={clash.name}
           gap={space.chip}
@@ -56,10 +64,10 @@ export function ClashSheet({ sessionId, clashes, onSettled, onClose }: Props) {
           {SIDES.map(side => (
             <ChoiceCard
               key={side}
-              title={clash[side] ? attendance(clash[side]) : t('unmarked')}
+              title={describe(clash[side])}
               hint={side === 'mine' ? t('yourMark') : author(clash)}
-              selected={kept[clash.childId] === side}
-              onPress={() => setKept({ ...kept, [clash.childId]: side })}
+              selected={kept[idOf(clash)] === side}
+              onPress={() => setKept({ ...kept, [idOf(clash)]: side })}
             />
           ))}
         </Stack>

@@ -2,13 +2,16 @@ import { attendanceApi, type Roster } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import Pointer from 'lucide-react-native/icons/pointer';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import { useEffect, useRef } from 'react';
 import { useRuntime } from '../../api/runtime';
 import { readKey } from '../../api/useRead';
 import { useWrite } from '../../api/useWrite';
 import { Button, ErrorCallout, Segmented } from '../../components';
 import { useOnward } from '../../hooks/useOnward';
 import { useText } from '../../i18n';
-import { adminText } from '../../i18n/admin';
+import { sessionsText } from '../../i18n/sessions';
+import { useAppSelector } from '../../store';
+import { selectDraft } from '../../store/drafts';
 
 export function MethodPicker({
   session,
@@ -18,7 +21,7 @@ export function MethodPicker({
   today: string;
 }) {
   const { id, attendanceMethod, lastMethod, date } = session;
-  const t = useText(adminText);
+  const t = useText(sessionsText);
   const navigation = useNavigation();
   const onward = useOnward();
   const { queries } = useRuntime();
@@ -35,6 +38,15 @@ export function MethodPicker({
       if (saved.qrToken && date === today) onward(showCode);
     },
   });
+
+  // Left beside a later save, "Try again" would seem to be about that save.
+  const saving = useAppSelector(state => selectDraft(state, id).sent !== null);
+  const { reset } = choose;
+  const failed = useRef(false);
+  failed.current = choose.error !== null;
+  useEffect(() => {
+    if (failed.current) reset();
+  }, [saving, reset]);
 
   return (
     <>

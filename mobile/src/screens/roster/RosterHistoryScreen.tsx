@@ -14,14 +14,14 @@ import {
   Stack,
 } from '../../components';
 import { useFormats, useText } from '../../i18n';
-import { adminText } from '../../i18n/admin';
+import { sessionsText } from '../../i18n/sessions';
 import { attendanceText } from '../../i18n/attendance';
 import type { ScreenProps } from '../../navigation/routes';
 import { statusLooks } from '../attendance/statusLooks';
 import { useRoster } from './useRoster';
 
 function ChangeRow({ name, status, shuttle }: RosterEvent['changes'][number]) {
-  const t = useText(adminText);
+  const t = useText(sessionsText);
   const attendance = useText(attendanceText);
   const { fill, icon } = statusLooks[status?.to ?? 'not_recorded'];
   return (
@@ -53,7 +53,7 @@ function ChangeRow({ name, status, shuttle }: RosterEvent['changes'][number]) {
 }
 
 export function RosterHistoryScreen({ route }: ScreenProps<'RosterHistory'>) {
-  const t = useText(adminText);
+  const t = useText(sessionsText);
   const f = useFormats();
   const { session } = useRoster(route.params.sessionId);
   const history = usePagedRead(attendanceApi.history, {

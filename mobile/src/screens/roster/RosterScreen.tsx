@@ -1,17 +1,19 @@
 import Bus from 'lucide-react-native/icons/bus';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { IconButton, Loaded, Screen } from '../../components';
+import { useLaptop } from '../../hooks/useLaptop';
 import { useText } from '../../i18n';
-import { adminText } from '../../i18n/admin';
+import { sessionsText } from '../../i18n/sessions';
 import type { ScreenProps } from '../../navigation/routes';
 import { RosterTable } from './RosterTable';
 import { SaveBar } from './SaveBar';
 import { useRoster } from './useRoster';
 
 export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>) {
-  const t = useText(adminText);
+  const t = useText(sessionsText);
   const { roster, session, when } = useRoster(route.params.sessionId);
   const { data } = roster;
+  const laptop = useLaptop();
   return (
     <Screen
       bare={Boolean(data)}
@@ -21,6 +23,7 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>) {
       actions={
         session && (
           <>
+            {laptop && data && <laptop.PrintRoster roster={data} />}
             <IconButton
               icon={History}
               label={t('history')}
@@ -37,9 +40,7 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>) {
         )
       }
       footer={
-        data &&
-        data.items.length > 0 &&
-        data.session.status !== 'cancelled' && <SaveBar roster={data} />
+        data && data.session.status !== 'cancelled' && <SaveBar roster={data} />
       }
     >
       <Loaded read={roster} skeleton={[44, 54, 44, 320]}>

@@ -1,28 +1,31 @@
-import {
-  EMPTY_DRAFT,
-  MARKS,
-  type Roster,
-  type RosterRow,
-} from '@hoopbell/domain';
+import { MARKS, type Roster, type RosterRow } from '@hoopbell/domain';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Callout, EmptyState, Row, Stack, Text } from '../../components';
+import { useMay } from '../../hooks/useAccount';
+import { useFirstRows } from '../../hooks/useFirstRows';
 import { useToday } from '../../hooks/useNow';
 import { useText } from '../../i18n';
-import { adminText } from '../../i18n/admin';
 import { attendanceText } from '../../i18n/attendance';
+import { rosterSaveText } from '../../i18n/rosterSave';
+import { sessionsText } from '../../i18n/sessions';
+import { useAppSelector } from '../../store';
 import { colors, size, space } from '../../theme';
-import { CancelSession } from '../management/CancelSession';
+import { CancelSession } from '../classes/CancelSession';
+import { WriteToClass } from '../classNotices/WriteToClass';
 import { ChildRow, ROW_END, SHUTTLE_COLUMN } from './ChildRow';
 import { ChildSheet } from './ChildSheet';
+import { LateScans } from './LateScans';
 import { MethodPicker } from './MethodPicker';
 import { Shortcuts } from './Shortcuts';
 import { type RosterFilter, Totals } from './Totals';
-import { useDraftUpdate } from './useRoster';
+
+/** The rows that a phone shows under the controls. */
+const SCREENFUL = 9;
 
 function ColumnHeads() {
-  const t = useText(adminText);
+  const t = useText(sessionsText);
   const attendance = useText(attendanceText);
   const look = {
     variant: 'caption',
@@ -46,27 +49,34 @@ function ColumnHeads() {
   );
 }
 
-export function RosterTable({ roster }: { roster: Roster }) {
+interface Props {
+  roster: Roster;
+  onOpen(row: RosterRow): void;
+}
+
+const ControlsAndRows = memo(({ roster, onOpen }: Props) => {
   const { session, items } = roster;
-  const t = useText(adminText);
+  const t = useText(sessionsText);
   const today = useToday();
-  const update = useDraftUpdate(session.id);
+  const mayCancel = useMay('classes.manage');
+  const saveText = useText(rosterSaveText);
   const [filter, setFilter] = useState<RosterFilter>();
-  const [opened, setOpened] = useState<RosterRow>();
   const cancelled = session.status === 'cancelled';
   const rows = filter
     ? items.filter(row => filter.childIds.has(row.childId))
     : items;
+  const { drawn, whole } = useFirstRows(rows, SCREENFUL);
+  const draftWaits = useAppSelector(
+    state => cancelled && session.id in state.drafts.bySession,
+  );
 
-  // A cancelled session takes nothing, so its draft could never be saved.
-  useEffect(() => {
-    if (cancelled) update(() => EMPTY_DRAFT);
-  }, [cancelled, update]);
-
-  const cancelling = items.every(row => row.status !== 'present') && (
-    <View style={styles.below}>
-      <CancelSession session={session} />
-    </View>
+  const classActions = (
+    <Stack gap={space.chip} style={styles.below}>
+      {items.length > 0 && <WriteToClass classId={session.classId} />}
+      {mayCancel && items.every(row => row.status !== 'present') && (
+        <CancelSession session={session} />
+      )}
+    </Stack>
   );
   if (items.length === 0)
     return (
@@ -76,7 +86,7 @@ export function RosterTable({ roster }: { roster: Roster }) {
           title={t('noChildren')}
           hint={t('noChildrenHint')}
         />
-        {cancelling}
+        {classActions}
       </ScrollView>
     );
   return (
@@ -85,7 +95,11 @@ export function RosterTable({ roster }: { roster: Roster }) {
         {cancelled ? (
           <Callout
             tone="warning"
-            text={[t('cancelledNote'), session.cancelReason]
+            text={[
+              t('cancelledNote'),
+              session.cancelReason,
+              draftWaits && saveText('keptWhileCancelled'),
+            ]
               .filter(Boolean)
               .join('\n')}
           />
@@ -96,14 +110,15 @@ export function RosterTable({ roster }: { roster: Roster }) {
             {session.date > today && (
               <Callout tone="info" text={t('laterDay')} />
             )}
-            <Shortcuts roster={roster} today={today} />
+            <Shortcuts session={session} rows={rows} today={today} />
+            <LateScans sessionId={session.id} rows={items} />
           </>
         )}
       </Stack>
       <View>
         <ColumnHeads />
       </View>
-      {rows.map(row => (
+      {drawn.map(row => (
         <ChildRow
           key={row.childId}
           stored={row}
@@ -111,7 +126,7 @@ export function RosterTable({ roster }: { roster: Roster }) {
           date={session.date}
           today={today}
           locked={cancelled}
-          onOpen={setOpened}
+          onOpen={onOpen}
         />
       ))}
       {rows.length === 0 && (
@@ -119,11 +134,25 @@ export function RosterTable({ roster }: { roster: Roster }) {
           {t('noMatch')}
         </Text>
       )}
-      {cancelling}
-      {opened && (
-        <ChildSheet row={opened} onClose={() => setOpened(undefined)} />
-      )}
+      {whole && classActions}
     </ScrollView>
+  );
+});
+
+export function RosterTable({ roster }: Pick<Props, 'roster'>) {
+  const [opened, setOpened] = useState<RosterRow>();
+  return (
+    <>
+      <ControlsAndRows roster={roster} onOpen={setOpened} />
+      {opened && (
+        <ChildSheet
+          row={opened}
+          sessionId={roster.session.id}
+          date={roster.session.date}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </>
   );
 }
 

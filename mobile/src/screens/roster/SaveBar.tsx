@@ -1,55 +1,37 @@
-import {
-  clashesSchema,
-  countChanges,
-  type Roster,
-  undoDraft,
-} from '@hoopbell/domain';
+import { countChanges, type Roster, undoDraft } from '@hoopbell/domain';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { Button, Callout, Footer, Row } from '../../components';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useFailureText } from '../../hooks/useFailureText';
+import { Button, Footer, Row } from '../../components';
 import { useText } from '../../i18n';
-import { adminText } from '../../i18n/admin';
+import { sessionsText } from '../../i18n/sessions';
 import { commonText } from '../../i18n/common';
-import { ClashSheet } from './ClashSheet';
+import { RefusalSheet } from './RefusalSheet';
+import { SaveReport } from './SaveReport';
 import { useDraft, useDraftUpdate } from './useRoster';
-import { useRosterSave } from './useRosterSave';
+import { NO_CONSENT, useRosterSave } from './useRosterSave';
 
 export function SaveBar({ roster }: { roster: Roster }) {
   const { id } = roster.session;
-  const t = useText(adminText);
+  const t = useText(sessionsText);
   const common = useText(commonText);
   const draft = useDraft(id);
   const update = useDraftUpdate(id);
-  const save = useRosterSave(roster);
+  const save = useRosterSave(id);
+  const { failed, pending } = save;
   const count = countChanges(draft);
-  const clashes =
-    save.error?.code === 'roster_clash'
-      ? clashesSchema.parse(save.error.details)
-      : undefined;
-  // After the app was killed, an unanswered save is all that is left of the failure.
-  const failed =
-    !save.pending && count > 0 && Boolean(save.error ?? draft.sent);
-  const saved = count === 0 && save.succeeded;
-  const cause = useFailureText(save.error);
-  const failure = failed
-    ? [t('draftKept'), cause].filter(Boolean).join(' ')
-    : undefined;
-  useAnnouncement(saved ? t('allSaved') : failure);
+  const finished = count === 0 && Boolean(save.succeeded || save.recovered);
+  if (roster.items.length === 0 && count === 0 && !finished) return null;
 
   function label() {
-    if (save.pending) return t('saving');
+    if (pending) return t('saving');
     if (failed) return common('retry');
     return count > 0 ? t('saveChanges', { count }) : t('nothingToSave');
   }
 
   return (
     <Footer>
-      {failure && <Callout tone="danger" text={failure} />}
-      {saved ? (
-        <Callout tone="success" text={t('allSaved')} />
-      ) : (
+      <SaveReport roster={roster} save={save} finished={finished} />
+      {!finished && (
         <Row gap={10} align="stretch">
           <Button
             kind="secondary"
@@ -64,20 +46,13 @@ export function SaveBar({ roster }: { roster: Roster }) {
             kind={failed ? 'accent' : 'primary'}
             icon={failed ? RotateCw : undefined}
             label={label()}
-            busy={save.pending}
-            disabled={count === 0 && !save.pending}
-            onPress={save.run}
+            busy={pending}
+            disabled={count === 0 && !pending}
+            onPress={() => save.run(failed ? save.consent : NO_CONSENT)}
           />
         </Row>
       )}
-      {clashes && (
-        <ClashSheet
-          sessionId={id}
-          clashes={clashes}
-          onSettled={save.run}
-          onClose={save.reset}
-        />
-      )}
+      <RefusalSheet sessionId={id} save={save} />
     </Footer>
   );
 }

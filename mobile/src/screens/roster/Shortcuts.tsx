@@ -1,8 +1,11 @@
 import {
   canMark,
+  distinctName,
   editDraft,
-  type Roster,
+  expectedMark,
+  missedPickUp,
   type RosterRow,
+  type Session,
   showDraft,
   type Tap,
 } from '@hoopbell/domain';
@@ -10,37 +13,72 @@ import Bus from 'lucide-react-native/icons/bus';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { Button, Row, useToast } from '../../components';
 import { useText } from '../../i18n';
-import { adminText } from '../../i18n/admin';
+import { absencesText } from '../../i18n/absences';
+import { runsText } from '../../i18n/runs';
+import { sessionsText } from '../../i18n/sessions';
 import { useDraftUpdate } from './useRoster';
 
-/** Each adds to the draft in one step of Undo, and takes away nothing that the coach has set. */
-export function Shortcuts({
-  roster: { session, items },
-  today,
-}: {
-  roster: Roster;
+interface Props {
+  session: Session;
+  /** The rows in view. Children whom the filter hides are left alone. */
+  rows: RosterRow[];
   today: string;
-}) {
-  const t = useText(adminText);
+}
+
+/** Each adds to the draft in one step of Undo, and takes away nothing that the coach has set. */
+export function Shortcuts({ session, rows, today }: Props) {
+  const t = useText(sessionsText);
+  const runs = useText(runsText);
+  const absences = useText(absencesText);
   const toast = useToast();
   const update = useDraftUpdate(session.id);
 
-  const setAll = (
+  function setAll(
     applies: (row: RosterRow) => boolean,
-    value: Omit<Tap, 'childId'>,
-  ) =>
-    update(draft => {
-      const taps = showDraft(items, draft)
-        .filter(applies)
-        .map(({ childId }) => ({ childId, ...value }));
-      return taps.length > 0 ? editDraft(draft, items, taps) : draft;
+    valueFor: (row: RosterRow) => Omit<Tap, 'childId'>,
+    ifNobody: string,
+  ) {
+    return update(draft => {
+      const chosen = showDraft(rows, draft).filter(applies);
+      const taps = chosen.map(row => ({
+        childId: row.childId,
+        ...valueFor(row),
+      }));
+      const names = chosen
+        .filter(row => valueFor(row).status === 'absent')
+        .map(distinctName)
+        .join(', ');
+      if (names) toast(absences('restAbsent', { names }));
+      if (taps.length > 0) return editDraft(draft, rows, taps);
+      toast(ifNobody, 'failure');
+      return draft;
     });
-
-  function repeatRiders() {
-    if (items.some(row => row.rodeLastTime))
-      setAll(row => row.rodeLastTime && !row.shuttle, { shuttle: true });
-    else toast(t('noLastRiders'), 'failure');
   }
+
+  function restPresent() {
+    const draft = setAll(
+      row => !row.status && !missedPickUp(row),
+      row => ({ status: expectedMark(row) }),
+      t('noneUnmarked'),
+    );
+    const left = showDraft(rows, draft).filter(row => !row.status);
+    if (left.length > 0)
+      toast(
+        runs('leftUnmarked', { names: left.map(distinctName).join(', ') }),
+        'failure',
+      );
+  }
+
+  const repeatRiders = () =>
+    setAll(
+      row => row.rodeLastTime && !row.shuttle,
+      () => ({ shuttle: true }),
+      t(
+        rows.some(row => row.rodeLastTime)
+          ? 'lastRidersTicked'
+          : 'noLastRiders',
+      ),
+    );
 
   return (
     <Row align="stretch">
@@ -51,7 +89,7 @@ export function Shortcuts({
           flex={1}
           icon={CheckCheck}
           label={t('restPresent')}
-          onPress={() => setAll(row => !row.status, { status: 'present' })}
+          onPress={restPresent}
         />
       )}
       <Button

@@ -1,4 +1,5 @@
 import {
+  isRider,
   MARKS,
   type Roster,
   type RosterRow,
@@ -6,7 +7,7 @@ import {
 } from '@hoopbell/domain';
 import { Counter, Row } from '../../components';
 import { useText } from '../../i18n';
-import { adminText } from '../../i18n/admin';
+import { sessionsText } from '../../i18n/sessions';
 import { attendanceText } from '../../i18n/attendance';
 import type { Tone } from '../../theme';
 import { statusLooks } from '../attendance/statusLooks';
@@ -25,7 +26,7 @@ interface Props {
 }
 
 export function Totals({ roster, filter, onFilter }: Props) {
-  const t = useText(adminText);
+  const t = useText(sessionsText);
   const attendance = useText(attendanceText);
   const shown = showDraft(roster.items, useDraft(roster.session.id));
   const groups: { label: string; tone: Tone; rows: RosterRow[] }[] = [
@@ -42,7 +43,7 @@ export function Totals({ roster, filter, onFilter }: Props) {
     {
       label: attendance('shuttle'),
       tone: 'warning',
-      rows: shown.filter(row => row.shuttle),
+      rows: shown.filter(isRider),
     },
   ];
   return (

@@ -2,6 +2,7 @@ import { attendanceApi, type RosterDraft } from '@hoopbell/domain';
 import { useCallback } from 'react';
 import { useRuntime } from '../../api/runtime';
 import { useRead } from '../../api/useRead';
+import { useNarrow } from '../../hooks/useNarrow';
 import { useFormats } from '../../i18n';
 import { useAppSelector } from '../../store';
 import { draftChanged, selectDraft } from '../../store/drafts';
@@ -9,6 +10,7 @@ import { draftChanged, selectDraft } from '../../store/drafts';
 /** The stored roster. It follows colleagues' saves and parents' scans; the draft lies over it. */
 export function useRoster(sessionId: string) {
   const f = useFormats();
+  const narrow = useNarrow();
   const roster = useRead(attendanceApi.roster, { id: sessionId });
   const session = roster.data?.session;
   return {
@@ -16,7 +18,7 @@ export function useRoster(sessionId: string) {
     session,
     when:
       session &&
-      `${f.day(session.date)} · ${f.timeSpan(session.startTime, session.durationMin)}`,
+      `${f.day(session.date)} · ${narrow ? session.startTime : f.timeSpan(session.startTime, session.durationMin)}`,
   };
 }
 

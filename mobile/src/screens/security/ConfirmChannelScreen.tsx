@@ -4,7 +4,6 @@ import { useWriteForm } from '../../api/useWriteForm';
 import {
   Button,
   CodeField,
-  ErrorCallout,
   Screen,
   Stack,
   Text,
@@ -18,20 +17,23 @@ import { securityText } from '../../i18n/security';
 import type { ScreenProps } from '../../navigation/routes';
 import { accountUpdated } from '../../store/session';
 import { space } from '../../theme';
+import { CodeRefusal } from '../auth/CodeRefusal';
 import { Resend } from '../auth/Resend';
+import { useConfirmationRequest } from './useConfirmationRequest';
 
 export function ConfirmChannelScreen({
   navigation,
   route,
 }: ScreenProps<'ConfirmChannel'>) {
-  const { channel, resendAt } = route.params;
+  const { channel, request } = route.params;
   const t = useText(securityText);
   const auth = useText(authText);
   const onward = useOnward();
   const toast = useToast();
   const { phone, email } = useAccount();
-  const { store, call } = useRuntime();
-  const { control, submit, pending, error } = useWriteForm(
+  const { store } = useRuntime();
+  const ask = useConfirmationRequest();
+  const { form, control, submit, pending, error } = useWriteForm(
     securityApi.confirmChannel,
     { channel, code: '' },
     parent => {
@@ -54,12 +56,15 @@ export function ConfirmChannelScreen({
           label={auth('code')}
           onFilled={submit}
         />
-        <ErrorCallout error={error} />
+        <CodeRefusal error={error} />
         <Button main label={t('confirm')} busy={pending} onPress={submit} />
-        <Resend
-          firstAt={resendAt}
-          request={() => call(securityApi.requestConfirmation, { channel })}
-        />
+        {error?.code !== 'codes_locked' && (
+          <Resend
+            firstAt={request.resendAt}
+            request={() => ask(channel)}
+            onSent={() => form.resetField('code')}
+          />
+        )}
       </Stack>
     </Screen>
   );

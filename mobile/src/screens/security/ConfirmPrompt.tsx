@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { Card, ErrorCallout, MenuRow } from '../../components';
+import { Card, MenuRow } from '../../components';
 import { useText } from '../../i18n';
 import { securityText } from '../../i18n/security';
+import { CodeRefusal } from '../auth/CodeRefusal';
 import { useChannels } from './useChannels';
 
 /** Asks, without blocking anything, until a code has a way to reach the account's owner. */
@@ -28,7 +29,7 @@ export function ConfirmPrompt() {
           }
         />
       </Card>
-      <ErrorCallout error={confirm.error} />
+      <CodeRefusal error={confirm.error} />
     </>
   );
 }

@@ -1,31 +1,15 @@
-import { type Device, securityApi } from '@hoopbell/domain';
+import type { Device } from '@hoopbell/domain';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
-import { useWrite } from '../../api/useWrite';
-import {
-  Badge,
-  Button,
-  ConfirmSheet,
-  Menu,
-  MenuRow,
-  useToast,
-} from '../../components';
+import { Badge, Button, Menu, MenuRow } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { securityText } from '../../i18n/security';
+import { SignOutThereSheet } from './SignOutThereSheet';
 
 export function DeviceList({ devices }: { devices: Device[] }) {
   const t = useText(securityText);
   const f = useFormats();
-  const toast = useToast();
   const [leaving, setLeaving] = useState<Device | 'others'>();
-  const reactions = {
-    onSuccess() {
-      setLeaving(undefined);
-      toast(t('signedOutThere'));
-    },
-  };
-  const one = useWrite(securityApi.signOutDevice, reactions);
-  const others = useWrite(securityApi.signOutOthers, reactions);
   const nameOf = (device: Device) => device.name ?? t('unnamedDevice');
 
   return (
@@ -61,18 +45,12 @@ export function DeviceList({ devices }: { devices: Device[] }) {
         />
       )}
       {leaving && (
-        <ConfirmSheet
-          title={
-            leaving === 'others'
-              ? t('signOutOthers')
-              : t('signOutDevice', { name: nameOf(leaving) })
-          }
-          message={t('signOutWarning')}
-          confirmLabel={t('signOut')}
-          action={leaving === 'others' ? others : one}
-          onConfirm={() =>
-            leaving === 'others' ? others.run({}) : one.run({ id: leaving.id })
-          }
+        <SignOutThereSheet
+          leaving={leaving}
+          names={(leaving === 'others'
+            ? devices.filter(({ current }) => !current)
+            : [leaving]
+          ).map(nameOf)}
           onClose={() => setLeaving(undefined)}
         />
       )}

@@ -6,22 +6,24 @@ import { useRead } from '../../api/useRead';
 import {
   Badge,
   Button,
-  ErrorCallout,
   Loaded,
   Menu,
   MenuRow,
   Screen,
   Section,
 } from '../../components';
+import { useLatestAccount } from '../../hooks/useLatestAccount';
 import { useText } from '../../i18n';
 import { securityText } from '../../i18n/security';
 import type { ScreenProps } from '../../navigation/routes';
+import { CodeRefusal } from '../auth/CodeRefusal';
 import { DeviceList } from './DeviceList';
 import { useChannels } from './useChannels';
 
 export function SecurityScreen({ navigation }: ScreenProps<'Security'>) {
   const t = useText(securityText);
   const devices = useRead(securityApi.devices, {});
+  useLatestAccount();
   const { channels, confirm, canAddEmail } = useChannels();
   return (
     <Screen title={t('security')} read={devices}>
@@ -65,7 +67,7 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>) {
               />
             )}
           </Menu>
-          <ErrorCallout error={confirm.error} />
+          <CodeRefusal error={confirm.error} />
         </Section>
       )}
       <Section title={t('devices')}>

@@ -1,10 +1,16 @@
 import type { ScreenGroup } from '../../navigation/routes';
-import { ChangePasswordScreen } from './ChangePasswordScreen';
-import { ConfirmChannelScreen } from './ConfirmChannelScreen';
-import { SecurityScreen } from './SecurityScreen';
+import { onDemand } from '../system/onDemand';
 
 export const securityScreens: ScreenGroup = {
-  Security: SecurityScreen,
-  ChangePassword: ChangePasswordScreen,
-  ConfirmChannel: ConfirmChannelScreen,
+  Security: onDemand(
+    async () => (await import('./SecurityScreen')).SecurityScreen,
+  ),
+  ChangePassword: onDemand(
+    async () => (await import('./ChangePasswordScreen')).ChangePasswordScreen,
+  ),
+  ConfirmChannel: onDemand(
+    async () => (await import('./ConfirmChannelScreen')).ConfirmChannelScreen,
+    'channel',
+    'request',
+  ),
 };

@@ -1,24 +1,22 @@
-import { type Channel, securityApi, serverApi } from '@hoopbell/domain';
+import { type Channel, NO_NUMBER, serverApi } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
-import { ApiError } from '../../api/ApiError';
-import { useRuntime } from '../../api/runtime';
 import { useRead } from '../../api/useRead';
 import { useAction } from '../../api/useWrite';
 import { useAccount } from '../../hooks/useAccount';
 import { useOnward } from '../../hooks/useOnward';
-import { resendTime } from '../auth/Resend';
+import { useConfirmationRequest } from './useConfirmationRequest';
 
 /** The account's number and e-mail, as far as this server can send to them, and the way to confirm one. */
 export function useChannels() {
   const navigation = useNavigation();
   const onward = useOnward();
-  const { call } = useRuntime();
+  const ask = useConfirmationRequest();
   const { phone, phoneConfirmed, email, emailConfirmed } = useAccount();
   const server = useRead(serverApi.capabilities, {}).data;
 
   const channels: { channel: Channel; address: string; confirmed: boolean }[] =
     [];
-  if (server?.sms)
+  if (server?.sms && phone !== NO_NUMBER)
     channels.push({
       channel: 'sms',
       address: phone,
@@ -32,14 +30,8 @@ export function useChannels() {
     });
 
   const confirm = useAction(async (channel: Channel) => {
-    const resendAt = await call(securityApi.requestConfirmation, {
-      channel,
-    }).then(resendTime, (error: unknown) => {
-      // Too soon for another code means that the last one can still be typed in.
-      if (error instanceof ApiError && error.retryAt) return error.retryAt;
-      throw error;
-    });
-    onward(() => navigation.navigate('ConfirmChannel', { channel, resendAt }));
+    const request = await ask(channel);
+    onward(() => navigation.navigate('ConfirmChannel', { channel, request }));
   });
 
   return { channels, confirm, canAddEmail: Boolean(server?.email) && !email };

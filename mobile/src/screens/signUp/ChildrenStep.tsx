@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import { useText } from '../../i18n';
 import { signUpText } from '../../i18n/signUp';
-import { blankChild, ChildFields } from '../family/ChildFields';
+import { blankChild, ChildFields } from '../families/ChildFields';
 import type { StepForm } from './useSignUp';
 
 export function ChildrenStep({ form }: { form: StepForm }) {

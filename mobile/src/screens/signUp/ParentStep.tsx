@@ -6,6 +6,7 @@ import {
   Checkbox,
   FieldError,
   Row,
+  Stack,
   Text,
 } from '../../components';
 import { useText } from '../../i18n';
@@ -13,15 +14,22 @@ import { authText } from '../../i18n/auth';
 import { legalText } from '../../i18n/legal';
 import { signUpText } from '../../i18n/signUp';
 import { NewPasswordField } from '../auth/NewPasswordField';
-import { ParentFields } from '../family/ParentFields';
+import { StaySignedIn } from '../auth/StaySignedIn';
+import { ParentFields } from '../families/ParentFields';
 import type { StepForm } from './useSignUp';
 
-export function ParentStep({ form }: { form: StepForm }) {
+export function ParentStep({
+  form,
+  asGuardian = true,
+}: {
+  form: StepForm;
+  asGuardian?: boolean;
+}) {
   const auth = useText(authText);
   const legal = useText(legalText);
   const navigation = useNavigation();
   return (
-    <>
+    <Stack role="form">
       <ParentFields form={form} prefix="parent." />
       <NewPasswordField
         control={form.control}
@@ -29,9 +37,10 @@ export function ParentStep({ form }: { form: StepForm }) {
         label={auth('password')}
         enterKeyHint="done"
       />
+      <StaySignedIn />
       <Card>
         <Consent form={form} kind="termsConsent" />
-        <Consent form={form} kind="guardianConsent" />
+        {asGuardian && <Consent form={form} kind="guardianConsent" />}
         <Row align="stretch">
           {(['terms', 'privacy'] as const).map(document => (
             <Button
@@ -45,7 +54,7 @@ export function ParentStep({ form }: { form: StepForm }) {
           ))}
         </Row>
       </Card>
-    </>
+    </Stack>
   );
 }
 

@@ -1,8 +1,12 @@
 import type { ScreenGroup } from '../../navigation/routes';
-import { LegalScreen } from './LegalScreen';
-import { SignUpScreen } from './SignUpScreen';
+import { InvitationScreen } from './InvitationScreen';
+import { onDemand } from '../system/onDemand';
 
 export const signUpScreens: ScreenGroup = {
-  SignUp: SignUpScreen,
-  Legal: LegalScreen,
+  SignUp: onDemand(async () => (await import('./SignUpScreen')).SignUpScreen),
+  Invitation: InvitationScreen,
+  Legal: onDemand(
+    async () => (await import('./LegalScreen')).LegalScreen,
+    'document',
+  ),
 };

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Component, type ReactNode } from 'react';
+import { Component, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components';
 import { useText } from '../../i18n';
@@ -22,10 +22,15 @@ function RecoveryScreen({ onRestart }: { onRestart(): void }) {
   );
 }
 
-export class CrashBoundary extends Component<
-  { crashes?: CrashReporter; children: ReactNode },
-  { crashed: boolean }
-> {
+interface Props {
+  crashes?: CrashReporter;
+  /** Drops whatever might bring the same crash back. */
+  beforeRestart(): unknown;
+  Recovery?: ComponentType<{ onRestart(): void }>;
+  children: ReactNode;
+}
+
+export class CrashBoundary extends Component<Props, { crashed: boolean }> {
   override state = { crashed: false };
 
   static getDerivedStateFromError() {
@@ -36,9 +41,15 @@ export class CrashBoundary extends Component<
     this.props.crashes?.report(error);
   }
 
+  private restart = async () => {
+    await this.props.beforeRestart();
+    this.setState({ crashed: false });
+  };
+
   override render() {
+    const { Recovery = RecoveryScreen } = this.props;
     return this.state.crashed ? (
-      <RecoveryScreen onRestart={() => this.setState({ crashed: false })} />
+      <Recovery onRestart={this.restart} />
     ) : (
       this.props.children
     );

@@ -17,7 +17,7 @@ import { LedgerEntry } from './LedgerEntry';
 export function ClassLedgerScreen({ route }: ScreenProps<'ClassLedger'>) {
   const t = useText(ledgerText);
   const f = useFormats();
-  const { classId, title, month } = route.params;
+  const { classId, title = t('paymentStatus'), month } = route.params;
   const [tab, setTab] = useState(route.params.tab);
   const read = usePagedRead(tuitionApi.classLedger, {
     id: classId,

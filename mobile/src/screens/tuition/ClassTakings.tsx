@@ -1,8 +1,17 @@
-import type { Output, tuitionApi } from '@hoopbell/domain';
+import { isOwed, type Output, type tuitionApi } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
-import { Icon, Link, Menu, Row, Stack, Text, Touch } from '../../components';
+import {
+  Badge,
+  Icon,
+  Link,
+  Menu,
+  Row,
+  Stack,
+  Text,
+  Touch,
+} from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { ledgerText } from '../../i18n/ledger';
 import { space } from '../../theme';
@@ -12,23 +21,21 @@ import { TakingsBar } from './TakingsBar';
 interface Props {
   takings: Output<typeof tuitionApi.paymentStatus>['classes'][number];
   month: string;
+  /** Only counts who owes, which keeps a long month short. */
+  brief?: boolean;
 }
 
 /** One class's month: its bar, and under it who still owes. */
-export function ClassTakings({ takings, month }: Props) {
+export function ClassTakings({ takings, month, brief }: Props) {
   const t = useText(ledgerText);
   const f = useFormats();
   const navigation = useNavigation();
-  const {
-    id,
-    weekday,
-    startTime,
-    billed,
-    collected,
-    refunded,
-    open,
-    openCount,
-  } = takings;
+  const { id, weekday, startTime, billed, collected, refunded, openCount } =
+    takings;
+  // Reports and refunds stand at the top of the screen already.
+  const open = brief
+    ? []
+    : takings.open.filter(row => isOwed(row) && !row.claimOpen);
   const title = `${takings.title} · ${f.weekday(weekday)} ${startTime}`;
   const show = (tab: 'all' | 'open') =>
     navigation.navigate('ClassLedger', { classId: id, title, month, tab });
@@ -48,6 +55,9 @@ export function ClassTakings({ takings, month }: Props) {
                 ` · ${t('refundedPart', { amount: f.won(refunded) })}`}
             </Text>
           </Stack>
+          {open.length === 0 && openCount > 0 && (
+            <Badge fill="orange" label={t('openCount', { count: openCount })} />
+          )}
           <Icon glyph={ChevronRight} />
         </Row>
         <TakingsBar {...takings} />
@@ -55,7 +65,7 @@ export function ClassTakings({ takings, month }: Props) {
       {open.map(row => (
         <LedgerEntry key={row.id} row={row} />
       ))}
-      {openCount > open.length && (
+      {open.length > 0 && openCount > open.length && (
         <Link
           label={t('more', { count: openCount - open.length })}
           onPress={() => show('open')}

@@ -1,20 +1,16 @@
-import { type LedgerRow, tuitionApi } from '@hoopbell/domain';
+import { isOwed, type LedgerRow, tuitionApi } from '@hoopbell/domain';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { useWrite } from '../../api/useWrite';
-import {
-  Button,
-  ConfirmSheet,
-  IconButton,
-  Row,
-  useToast,
-} from '../../components';
+import { Button, IconButton, Row, useToast } from '../../components';
+import { useMay } from '../../hooks/useAccount';
 import { useDial } from '../../hooks/useDial';
 import { useToday } from '../../hooks/useNow';
 import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { ledgerText } from '../../i18n/ledger';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
+import { RejectSheet } from './RejectSheet';
 
 /** Call, remind and record; for a reported transfer, call, reject and confirm. */
 export function DebtActions({ row }: { row: LedgerRow }) {
@@ -31,12 +27,6 @@ export function DebtActions({ row }: { row: LedgerRow }) {
     onSuccess: () => toast(t('remindedDone')),
     onError: error => toast(error.message, 'failure'),
   });
-  const reject = useWrite(tuitionApi.rejectClaim, {
-    onSuccess() {
-      toast(t('rejected'));
-      close();
-    },
-  });
   const labelled = (key: Parameters<typeof t>[0]) => ({
     small: true,
     flex: 1,
@@ -44,12 +34,16 @@ export function DebtActions({ row }: { row: LedgerRow }) {
     name: `${t(key)}: ${row.childName}`,
   });
 
+  if (!useMay('money.record') || !(isOwed(row) || claimOpen)) return null;
+
   return (
     <Row>
       {parentPhone && (
         <IconButton
           icon={Phone}
-          label={common('call', { name: row.parentName })}
+          label={common('call', {
+            name: row.accountDeleted ? row.childName : row.parentName,
+          })}
           onPress={() => dial(parentPhone)}
         />
       )}
@@ -60,7 +54,7 @@ export function DebtActions({ row }: { row: LedgerRow }) {
           onPress={() => setSheet('reject')}
         />
       )}
-      {!claimOpen && parentPhone && (
+      {!claimOpen && !row.accountDeleted && row.parentId !== null && (
         <Button
           {...labelled(reminded ? 'reminded' : 'remind')}
           kind="secondary"
@@ -74,16 +68,8 @@ export function DebtActions({ row }: { row: LedgerRow }) {
         onPress={() => setSheet('record')}
       />
       {sheet === 'record' && <RecordPaymentSheet row={row} onClose={close} />}
-      {sheet === 'reject' && (
-        <ConfirmSheet
-          title={t('rejectTitle')}
-          message={t('rejectMessage')}
-          confirmLabel={t('reject')}
-          action={reject}
-          onConfirm={() => reject.run({ id })}
-          onClose={close}
-        />
-      )}
+
+      {sheet === 'reject' && <RejectSheet row={row} onClose={close} />}
     </Row>
   );
 }

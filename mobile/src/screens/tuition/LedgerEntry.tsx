@@ -1,4 +1,11 @@
-import { isOwed, type LedgerRow, seoulDay } from '@hoopbell/domain';
+import {
+  distinctChildName,
+  isOwed,
+  type LedgerRow,
+  seoulDay,
+  statusWord,
+  totalOf,
+} from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -8,13 +15,16 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 import { Icon, IconBox, Row, Stack, Text, Touch } from '../../components';
+import { useToday } from '../../hooks/useNow';
 import { useFormats, useText } from '../../i18n';
+import { leavingText } from '../../i18n/leaving';
 import { ledgerText } from '../../i18n/ledger';
 import { useTuitionWords } from '../../i18n/tuition';
 import { space } from '../../theme';
 import { DebtActions } from './DebtActions';
+import { distinct } from './names';
 
-const looks = {
+export const STANDING_LOOKS = {
   unpaid: { icon: Wallet, fill: 'orange', color: 'warning' },
   failed: { icon: X, fill: 'red', color: 'danger' },
   paid: { icon: Check, fill: 'green', color: 'success' },
@@ -27,29 +37,64 @@ const looks = {
 /** Where an invoice stands, in the branch's words. */
 export function useStanding(): (
   row: LedgerRow,
-) => [string, keyof typeof looks] {
+) => [string, keyof typeof STANDING_LOOKS] {
   const t = useText(ledgerText);
+  const leaving = useText(leavingText);
+  const today = useToday();
   const word = useTuitionWords();
   const f = useFormats();
   return row => {
-    if (row.refundOwed > 0)
-      return [`${word('refundOwed')} ${f.won(row.refundOwed)}`, 'refundOwed'];
     if (row.checking) return [t('cardChecking'), 'waiting'];
-    if (row.claimOpen && row.claimedAt)
+    if (row.claimOpen && row.claimedAt) {
+      const date = f.shortDate(seoulDay(row.claimedAt));
+      const settled = isOwed(row) ? '' : `${word(row.status)} · `;
+      return [settled + t('saysSent', { date }), 'waiting'];
+    }
+    if (row.refundOwed > 0) {
+      const { refundDueOn: due } = row;
+      const deadline = due
+        ? ` · ${leaving(due < today ? 'wasDue' : 'returnBy', { date: f.shortDate(due) })}`
+        : '';
       return [
-        t('saysSent', { date: f.shortDate(seoulDay(row.claimedAt)) }),
-        'waiting',
+        `${word('refundOwed')} ${f.won(row.refundOwed)}${deadline}`,
+        'refundOwed',
       ];
-    return [word(row.status), row.status];
+    }
+    if (row.writtenOff > 0 && !isOwed(row)) return [word('writtenOff'), 'void'];
+    if (row.status === 'paid' && row.refunded > 0) {
+      const part = t('refundedPart', { amount: f.won(row.refunded) });
+      return [`${word('paid')} · ${part}`, 'paid'];
+    }
+    return [word(statusWord(row)), row.status];
   };
 }
 
-export function LedgerEntry({ row }: { row: LedgerRow }) {
+interface Props {
+  row: LedgerRow;
+  /** Outside its class's list, so it says its class and month. */
+  apart?: boolean;
+  /** It stands for every invoice that its transfer was reported for. */
+  wholeReport?: boolean;
+}
+
+export function LedgerEntry({ row, apart, wholeReport }: Props) {
   const t = useText(ledgerText);
   const f = useFormats();
   const navigation = useNavigation();
   const [standing, look] = useStanding()(row);
-  const { color, ...box } = looks[look];
+  const { color, ...box } = STANDING_LOOKS[look];
+  const parts =
+    wholeReport && row.claimOpen
+      ? row.reported
+      : [
+          {
+            ...row,
+            childName: distinctChildName(row),
+            amount: row.balance || row.amount,
+          },
+        ];
+  const each = (text: (part: (typeof parts)[number]) => string) =>
+    distinct(parts.map(text));
   return (
     <Stack gap={space.chip} style={styles.entry}>
       <Touch
@@ -62,18 +107,25 @@ export function LedgerEntry({ row }: { row: LedgerRow }) {
           <Stack grow gap={0}>
             <Row spread wrap gap={0}>
               <Text bold>
-                {row.parentPhone ? row.childName : t('formerMember')}
+                {row.accountDeleted && !row.parentPhone
+                  ? t('formerMember')
+                  : each(part => part.childName)}
               </Text>
-              <Text bold>{f.won(row.amount)}</Text>
+              <Text bold>{f.won(totalOf(parts))}</Text>
             </Row>
+            {apart && (
+              <Text variant="secondary">{`${each(part => part.classTitle)} · ${each(part => f.month(part.month))}`}</Text>
+            )}
             <Text variant="secondary" bold color={color}>
-              {standing}
+              {row.accountDeleted && row.parentPhone
+                ? `${standing} · ${t('formerMember')}`
+                : standing}
             </Text>
           </Stack>
           <Icon glyph={ChevronRight} />
         </Row>
       </Touch>
-      {isOwed(row) && <DebtActions row={row} />}
+      <DebtActions row={row} />
     </Stack>
   );
 }

@@ -1,76 +1,31 @@
-import {
-  type Receipt,
-  receiptFacts,
-  refundable,
-  seoulDay,
-  tuitionApi,
-} from '@hoopbell/domain';
+import { totalOf, tuitionApi } from '@hoopbell/domain';
 import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
 import { useRead } from '../../api/useRead';
 import {
   Button,
   Callout,
-  Card,
-  Detail,
-  Divider,
   Footer,
   Loaded,
+  Menu,
+  MenuRow,
   Outcome,
   Row,
   Screen,
-  Stack,
+  Section,
   Text,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
-import { useFormats, useLanguage, useText } from '../../i18n';
+import { useAccount, useMay } from '../../hooks/useAccount';
+import { useShareFile } from '../../hooks/useShareFile';
+import { useFormats, useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { ledgerText } from '../../i18n/ledger';
 import { tuitionText, useTuitionWords } from '../../i18n/tuition';
 import type { ScreenProps } from '../../navigation/routes';
+import { CorrectionNote } from './DeskRecordLine';
 import { namesOf } from './names';
-import { PaymentBadge } from './PaymentCard';
-import { useShareFile } from './useShareFile';
-
-function Slip({ receipt }: { receipt: Receipt }) {
-  const word = useTuitionWords();
-  const f = useFormats();
-  return (
-    <Card>
-      <Row spread wrap>
-        <Text variant="figure">{f.won(receipt.amount)}</Text>
-        <PaymentBadge payment={receipt} />
-      </Row>
-      <Divider />
-      {receiptFacts(receipt, useLanguage()).map(fact => (
-        <Detail key={fact.label} {...fact} />
-      ))}
-      {receipt.refunds.length > 0 && (
-        <>
-          <Divider />
-          {receipt.refunds.map(
-            ({ id, amount, reason, recordedBy, createdAt }) => (
-              <Stack key={id} gap={2}>
-                <Detail label={word('refund')} value={`−${f.won(amount)}`} />
-                <Text variant="secondary">
-                  {[f.fullDate(seoulDay(createdAt)), reason, recordedBy]
-                    .filter(Boolean)
-                    .join(' · ')}
-                </Text>
-              </Stack>
-            ),
-          )}
-          <Divider />
-          <Detail
-            total
-            label={word('net')}
-            value={f.won(refundable(receipt))}
-          />
-        </>
-      )}
-    </Card>
-  );
-}
+import { Slip } from './Slip';
+import { UndoPayment } from './UndoSheets';
 
 export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const t = useText(tuitionText);
@@ -82,13 +37,18 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const { paymentId, justPaid } = route.params;
   const read = useRead(tuitionApi.receipt, { id: paymentId });
   const share = useShareFile(tuitionApi.receiptPdf);
+  const atDesk =
+    useMay('money.record') && adminBranchId === read.data?.branchId;
+  const together = read.data?.together ?? [];
+  const sum = { amount: f.won(totalOf(together)), count: together.length };
 
   return (
     <Screen
       title={word('receipt')}
       read={read}
       footer={
-        read.data && (
+        read.data &&
+        !read.data.undone && (
           <Footer>
             <Row gap={10} align="stretch">
               <Button
@@ -116,22 +76,59 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
       <Loaded read={read} skeleton={[320]}>
         {receipt => (
           <>
-            {justPaid && (
+            {justPaid && !receipt.undone && (
               <Outcome
                 icon={Check}
                 fill="green"
                 title={t('paid')}
-                hint={t('paidHint', {
-                  child: receipt.childName,
-                  month: f.month(receipt.month),
+                hint={
+                  together.length > 0
+                    ? t('paidAllHint', sum)
+                    : t('paidHint', {
+                        child: receipt.childName,
+                        month: f.month(receipt.month),
+                      })
+                }
+              />
+            )}
+            {receipt.refundOwed > 0 && (
+              <Callout
+                tone="warning"
+                text={t(receipt.surplus ? 'surplusHint' : 'refundDueHint', {
+                  amount: f.won(receipt.refundOwed),
                 })}
               />
             )}
-            {receipt.surplus && refundable(receipt) > 0 && (
-              <Callout tone="warning" text={t('surplusHint')} />
+            {receipt.undone && <CorrectionNote correction={receipt.undone} />}
+            <Slip receipt={receipt} atDesk={atDesk} />
+            {together.length > 0 && (
+              <Section title={t('together', sum)}>
+                <Menu>
+                  {together
+                    .filter(part => part.id !== paymentId)
+                    .map(part => (
+                      <MenuRow
+                        key={part.id}
+                        title={part.childName}
+                        hint={`${part.classTitle} · ${f.month(part.month)}`}
+                        trailing={<Text bold>{f.won(part.amount)}</Text>}
+                        onPress={() =>
+                          navigation.push('Receipt', { paymentId: part.id })
+                        }
+                      />
+                    ))}
+                </Menu>
+              </Section>
             )}
-            <Slip receipt={receipt} />
-            {adminBranchId === receipt.branchId && refundable(receipt) > 0 && (
+            {receipt.undone && !atDesk && (
+              <Button
+                label={t('viewInvoice')}
+                onPress={() =>
+                  navigation.navigate('Pay', { invoiceId: receipt.invoiceId })
+                }
+              />
+            )}
+            {atDesk && receipt.refundable > 0 && (
               <Button
                 kind="secondary"
                 label={ledger('recordRefund')}
@@ -139,10 +136,16 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
                   navigation.navigate('Refund', {
                     paymentId,
                     names: namesOf(receipt, f.month(receipt.month)),
-                    refundable: refundable(receipt),
+                    refundable: receipt.refundable,
+                    refundOwed:
+                      receipt.refundOwed ||
+                      Math.min(receipt.creditLeft, receipt.refundable),
                   })
                 }
               />
+            )}
+            {atDesk && receipt.recordedBy && !receipt.undone && (
+              <UndoPayment key={receipt.refunded} receipt={receipt} />
             )}
           </>
         )}

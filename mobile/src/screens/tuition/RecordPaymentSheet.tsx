@@ -1,32 +1,28 @@
 import {
-  type Input,
+  isOwed,
   type LedgerRow,
-  manualMethod,
+  type ManualMethod,
   tuitionApi,
 } from '@hoopbell/domain';
 import { useState } from 'react';
 import { useWrite } from '../../api/useWrite';
-import { ConfirmSheet, Segmented, useToast } from '../../components';
+import { Callout, useToast } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { ledgerText } from '../../i18n/ledger';
-import { useTuitionWords } from '../../i18n/tuition';
-import { namesOf } from './names';
-import { methodLooks } from './PaymentCard';
+import { namesOfAll } from './names';
+import { PaymentSheet } from './PaymentSheet';
+import { useShown } from './useShown';
 
-interface Props {
+export function RecordPaymentSheet({
+  row: current,
+  onClose,
+}: {
   row: LedgerRow;
-  /** A transfer that came although nothing is owed. */
-  surplus?: boolean;
   onClose(): void;
-}
-
-export function RecordPaymentSheet({ row, surplus, onClose }: Props) {
+}) {
   const t = useText(ledgerText);
-  const word = useTuitionWords();
   const f = useFormats();
   const toast = useToast();
-  const [method, setMethod] =
-    useState<Input<typeof tuitionApi.recordPayment>['method']>('bank_transfer');
   const record = useWrite(tuitionApi.recordPayment, {
     onSuccess() {
       toast(t('recorded'));
@@ -36,31 +32,38 @@ export function RecordPaymentSheet({ row, surplus, onClose }: Props) {
     onError: error =>
       error.code === 'nothing_owed' && toast(error.message, 'failure'),
   });
+  const row = useShown(current, record.error);
+  const [wasOwed] = useState(isOwed(current));
+  const { reported } = row;
+  const invoices = (method: ManualMethod) =>
+    row.claimOpen && method === 'bank_transfer'
+      ? reported.map(each => ({ ...each, reported }))
+      : [row];
+
   return (
-    <ConfirmSheet
-      kind="primary"
-      title={t(surplus ? 'recordSurplus' : 'recordPayment')}
-      message={t(surplus ? 'surplusMessage' : 'recordMessage', {
-        amount: f.won(row.amount),
-        names: namesOf(row, f.month(row.month)),
+    <PaymentSheet
+      title={t(wasOwed ? 'recordPayment' : 'recordSurplus')}
+      message={t('recordMessage', {
+        names: namesOfAll(invoices('bank_transfer'), f),
       })}
       confirmLabel={t('recordPayment')}
+      invoices={invoices}
+      refunded={row.status === 'void'}
       action={record}
-      onConfirm={() => record.run({ id: row.id, method, onlyIfOwed: !surplus })}
+      onConfirm={payment =>
+        record.run({
+          id: row.id,
+          ...payment,
+          onlyIfOwed: wasOwed,
+          onlyIfReported: row.claimOpen,
+          shownAmount: row.balance,
+        })
+      }
       onClose={onClose}
     >
-      {!surplus && (
-        <Segmented
-          label={word('method')}
-          options={manualMethod.options.map(value => ({
-            value,
-            label: word(value),
-            icon: methodLooks[value].icon,
-          }))}
-          value={method}
-          onChange={setMethod}
-        />
+      {row.accountDeleted && wasOwed && (
+        <Callout tone="warning" text={t('erasesDebtor')} />
       )}
-    </ConfirmSheet>
+    </PaymentSheet>
   );
 }

@@ -1,11 +1,11 @@
 import { tuitionApi } from '@hoopbell/domain';
+import { useEffect } from 'react';
+import { useRead } from '../../api/useRead';
 import { useWriteForm } from '../../api/useWriteForm';
 import {
-  Button,
   Callout,
-  ErrorCallout,
-  Footer,
   FormField,
+  FormFooter,
   Screen,
   useToast,
 } from '../../components';
@@ -13,35 +13,41 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useFormats, useText } from '../../i18n';
 import { ledgerText } from '../../i18n/ledger';
 import type { ScreenProps } from '../../navigation/routes';
+import { useShown } from './useShown';
 
 export function RefundScreen({ route }: ScreenProps<'Refund'>) {
   const t = useText(ledgerText);
   const f = useFormats();
   const toast = useToast();
-  const { paymentId, names, refundable } = route.params;
+  const { paymentId, names, refundable: listed, refundOwed } = route.params;
+  const receipt = useRead(tuitionApi.receipt, { id: paymentId }).data;
   const { form, control, submit, pending, error } = useWriteForm(
     tuitionApi.refund,
-    { id: paymentId, amount: f.won(refundable), reason: '' },
+    {
+      id: paymentId,
+      amount: f.won(refundOwed || listed),
+      reason: '',
+      shownRefundable: listed,
+    },
     () => {
       toast(t('refundDone'));
       guard.leave();
     },
   );
+  const shown = useShown(receipt?.refundable ?? listed, error);
+  useEffect(() => form.setValue('shownRefundable', shown), [form, shown]);
   const guard = useLeaveGuard(form.formState.isDirty);
   return (
     <Screen
       title={t('recordRefund')}
       subtitle={names}
       footer={
-        <Footer>
-          <ErrorCallout error={error} />
-          <Button
-            main
-            label={t('recordRefund')}
-            busy={pending}
-            onPress={submit}
-          />
-        </Footer>
+        <FormFooter
+          error={error}
+          label={t('recordRefund')}
+          busy={pending}
+          onPress={submit}
+        />
       }
     >
       <Callout tone="warning" text={t('refundOutside')} />
@@ -49,7 +55,7 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>) {
         control={control}
         name="amount"
         label={t('refundAmount')}
-        hint={t('refundAtMost', { amount: f.won(refundable) })}
+        hint={t('refundAtMost', { amount: f.won(shown) })}
         inputMode="numeric"
         selectTextOnFocus
       />
@@ -59,6 +65,15 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>) {
         label={t('reason')}
         hint={t('reasonHint')}
       />
+      {receipt && receipt.creditLeft > 0 && (
+        <Callout
+          tone="info"
+          text={t('creditFirst', { amount: f.won(receipt.creditLeft) })}
+        />
+      )}
+      {receipt?.recordedBy && !refundOwed && (
+        <Callout tone="info" text={t('refundOrUndo')} />
+      )}
       {guard.sheet}
     </Screen>
   );

@@ -1,6 +1,15 @@
-import { type AutopayQuote, problemText, tuitionApi } from '@hoopbell/domain';
-import { useRead } from '../../api/useRead';
+import {
+  type AutopayQuote,
+  type MonthCharged,
+  monthlyPrice,
+  monthsChargedSchema,
+  problemText,
+  totalOf,
+  tuitionApi,
+} from '@hoopbell/domain';
+import { useState } from 'react';
 import { useRuntime } from '../../api/runtime';
+import { useRead } from '../../api/useRead';
 import { useWrite } from '../../api/useWrite';
 import {
   Button,
@@ -22,8 +31,10 @@ import { useFormats, useLanguage, useText } from '../../i18n';
 import { autopayText } from '../../i18n/autopay';
 import { useTuitionWords } from '../../i18n/tuition';
 import type { ScreenProps } from '../../navigation/routes';
+import { AutopayStarted, MonthsCharged } from './AutopayStarted';
 import { Checking } from './Checking';
 import { namesOf } from './names';
+import { SiblingDiscountNote } from './SiblingDiscountNote';
 import { useCheckout, useTakesCards } from './useCheckout';
 
 function Schedule({ quote }: { quote: AutopayQuote }) {
@@ -54,7 +65,8 @@ function Schedule({ quote }: { quote: AutopayQuote }) {
             label={t('nextCharge')}
             value={f.fullDate(quote.nextChargeDate)}
           />
-          <Detail label={word('amount')} value={f.won(quote.monthlyFee)} />
+          <Detail label={word('amount')} value={f.won(monthlyPrice(quote))} />
+          <SiblingDiscountNote {...quote} />
           {quote.endMonth && (
             <Detail
               label={t('lastMonth')}
@@ -81,26 +93,42 @@ export function StartAutopayScreen({
   const takesCards = useTakesCards();
   const id = route.params.enrollmentId;
   const read = useRead(tuitionApi.autopayQuote, { id });
-  const { total = 0, monthlyFee = 0, bar } = read.data ?? {};
+  const { total = 0, monthlyFee = 0, bar: refusal } = read.data ?? {};
+
+  const { reread } = useRuntime();
+  /** Months that were paid before a later one was declined. */
+  const [paidEarlier, setPaidEarlier] = useState<MonthCharged[]>([]);
+
+  function leave() {
+    // The Pay screen that may have led here has nothing left to offer.
+    const fromPay = navigation.getState().routes.at(-2)?.name === 'Pay';
+    navigation.pop(fromPay ? 2 : 1);
+  }
 
   const start = useWrite(tuitionApi.startAutopay, {
-    onSuccess({ subscription, paymentId }) {
+    onSuccess({ subscription, paymentId, charged }) {
       toast(t('started', { date: f.date(subscription.nextChargeDate) }));
+      if (charged.length > 1) return;
       onward(() => {
-        // The Pay screen that may have led here has nothing left to offer.
-        const fromPay = navigation.getState().routes.at(-2)?.name === 'Pay';
-        navigation.pop(fromPay ? 2 : 1);
+        leave();
         if (paymentId)
           navigation.navigate('Receipt', { paymentId, justPaid: true });
       });
     },
-    // Earlier months may have been paid before one was declined.
-    onError: useRuntime().reread,
+    onError({ details }) {
+      const charged =
+        monthsChargedSchema.safeParse(details).data?.charged ?? [];
+      setPaidEarlier(before => [...before, ...charged]);
+      return reread();
+    },
   });
   const checkout = useCheckout(total, cardToken =>
     start.run({ id, cardToken, shown: { total, monthlyFee } }),
   );
   const failure = checkout.error ?? start.error;
+
+  if (start.data && start.data.charged.length > 1)
+    return <AutopayStarted {...start.data} onDone={leave} />;
 
   return (
     <Screen
@@ -108,8 +136,19 @@ export function StartAutopayScreen({
       read={read}
       footer={
         takesCards &&
-        bar === null && (
+        refusal === null && (
           <Footer>
+            {paidEarlier.length > 0 && (
+              <Callout
+                tone="warning"
+                text={t('partlyCharged', {
+                  months: paidEarlier
+                    .map(({ month }) => f.month(month))
+                    .join(', '),
+                  amount: f.won(totalOf(paidEarlier)),
+                })}
+              />
+            )}
             {failure?.code === 'payment_checking' ? (
               <Callout tone="danger" text={t('notStarted')} />
             ) : (
@@ -131,17 +170,22 @@ export function StartAutopayScreen({
           <>
             <HeroCard
               label={t('monthly')}
-              title={t('perMonth', { amount: f.won(monthlyFee) })}
+              title={t('perMonth', { amount: f.won(monthlyPrice(quote)) })}
               detail={namesOf(quote, quote.branchName)}
             />
-            {bar === null && <Schedule quote={quote} />}
-            {bar === 'payment_checking' ? (
+            {paidEarlier.length > 0 && (
+              <Section title={t('alreadyCharged')}>
+                <MonthsCharged charged={paidEarlier} />
+              </Section>
+            )}
+            {refusal === null && <Schedule quote={quote} />}
+            {refusal === 'payment_checking' ? (
               <Checking enrollmentId={id} />
             ) : (
-              bar && (
+              refusal && (
                 <Callout
-                  tone={bar === 'autopay_running' ? 'success' : 'warning'}
-                  text={problemText(bar, language)}
+                  tone={refusal === 'autopay_running' ? 'success' : 'warning'}
+                  text={problemText(refusal, language)}
                 />
               )
             )}

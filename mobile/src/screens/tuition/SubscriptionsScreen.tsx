@@ -1,5 +1,6 @@
-import { tuitionApi } from '@hoopbell/domain';
+import { monthlyPrice, tuitionApi } from '@hoopbell/domain';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useGivenRecord } from '../../api/useGivenRecord';
 import { usePagedRead, useRead } from '../../api/useRead';
 import {
   Button,
@@ -14,22 +15,31 @@ import { useFormats, useText } from '../../i18n';
 import { autopayText } from '../../i18n/autopay';
 import type { ScreenProps } from '../../navigation/routes';
 import { namesOf } from './names';
-import { PlanCard } from './PlanCard';
+import { SubscriptionCard } from './SubscriptionCard';
 import { useTakesCards } from './useCheckout';
 
 export function SubscriptionsScreen({
   navigation,
+  route,
 }: ScreenProps<'Subscriptions'>) {
   const t = useText(autopayText);
   const f = useFormats();
   const takesCards = useTakesCards();
-  const plans = usePagedRead(tuitionApi.subscriptions, { status: 'running' });
+  const subscriptions = usePagedRead(tuitionApi.subscriptions, {
+    status: 'running',
+  });
+  const given = useGivenRecord(
+    tuitionApi.subscriptions,
+    {},
+    route.params?.subscriptionId,
+  );
   const offers = useRead(tuitionApi.autopayOffers, {}).data?.items ?? [];
 
   return (
-    <Screen title={t('autopay')} read={plans}>
+    <Screen title={t('autopay')} read={subscriptions}>
       <PagedList
-        read={plans}
+        read={subscriptions}
+        given={given}
         empty={
           <EmptyState
             icon={RefreshCw}
@@ -38,16 +48,16 @@ export function SubscriptionsScreen({
           />
         }
       >
-        {plan => <PlanCard plan={plan} />}
+        {subscription => <SubscriptionCard subscription={subscription} />}
       </PagedList>
       {takesCards && offers.length > 0 && (
         <Section title={t('offers')}>
           <Menu>
-            {offers.map(({ enrollmentId, monthlyFee, ...offer }) => (
+            {offers.map(({ enrollmentId, ...offer }) => (
               <MenuRow
                 key={enrollmentId}
                 title={namesOf(offer)}
-                hint={t('perMonth', { amount: f.won(monthlyFee) })}
+                hint={t('perMonth', { amount: f.won(monthlyPrice(offer)) })}
                 trailing={
                   <Button
                     small

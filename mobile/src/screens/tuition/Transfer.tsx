@@ -1,92 +1,99 @@
-import { claimEnd, mayClaim, type Payable, tuitionApi } from '@hoopbell/domain';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Landmark from 'lucide-react-native/icons/landmark';
-import Phone from 'lucide-react-native/icons/phone';
-import { useWrite } from '../../api/useWrite';
+import {
+  balanceOf,
+  childNames,
+  isNamedAfter,
+  type Payable,
+} from '@hoopbell/domain';
+import type { Action } from '../../api/useWrite';
 import {
   Button,
-  Callout,
   Card,
-  Detail,
   Divider,
   ErrorCallout,
-  IconBox,
-  Row,
   Section,
   Stack,
   Text,
 } from '../../components';
-import { useDial } from '../../hooks/useDial';
-import { useNow } from '../../hooks/useNow';
 import { useFormats, useText } from '../../i18n';
 import { tuitionText, useTuitionWords } from '../../i18n/tuition';
 import { space } from '../../theme';
+import { CallBranch } from './CallBranch';
+import { CopyRow } from './CopyRow';
+import { sentences } from './names';
+import { OpenReport, useReportHold } from './OpenReport';
 import { useTakesCards } from './useCheckout';
 
+export interface TransferProps {
+  /** Of one family and branch. */
+  invoices: [Payable, ...Payable[]];
+  claim: Pick<Action<unknown, unknown>, 'pending' | 'error'>;
+  onSent(): void;
+}
+
 /** The branch's account, and the parent's word that the money is on its way. */
-export function Transfer({ bill }: { bill: Payable }) {
+export function Transfer({ invoices, claim, onSent }: TransferProps) {
   const t = useText(tuitionText);
   const word = useTuitionWords();
   const f = useFormats();
-  const dial = useDial();
   const takesCards = useTakesCards();
-  const { id, bank, branchPhone, claimOpen, claimedAt } = bill;
-  const claimable = mayClaim(claimedAt, useNow());
-  const claim = useWrite(
-    claimOpen ? tuitionApi.withdrawClaim : tuitionApi.claimTransfer,
+  const hold = useReportHold(invoices);
+  const [{ bank, claimOpen, senderName, branchPhone }] = invoices;
+  const total = balanceOf(invoices);
+  const count = invoices.length;
+  const siblings = invoices.filter(
+    each => !isNamedAfter(senderName, each.childName),
   );
 
   return (
     <Section title={word('bank_transfer')}>
-      {claimOpen && claimedAt && (
-        <Callout
-          tone="info"
-          icon={Hourglass}
-          text={t('claimedHint', { time: f.moment(claimEnd(claimedAt)) })}
-        />
-      )}
-      {!claimOpen && claimedAt && !claimable && (
-        <Callout tone="warning" text={t('claimSpent')} />
-      )}
+      {/* Well above "I've sent it", so that a double tap on that cannot take the report back. */}
+      {claimOpen && <OpenReport invoices={invoices} />}
       <Card>
         {bank ? (
-          <>
-            <Row gap={space.gap}>
-              <IconBox icon={Landmark} fill="yellow" />
-              <Stack grow gap={0}>
-                <Text variant="secondary">{bank.name}</Text>
-                <Text selectable variant="header">
-                  {bank.account}
-                </Text>
-              </Stack>
-            </Row>
+          <Stack gap={space.chip}>
+            <CopyRow
+              what={t('account')}
+              caption={`${bank.name} · ${bank.holder}`}
+              shown={bank.account}
+              text={bank.account.replace(/\D/g, '')}
+            />
             <Divider />
-            <Detail label={t('holder')} value={bank.holder} />
-            <Detail label={t('sendAs')} value={bill.childName} />
-          </>
+            <CopyRow
+              what={word('amount')}
+              shown={f.won(total)}
+              text={String(total)}
+            />
+            <Divider />
+            <CopyRow what={t('sendAs')} shown={senderName} />
+            {siblings.length > 0 && (
+              <Text variant="secondary">
+                {t('oneSenderName', { names: childNames(siblings) })}
+              </Text>
+            )}
+          </Stack>
         ) : (
           <Text color="muted">{t('payAtDesk')}</Text>
         )}
-        <ErrorCallout error={claim.error} />
-        {claimOpen || (bank && claimable) ? (
-          <Button
-            kind={takesCards || claimOpen ? 'secondary' : 'primary'}
-            label={t(claimOpen ? 'notSent' : 'sent')}
-            busy={claim.pending}
-            onPress={() => claim.run({ id })}
-          />
-        ) : (
-          branchPhone && (
+        {bank && !claimOpen && (
+          <>
+            <ErrorCallout error={claim.error} />
             <Button
-              kind="secondary"
-              icon={Phone}
-              label={t('callBranch')}
-              onPress={() => dial(branchPhone)}
+              kind={takesCards ? 'secondary' : 'primary'}
+              label={t('sent')}
+              busy={claim.pending}
+              onPress={onSent}
             />
-          )
+            <Text variant="secondary">
+              {sentences(
+                count > 1 && t('coversAll', { count }),
+                t('sentHint'),
+                hold,
+              )}
+            </Text>
+          </>
         )}
-        {bank && claimable && !claimOpen && (
-          <Text variant="secondary">{t('sentHint')}</Text>
+        {!bank && !invoices.some(each => each.rejectedAt) && (
+          <CallBranch phone={branchPhone} />
         )}
       </Card>
     </Section>

@@ -1,5 +1,24 @@
+import type { Formats, InvoiceEntry } from '@hoopbell/domain';
+
 /** "Minjun · Tigers · January" */
 export const namesOf = (
   { childName, classTitle }: { childName: string; classTitle: string },
   ...more: string[]
 ) => [childName, classTitle, ...more].join(' · ');
+
+/** One paragraph, of the sentences that apply. */
+export const sentences = (...all: (string | false | null)[]) =>
+  all.filter(Boolean).join(' ');
+
+type NamedInvoice = Pick<InvoiceEntry, 'childName' | 'classTitle' | 'month'>;
+
+export const distinct = (texts: string[]) => [...new Set(texts)].join(', ');
+
+/** One invoice in full, or several as "Minjun, Seoyeon · January". */
+export function namesOfAll(invoices: NamedInvoice[], f: Formats) {
+  const months = distinct(invoices.map(({ month }) => f.month(month)));
+  const [first, ...others] = invoices;
+  return first && others.length === 0
+    ? namesOf(first, months)
+    : `${distinct(invoices.map(each => each.childName))} · ${months}`;
+}

@@ -1,19 +1,29 @@
-import type { Bill } from '@hoopbell/domain';
+import type { InvoiceEntry } from '@hoopbell/domain';
 
 export type TuitionRoutes = {
-  /** `listed` is the bill as a list had it, which is shown when there is no connection. */
-  Pay: { invoiceId: string; listed?: Bill };
+  /** `listed` is the invoice as a list had it, which is shown when there is no connection. */
+  Pay: { invoiceId: string; listed?: InvoiceEntry };
+  PayAll: { familyId: string; branchId: string; listed?: InvoiceEntry[] };
   Receipt: { paymentId: string; justPaid?: boolean };
   Payments: undefined;
-  Subscriptions: undefined;
+  Subscriptions: { subscriptionId?: string } | undefined;
   StartAutopay: { enrollmentId: string };
-  PaymentStatus: undefined;
+  PaymentStatus: { month?: string } | undefined;
   ClassLedger: {
     classId: string;
-    title: string;
+    title?: string;
     month: string;
     tab: 'all' | 'open';
   };
   InvoiceLedger: { invoiceId: string };
-  Refund: { paymentId: string; names: string; refundable: number };
+  FamilyBooks: { familyId: string };
+  Credits: undefined;
+  Prices: undefined;
+  StandingLines: { enrollmentId: string };
+  Refund: {
+    paymentId: string;
+    names: string;
+    refundable: number;
+    refundOwed: number;
+  };
 };

@@ -1,0 +1,27 @@
+import DataLoader from 'dataloader';
+import type { Db } from './connect';
+
+/** Small enough that a crowd still spreads over several of the database's cores. */
+const MOST_TOGETHER = 8;
+
+/** For look-ups so light that the trip is most of their cost. */
+export const LIGHT = 100;
+
+/** Those who arrive together at one database or transaction share a call. Nothing is cached, so each sees the latest rows. */
+export function batched<Item, Result>(
+  runAll: (db: Db, items: readonly Item[]) => Promise<Result[]>,
+  maxBatchSize = MOST_TOGETHER,
+) {
+  const loaders = new WeakMap<Db, DataLoader<Item, Result>>();
+  return (db: Db, item: Item) => {
+    const loader =
+      loaders.get(db) ??
+      new DataLoader((items: readonly Item[]) => runAll(db, items), {
+        cache: false,
+        batchScheduleFn: setImmediate,
+        maxBatchSize,
+      });
+    loaders.set(db, loader);
+    return loader.load(item);
+  };
+}

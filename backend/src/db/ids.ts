@@ -1,0 +1,1 @@
+export const idsOf = (rows: { id: string }[]) => rows.map(row => row.id);

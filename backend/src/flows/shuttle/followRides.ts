@@ -1,0 +1,76 @@
+import { SEATED, seoulDay } from '@hoopbell/domain';
+import { type RawBuilder, sql } from 'kysely';
+import type { Context, SweepStep } from '../../context';
+import type { Db } from '../../db/connect';
+import { idsOf } from '../../db/ids';
+import { lock } from '../../db/locks';
+import { transaction } from '../../db/transaction';
+import { notify, staffOf } from '../../notices/notify';
+import {
+  tickUsualRiders,
+  untickFormerRiders,
+} from '../../services/attendance/usualTicks';
+import { lockSessions } from '../../services/classes/sessions';
+import { vansAt } from '../../services/shuttle/expected';
+import {
+  rideNeedsReview,
+  usualRidesWhere,
+} from '../../services/shuttle/usualRides';
+import {
+  classesWithNewSessions,
+  noteRidesFollowed,
+  storeUsualTrips,
+  usualTripsAt,
+} from '../../services/shuttle/usualTrips';
+
+/** Brings the ticks and trips of the coming sessions `s`, of classes `c`, that meet a condition in line with the usual rides. */
+export async function followUsualRidesAt(
+  trx: Db,
+  condition: RawBuilder<unknown>,
+  now: Date,
+) {
+  const sessions = await lockSessions(
+    trx,
+    sql`${condition} and s.date >= ${seoulDay(now)} and s.status <> 'cancelled' and ${vansAt(sql`c.branch_id`)}`,
+  );
+  if (sessions.length === 0) return;
+  const ids = idsOf(sessions);
+  await tickUsualRiders(trx, usualTripsAt(ids, now));
+  await untickFormerRiders(trx, await storeUsualTrips(trx, ids, now));
+}
+
+/** Call it whenever a ride changes, or a rider gains a session that the class already has. */
+export const followUsualRides = (trx: Db, classIds: string[], now: Date) =>
+  followUsualRidesAt(trx, sql`c.id = any(${classIds})`, now);
+
+export const tickNewSessions: SweepStep = async ({ db, clock }, stopping) => {
+  for (const id of await classesWithNewSessions(db)) {
+    if (stopping?.aborted) return;
+    await transaction(db, async trx => {
+      await lock(trx, { classes: id });
+      await noteRidesFollowed(trx, id);
+      await followUsualRides(trx, [id], clock.now());
+    });
+  }
+};
+
+/** For a class that has just moved. Its riders keep their old times until a manager has looked. */
+export async function askForRideReview(
+  context: Context,
+  trx: Db,
+  classId: string,
+) {
+  const rides = await usualRidesWhere(
+    trx,
+    sql`c.id = ${classId} and e.status = any(${SEATED}) and ${rideNeedsReview}`,
+  );
+  const [first] = rides;
+  if (first)
+    await notify(context, trx, [
+      {
+        to: staffOf(first.branchId, 'shuttle.plan'),
+        kind: 'rides_outdated',
+        data: { title: first.title, count: rides.length },
+      },
+    ]);
+}

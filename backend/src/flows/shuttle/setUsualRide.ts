@@ -1,0 +1,72 @@
+import {
+  isAskedAbout,
+  type Parsed,
+  Problem,
+  type ridesApi,
+  seoulDay,
+  type UsualRide,
+} from '@hoopbell/domain';
+import { sql } from 'kysely';
+import type { CallerContext } from '../../context';
+import type { Db } from '../../db/connect';
+import { lock } from '../../db/locks';
+import { transaction } from '../../db/transaction';
+import { guardiansOf, notify } from '../../notices/notify';
+import { untouchedTick } from '../../services/shuttle/expected';
+import { announceRides } from '../../services/shuttle/announce';
+import {
+  assertInFleet,
+  assertPlanShown,
+  sameLegs,
+} from '../../services/shuttle/planning';
+import { aboutRide } from '../../services/shuttle/requests';
+import {
+  readUsualRide,
+  storeUsualRide,
+  usualRideOf,
+} from '../../services/shuttle/usualRides';
+import { dropHandPlans } from '../../services/shuttle/usualTrips';
+import { followUsualRides } from './followRides';
+
+/** Ending a ride also ends the days on which only its stop was changed. A day that a coach ticked stays. */
+const dropChangedDays = (trx: Db, { classId, childId }: UsualRide, now: Date) =>
+  dropHandPlans(
+    trx,
+    sql`(t.session_id, t.child_id) in (
+      select s.id, a.child_id from sessions s join attendance a on a.session_id = s.id
+      where s.class_id = ${classId} and s.date >= ${seoulDay(now)} and a.child_id = ${childId} and ${untouchedTick})`,
+  );
+
+export async function setUsualRide(
+  context: CallerContext,
+  { id, revision, ...legs }: Parsed<typeof ridesApi.setUsual>,
+) {
+  const { branchId, classId } = await usualRideOf(context.db, id);
+  return transaction(context.db, async trx => {
+    const now = context.clock.now();
+    await lock(trx, { branches: branchId, classes: classId, enrollments: id });
+    const before = await readUsualRide({ db: trx }, { id });
+    const rides = Boolean(legs.toClass ?? legs.home);
+    if (rides && !before.seated) throw new Problem('enrollment_over');
+    assertPlanShown(before, revision);
+    assertInFleet(before, legs);
+
+    await storeUsualRide(trx, id, legs);
+    if (!rides && (before.toClass ?? before.home))
+      await dropChangedDays(trx, before, now);
+    await followUsualRides(trx, [classId], now);
+
+    const after = await readUsualRide({ db: trx }, { id });
+    const { familyId, toClass, home } = after;
+    if (!sameLegs(before, after) || isAskedAbout(before) || before.needsReview)
+      await notify(context, trx, [
+        {
+          to: guardiansOf(familyId),
+          kind: 'ride_set',
+          data: { ...aboutRide(after), toClass, home },
+        },
+      ]);
+    await announceRides(trx, branchId, familyId);
+    return after;
+  });
+}

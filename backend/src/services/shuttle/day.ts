@@ -1,0 +1,81 @@
+import {
+  type DayPupil,
+  found,
+  type Parsed,
+  type RunDay,
+  type runsApi,
+  seoulDay,
+} from '@hoopbell/domain';
+import { sql } from 'kysely';
+import { audit } from '../../audit/audit';
+import type { CallerContext, Context } from '../../context';
+import { classEnd, clockTime, heldAt, vansAt, whyNotRiding } from './expected';
+import { loadRuns } from './runs';
+import { ridesWaitingAt } from './usualRides';
+
+/** The starts of a van that are looked through for names to offer. */
+const RECENT_RUNS = 20;
+
+const pupilColumns = sql`
+  ch.id as "childId", ch.name, ch.school, s.id as "sessionId", (select title from classes where id = s.class_id),
+  ${clockTime(sql`s.start_time`)} as "startTime", ${clockTime(classEnd('s'))} as "endTime"`;
+
+const unplacedAt = (branchId: string, date: string) => sql`
+  select ${pupilColumns}, contact.name as "parentName", contact.phone as "parentPhone"
+  from sessions s,
+    lateral (select * from attendance where session_id = s.id and shuttle offset 0) a,
+    lateral (select * from children where id = a.child_id limit 1) ch,
+    lateral (select * from family_contacts where id = ch.family_id limit 1) contact
+  where ${heldAt(branchId, date)} and s.status <> 'cancelled' and ${whyNotRiding} is null
+    and ${vansAt(sql.val(branchId))}
+    and not exists (select from trips where (session_id, child_id) = (s.id, ch.id))
+    and not exists (select from run_riders where (session_id, child_id, direction) = (s.id, ch.id, 'home'))`;
+
+export async function readRunDay(
+  { db, clock }: Context,
+  { id, date = seoulDay(clock.now()) }: Parsed<typeof runsApi.day>,
+): Promise<RunDay> {
+  const around = sql<Omit<RunDay, 'items'>>`
+    select ${vansAt(sql.val(id))} as has_vans, ${ridesWaitingAt(id)} as rides_waiting,
+      (select coalesce(json_agg(child order by "startTime", name), '[]') from (${unplacedAt(id, date)}) child) as unplaced,
+      (select coalesce(json_agg(event || jsonb_build_object('vanId', v.id) order by event->>'at' desc), '[]')
+        from vans v,
+          lateral (select id from runs where van_id = v.id and status <> 'planned'
+            order by date desc limit ${RECENT_RUNS}) r,
+          lateral (select event from run_events where run_id = r.id and event->>'type' = 'started'
+            order by event->>'at' desc limit 1) start
+        where v.branch_id = ${id}) as crews,
+      array(select (select name from parents where id = parent_id) from staff where branch_id = ${id} order by 1) as staff_names`;
+  const [items, { rows }] = await Promise.all([
+    loadRuns(db, id, date),
+    around.execute(db),
+  ]);
+  return { items, ...found(rows[0]) };
+}
+
+/** A child whom a van has carried that day can be boarded for home, even with no place left. */
+export async function listPupils(
+  { db, clock }: Context,
+  { id, date = seoulDay(clock.now()) }: Parsed<typeof runsApi.pupils>,
+) {
+  const { rows } = await sql<DayPupil>`
+    select ${pupilColumns} from sessions s,
+      lateral (
+        select child_id from places where session_id = s.id
+        union select child_id from run_riders where session_id = s.id and state <> 'no_show') p,
+      lateral (select * from children where id = p.child_id limit 1) ch
+    where ${heldAt(id, date)} and ch.deleted_at is null order by s.start_time, ch.name, ch.id`.execute(
+    db,
+  );
+  return { items: rows };
+}
+
+export const logSharedList = (
+  context: CallerContext,
+  { id, date }: Parsed<typeof runsApi.listShared>,
+) =>
+  audit(context, context.db, {
+    action: 'riders.shared',
+    branchId: id,
+    after: { date },
+  });

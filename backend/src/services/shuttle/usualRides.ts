@@ -1,0 +1,122 @@
+import {
+  found,
+  type Parsed,
+  type PlanChoices,
+  type ridesApi,
+  SEATED,
+  type UsualRide,
+} from '@hoopbell/domain';
+import { type RawBuilder, sql } from 'kysely';
+import { familiesFor } from '../../access/authorize';
+import type { CallerContext, Context } from '../../context';
+import type { Db } from '../../db/connect';
+import { namesakeInClass } from '../../seats/namesakes';
+import { classEnd, classTime, vansAt } from './expected';
+import { fleetInUse } from './fleet';
+import { legColumns, legRows, type Legs, withChoices } from './planning';
+
+/** Whether the usual ride of `enrollments e` no longer fits its `classes c`. */
+export const rideNeedsReview = sql`exists (
+  select from rides r where r.enrollment_id = e.id and (
+    (r.weekday, r.class_time) <> (c.weekday, ${classTime('r.direction', 'c')})
+    or case r.direction when 'home' then r.time < r.class_time else r.time > r.class_time end))`;
+
+const waits = sql`(${rideNeedsReview}
+  or exists (select from ride_requests where enrollment_id = e.id and decline_reason is null))`;
+
+const hasSeat = sql`e.status = any(${SEATED})`;
+
+export const ridesWaitingAt = (branchId: string) => sql`(
+  select count(*) from classes c, lateral (select id from enrollments e where class_id = c.id and ${hasSeat} offset 0) e
+  where c.branch_id = ${branchId} and ${waits})`;
+
+const wish = (asked: string) =>
+  sql.raw(`case when ${asked} then jsonb_build_object(
+    'stopId', ${asked}_stop_id, 'stopName', (select name from stops where id = ${asked}_stop_id)) end`);
+
+type Stored = UsualRide & {
+  familyId: string;
+  branchId: string;
+  seated: boolean;
+};
+
+/** The usual rides, or the lack of one, of those `enrollments e` in `classes c` of `children ch` that meet a condition. */
+export async function usualRidesWhere(db: Db, condition: RawBuilder<unknown>) {
+  const { rows } = await sql<Stored>`
+    select ride.*, md5(row(to_class, home, request, weekday, start_time, end_time)::text) as revision from (
+      select e.id as enrollment_id, e.child_id, e.class_id, ${hasSeat} as seated, ch.name as child_name, ch.family_id,
+        ${namesakeInClass} as namesake_hint,
+        c.branch_id, c.title, c.weekday, c.start_time, ${classEnd('c')} as end_time,
+        ${legColumns(sql`rides leg where enrollment_id = e.id`)}, ${rideNeedsReview} as needs_review,
+        (select jsonb_build_object('toClass', ${wish('to_class')}, 'home', ${wish('home')},
+            'note', note, 'declineReason', decline_reason)
+          from ride_requests where enrollment_id = e.id) as request
+      from enrollments e join classes c on c.id = e.class_id join children ch on ch.id = e.child_id
+      where ${condition} offset 0) ride
+    order by (weekday + 6) % 7, start_time, title, class_id, child_name`.execute(
+    db,
+  );
+  return rows;
+}
+
+export const usualRideOf = async (db: Db, enrollmentId: string) =>
+  found((await usualRidesWhere(db, sql`e.id = ${enrollmentId}`))[0]);
+
+export const listUsualRides = async (
+  { db }: Context,
+  { id, weekday }: Parsed<typeof ridesApi.ofBranch>,
+) => ({
+  items: await usualRidesWhere(
+    db,
+    sql`c.branch_id = ${id} and ${hasSeat} and (c.weekday = ${weekday} or ${waits})`,
+  ),
+});
+
+export async function listFamilyRides({ db, caller, scope }: CallerContext) {
+  const items = [];
+  const condition = sql`ch.family_id = any(${scope.familyIds}) and ${hasSeat} and ${vansAt(sql`c.branch_id`)}`;
+  for (const ride of await usualRidesWhere(db, condition))
+    items.push({
+      ...ride,
+      mayAsk: familiesFor(caller, 'ride.request').includes(ride.familyId),
+      stops: (await fleetInUse(db, ride.branchId)).stops,
+    });
+  return { items };
+}
+
+export async function readUsualRide(
+  { db }: Pick<Context, 'db'>,
+  { id }: { id: string },
+) {
+  const ride = await usualRideOf(db, id);
+  const { rows: others } = await sql<PlanChoices['others'][number]>`
+    select r.direction, r.van_id, r.stop_id, r.time
+    from classes own
+    join classes c on (c.branch_id, c.weekday) = (own.branch_id, own.weekday)
+    join enrollments e on e.class_id = c.id and ${hasSeat} and e.child_id <> ${ride.childId}
+    join rides r on r.enrollment_id = e.id
+    where own.id = ${ride.classId} and ${classTime('r.direction', 'c')} = ${classTime('r.direction', 'own')}
+    order by r.time`.execute(db);
+  return withChoices(db, { ...ride, others });
+}
+
+/** The caller holds the class's lock, and goes on to have the rosters follow. */
+export async function storeUsualRide(
+  trx: Db,
+  enrollmentId: string,
+  legs: Legs,
+) {
+  await trx
+    .deleteFrom('rideRequests')
+    .where('enrollmentId', '=', enrollmentId)
+    .execute();
+  await trx
+    .deleteFrom('rides')
+    .where('enrollmentId', '=', enrollmentId)
+    .execute();
+  await sql`
+    insert into rides (enrollment_id, direction, van_id, stop_id, time, weekday, class_time, ticked_through)
+    select e.id, leg.*, c.weekday, ${classTime('leg.direction', 'c')}, c.scheduled_through
+    from enrollments e join classes c on c.id = e.class_id, ${legRows(legs)}
+    where e.id = ${enrollmentId}`.execute(trx);
+}

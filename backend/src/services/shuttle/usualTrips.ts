@@ -1,0 +1,69 @@
+import { SEATED } from '@hoopbell/domain';
+import { type RawBuilder, sql } from 'kysely';
+import type { Db } from '../../db/connect';
+import { idsOf } from '../../db/ids';
+import { stillAhead } from './expected';
+
+// The caller holds the sessions' locks.
+
+/** The trips that usual rides call for at these sessions, from now on. A day planned by hand is left out. */
+export const usualTripsAt = (sessionIds: string[], now: Date) => sql`
+  select s.id as session_id, r.child_id, r.direction, r.van_id, r.stop_id, r.time, r.class_time
+  from sessions s, lateral (
+    select e.child_id, ride.* from enrollments e, lateral (select * from rides where enrollment_id = e.id offset 0) ride
+    where e.class_id = s.class_id and s.date between e.first_day and coalesce(e.last_day, 'infinity') offset 0) r
+  where s.id = any(${sessionIds}) and ${stillAhead('r.direction', now)}
+    and exists (select from places p where p.session_id = s.id and p.child_id = r.child_id offset 0)
+    and not exists (select from trips where (session_id, child_id) = (s.id, r.child_id) and not usual)`;
+
+/** Replaces the coming copies of usual rides. Gives a query of those who had a trip, and now have none at that session. */
+export async function storeUsualTrips(
+  trx: Db,
+  sessionIds: string[],
+  now: Date,
+) {
+  const { rows: had } = await sql<{ sessionId: string; childId: string }>`
+    delete from trips t using sessions s
+    where s.id = t.session_id and s.id = any(${sessionIds}) and t.usual and ${stillAhead('t.direction', now)}
+    returning t.session_id, t.child_id`.execute(trx);
+  await sql`
+    insert into trips (session_id, child_id, direction, van_id, stop_id, time, class_time, usual)
+    select *, true from (${usualTripsAt(sessionIds, now)}) wanted on conflict do nothing`.execute(
+    trx,
+  );
+  return sql`
+    select * from jsonb_to_recordset(${JSON.stringify(had)}) as had("sessionId" uuid, "childId" uuid)
+    where not exists (select from trips where (session_id, child_id) = ("sessionId", "childId"))`;
+}
+
+/** Lets the usual ride, or the lack of one, decide again for those trips `t` that meet a condition. */
+export const dropHandPlans = (trx: Db, condition: RawBuilder<unknown>) =>
+  sql`update trips t set usual = true where not usual and ${condition}`.execute(
+    trx,
+  );
+
+/** For sessions that move to another day: what was planned or said for the old one does not move with them. */
+export const forgetDayPlans = (trx: Db, sessionIds: string[]) =>
+  sql`
+    with said as (delete from ride_skips where session_id = any(${sessionIds}))
+    delete from trips where session_id = any(${sessionIds}) and not usual`.execute(
+    trx,
+  );
+
+const behind = sql`e.id = r.enrollment_id and c.id = e.class_id
+  and e.status = any(${SEATED}) and r.ticked_through < c.scheduled_through`;
+
+/** The classes that have gained sessions since their usual rides were last followed. */
+export async function classesWithNewSessions(db: Db) {
+  const { rows } = await sql<{
+    id: string;
+  }>`select distinct c.id from rides r, enrollments e, classes c where ${behind}`.execute(
+    db,
+  );
+  return idsOf(rows);
+}
+
+/** The caller holds the class's lock. */
+export const noteRidesFollowed = (trx: Db, classId: string) =>
+  sql`update rides r set ticked_through = c.scheduled_through from enrollments e, classes c
+    where ${behind} and c.id = ${classId}`.execute(trx);

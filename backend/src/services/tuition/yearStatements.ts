@@ -1,0 +1,157 @@
+import {
+  formats,
+  groupsOf,
+  monthOf,
+  paperworkWords,
+  type Parsed,
+  Problem,
+  seoulDay,
+  spread,
+  totalOf,
+  type tuitionApi,
+  tuitionWords,
+} from '@hoopbell/domain';
+import { type RawBuilder, sql } from 'kysely';
+import { audit } from '../../audit/audit';
+import type { CallerContext } from '../../context';
+import type { Db } from '../../db/connect';
+import { drawSlip } from '../../files/slip';
+import { spend } from '../../limits/throttle';
+import { readAcademy } from '../branches/academy';
+import { ofFamilies } from '../families/children';
+import { money } from './balances';
+import { namedInvoices } from './invoices';
+import { RECEIPT_PDFS } from './limits';
+
+/**
+ * What the academy keeps of each invoice that meets a condition, by the days on which it was paid.
+ * Credit counts on the day that it was spent, and for the child whom it was spent on.
+ */
+async function tuitionPaid(db: Db, condition: RawBuilder<boolean>) {
+  const invoices = await namedInvoices(db)
+    .crossJoinLateral(money.as('m'))
+    .select([
+      'ch.familyId',
+      'e.childId',
+      'b.address',
+      'b.phone',
+      'm.kept',
+      sql<{ day: string; amount: number }[]>`(
+        select coalesce(json_agg(json_build_object('day', paid_on, 'amount', amount) order by surplus, number), '[]')
+        from payments where invoice_id = i.id and status = 'succeeded')`.as(
+        'payments',
+      ),
+      sql<string>`((select coalesce(max(created_at), i.created_at) from credit_moves
+        where m.drawn > 0 and invoice_id = i.id and amount > 0) at time zone 'Asia/Seoul')::date`.as(
+        'creditedOn',
+      ),
+    ])
+    .where(condition)
+    .where('m.kept', '>', 0)
+    .orderBy('ch.name')
+    .orderBy('i.month')
+    .execute();
+  return invoices.flatMap(({ kept, payments, creditedOn, ...invoice }) =>
+    spread(
+      kept,
+      [...payments, { day: creditedOn, amount: kept }],
+      source => source.amount,
+    ).parts.map(({ item, amount }) => ({
+      ...invoice,
+      year: item.day.slice(0, 4),
+      month: monthOf(item.day),
+      amount,
+    })),
+  );
+}
+
+export async function listYearStatements({ db, scope }: CallerContext) {
+  const paid = await tuitionPaid(db, ofFamilies(scope.familyIds));
+  const items = groupsOf(paid, part => part.childId + part.year).map(parts => ({
+    ...parts[0],
+    amount: totalOf(parts),
+  }));
+  return { items: items.sort((a, b) => b.year.localeCompare(a.year)) };
+}
+
+const TO_FILL_IN = '____________ - ______________';
+
+export async function exportYearStatement(
+  context: CallerContext,
+  { id, childId, year }: Parsed<typeof tuitionApi.yearStatementPdf>,
+) {
+  const { db, caller, scope, language } = context;
+  const [word, paper, f] = [
+    tuitionWords(language),
+    paperworkWords(language),
+    formats[language],
+  ];
+  const ownFamily = scope.familyIds.includes(id);
+  const paid = (
+    await tuitionPaid(
+      db,
+      sql`ch.family_id = ${id} and ch.id = ${childId} and (${ownFamily} or c.branch_id = ${scope.branchId})`,
+    )
+  ).filter(part => part.year === year);
+  const latest = paid.at(-1);
+  if (!latest) throw new Problem('nothing_paid_that_year');
+  await spend(context, RECEIPT_PDFS, caller.id);
+  if (!ownFamily)
+    await audit(context, db, {
+      action: 'yearStatement.exported',
+      branchId: scope.branchId,
+      childId,
+      after: { amount: totalOf(paid) },
+    });
+
+  const academy = await readAcademy(context);
+  const payer = ownFamily
+    ? caller
+    : await db
+        .selectFrom('familyContacts')
+        .select('name')
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
+  const all = (name: 'branchName' | 'classTitle') =>
+    [...new Set(paid.map(part => part[name]))].join(', ');
+  const given = (...facts: [label: string, value: string | null][]) =>
+    facts.flatMap(([label, value]) => (value ? { label, value } : []));
+  const months = groupsOf(paid, part => part.month).sort((a, b) =>
+    a[0].month.localeCompare(b[0].month),
+  );
+  return {
+    name: `hoopbell-tuition-${year}-${latest.childName.replace(/[^\p{L}\p{N}]+/gu, '-')}.pdf`,
+    type: 'application/pdf',
+    base64: await drawSlip({
+      paper: 'A4',
+      title: paper('yearStatement'),
+      groups: [
+        given(
+          [paper('year'), year],
+          [word('parent'), payer.name],
+          [paper('residentNumber'), TO_FILL_IN],
+          [word('child'), latest.childName],
+          [paper('residentNumber'), TO_FILL_IN],
+          [word('class'), `${all('classTitle')} (${all('branchName')})`],
+        ),
+        given(
+          [word('businessName'), academy.businessName],
+          [word('registrationNumber'), academy.registrationNumber],
+          [word('representative'), academy.representative],
+          [
+            paper('address'),
+            [academy.address ?? latest.address, academy.phone ?? latest.phone]
+              .filter(Boolean)
+              .join(' · '),
+          ],
+        ),
+        months.map(parts => ({
+          label: f.monthYear(parts[0].month),
+          value: f.won(totalOf(parts)),
+        })),
+      ].filter(group => group.length > 0),
+      total: { label: word('total'), value: f.won(totalOf(paid)) },
+      footer: `${paper('yearNote')} ${paper('issuedOn')} ${f.fullDate(seoulDay(context.clock.now()))}`,
+    }),
+  };
+}

@@ -1,0 +1,4 @@
+export * from './api';
+export * from './districts';
+export * from './schemas';
+export * from './search';

@@ -1,0 +1,7 @@
+export * from './api';
+export * from './credit';
+export * from './holidays';
+export * from './impact';
+export { dayRange } from './notices';
+export * from './rules';
+export * from './schemas';

@@ -1,0 +1,43 @@
+import { noticeKind } from '../core/notice';
+
+interface Seat {
+  childId: string;
+  childName: string;
+  classTitle: string;
+}
+
+export const deskNotices = {
+  enrolled_by_branch: noticeKind<Seat & { enrollmentId: string }>({
+    en: ({ childName, classTitle }) => [
+      `${childName} is enrolled in ${classTitle}`,
+      'The branch entered this for you. If it is a mistake, please call them.',
+    ],
+    ko: ({ childName, classTitle }) => [
+      `${childName} 학생이 ${classTitle} 수업에 등록되었습니다`,
+      '지점에서 대신 등록했습니다. 잘못된 내용이면 지점으로 연락해 주세요.',
+    ],
+    link: ({ enrollmentId }) => ({ to: 'enrollments', enrollmentId }),
+  }),
+  desk_seat_offered: noticeKind<Seat & { familyId: string; until: string }>({
+    en: ({ childName, classTitle, until }, f) => [
+      `${childName} has a seat from the waitlist`,
+      `${classTitle} is held until ${f.moment(until)}. The family has not joined, so please call them.`,
+    ],
+    ko: ({ childName, classTitle, until }, f) => [
+      `대기 중이던 ${childName} 학생에게 자리가 났습니다`,
+      `${classTitle} 자리는 ${f.moment(until)}까지 유지됩니다. 앱에 가입하지 않은 가족이니 직접 연락해 주세요.`,
+    ],
+    link: ({ familyId }) => ({ to: 'family', parentId: familyId }),
+  }),
+  desk_seat_expiring: noticeKind<Seat & { familyId: string; until: string }>({
+    en: ({ childName, classTitle, until }, f) => [
+      `${childName}'s unpaid seat is about to go`,
+      `${classTitle} is held until ${f.moment(until)}. The family has not joined, so please call them.`,
+    ],
+    ko: ({ childName, classTitle, until }, f) => [
+      `${childName} 학생의 미결제 자리가 곧 취소됩니다`,
+      `${classTitle} 자리는 ${f.moment(until)}까지 유지됩니다. 앱에 가입하지 않은 가족이니 직접 연락해 주세요.`,
+    ],
+    link: ({ familyId }) => ({ to: 'family', parentId: familyId }),
+  }),
+};

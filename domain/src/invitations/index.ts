@@ -1,0 +1,4 @@
+export * from './api';
+export * from './rules';
+export * from './schemas';
+export * from './words';

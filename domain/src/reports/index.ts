@@ -1,0 +1,5 @@
+export * from './api';
+export * from './facts';
+export * from './rules';
+export * from './schemas';
+export * from './words';

@@ -1,0 +1,12 @@
+export * from './alerts';
+export * from './events';
+export * from './fleetApi';
+export * from './journey';
+export * from './plans';
+export * from './record';
+export * from './replay';
+export * from './ridesApi';
+export * from './runs';
+export * from './runsApi';
+export * from './trips';
+export type { RideNews } from './notices';

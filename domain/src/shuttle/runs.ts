@@ -1,0 +1,177 @@
+import * as z from 'zod';
+import { after, MINUTE, seoulInstant } from '../core/dates';
+import { listOf } from '../core/endpoint';
+import * as field from '../core/fields';
+import { runEventSchema } from './events';
+import { replayRun } from './replay';
+import {
+  directionSchema,
+  type RiderProgress,
+  riderProgressSchema,
+  type RiderState,
+  tripSchema,
+} from './trips';
+
+/** A child who is on one of a day's rosters. */
+export const pupilSchema = z.object({
+  childId: field.id,
+  name: z.string(),
+  school: z.string(),
+  sessionId: field.id,
+  title: z.string(),
+  startTime: field.time,
+  endTime: field.time,
+});
+export type DayPupil = z.infer<typeof pupilSchema>;
+
+const contact = { parentName: z.string(), parentPhone: z.string().nullable() };
+
+export const riderSchema = riderProgressSchema.extend({
+  childId: field.id,
+  name: z.string(),
+  ...contact,
+  /** Null for a child whose class is off, or who was boarded without having one that day. */
+  sessionId: field.id.nullable(),
+  title: z.string().nullable(),
+  startTime: field.time.nullable(),
+  present: z.boolean(),
+  /** The van came in vain on the way to this class, and the child has not been marked present since. */
+  missing: z.boolean(),
+  /** On the way to the gym with no class to go to, and on no run home. */
+  stranded: z.boolean().optional(),
+  /** Why the family says that the child can't come. */
+  absenceReason: z.string().nullable(),
+  stopId: field.id.nullable(),
+  ...tripSchema.pick({
+    stopName: true,
+    time: true,
+    planned: true,
+    reason: true,
+  }).shape,
+});
+export type Rider = z.infer<typeof riderSchema>;
+
+/** One van's trip in one direction, for the classes that start or end together. */
+export const runSchema = z.object({
+  id: field.id,
+  branchId: field.id,
+  vanId: field.id,
+  vanName: z.string(),
+  seats: z.int(),
+  date: field.day,
+  direction: directionSchema,
+  /** When its classes start or, on the way home, end. */
+  classTime: field.time,
+  status: z.enum(['planned', 'started', 'finished']),
+  startedAt: field.instant.nullable(),
+  driver: z.string().nullable(),
+  attendant: z.string().nullable(),
+  finishedAt: field.instant.nullable(),
+  /** Someone has finished it, but by the record a child was aboard or unaccounted for. */
+  reopened: z.boolean(),
+  overSeats: z.boolean(),
+  /** By stop, in time order. */
+  riders: z.array(riderSchema),
+  events: z.array(runEventSchema),
+});
+export type Run = z.infer<typeof runSchema>;
+
+export const runDaySchema = listOf(runSchema).extend({
+  hasVans: z.boolean(),
+  /** Ticked and expected, but with no stop. */
+  unplaced: z.array(pupilSchema.extend(contact)),
+  /** Who has lately driven and attended each van, the latest first. */
+  crews: z.array(
+    z.object({ vanId: field.id, driver: z.string(), attendant: z.string() }),
+  ),
+  staffNames: z.array(z.string()),
+  /** Usual rides that a family has asked about, or whose class has moved. */
+  ridesWaiting: z.int(),
+});
+export type RunDay = z.infer<typeof runDaySchema>;
+
+type WithRiders = Pick<Run, 'riders'>;
+
+export const ridersIn = ({ riders }: WithRiders, ...states: RiderState[]) =>
+  riders.filter(rider => states.includes(rider.state));
+
+/** Those who need a seat, or have had one. */
+export const passengersOf = (run: WithRiders) =>
+  ridersIn(run, 'waiting', 'aboard', 'got_off', 'returned');
+
+/** A run as its riders and events now stand. */
+export function currentRun<
+  T extends Pick<Run, 'seats' | 'events'>,
+  R extends Omit<Rider, keyof RiderProgress>,
+>(run: T, riders: R[]) {
+  const replayed = replayRun(riders, run.events);
+  return {
+    ...run,
+    ...replayed,
+    overSeats: passengersOf(replayed).length > run.seats,
+  };
+}
+
+/** When a run is due to set off and to reach its last stop. Stops at which nobody is expected do not count. */
+export function timesOfRun(
+  run: Pick<Run, 'riders' | 'direction' | 'classTime'>,
+) {
+  const times = run.riders
+    .flatMap(rider => (rider.state === 'not_riding' ? [] : (rider.time ?? [])))
+    .sort();
+  return {
+    first: (run.direction === 'to_class' && times[0]) || run.classTime,
+    last: times.at(-1) ?? run.classTime,
+  };
+}
+
+const EARLY_MINUTES = 30;
+
+/** A van's runs have the same riders, so one that is opened long before its time is probably the wrong one. */
+export const isLongBefore = (run: Run, now: Date) =>
+  !run.startedAt &&
+  // Children whose class is off may well go home early.
+  classesOfRun(run).length > 0 &&
+  after(now, EARLY_MINUTES * MINUTE) <
+    seoulInstant(run.date, timesOfRun(run).first);
+
+export const classesOfRun = ({ riders }: WithRiders) => [
+  ...new Set(riders.flatMap(rider => rider.title ?? [])),
+];
+
+export interface RunStop {
+  key: string;
+  name: string | null;
+  time: string | null;
+  riders: Rider[];
+}
+
+export function stopsOfRun({ riders }: WithRiders) {
+  const stops = new Map<string, RunStop>();
+  for (const rider of riders) {
+    const { stopId, stopName: name, time } = rider;
+    const key = `${time} ${stopId}`;
+    stops.set(key, {
+      key,
+      name,
+      time,
+      riders: [...(stops.get(key)?.riders ?? []), rider],
+    });
+  }
+  return [...stops.values()];
+}
+
+/** Whether the van has yet to pick this rider up, or to set them down. */
+export const awaitsStop = (
+  { direction }: Pick<Run, 'direction'>,
+  rider: Rider,
+) =>
+  direction === 'to_class'
+    ? rider.state === 'waiting'
+    : rider.state === 'aboard' && !rider.notMetAt;
+
+/** Whom one tap lets off, or boards, at the gym. A child who never turned up must be seen to be boarded. */
+export const everybodyAtGym = (run: Run) =>
+  run.direction === 'to_class'
+    ? ridersIn(run, 'aboard')
+    : ridersIn(run, 'waiting').filter(rider => !rider.missing);

@@ -1,0 +1,34 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type QueryKey, useQueryClient } from '@tanstack/react-query';
+import {
+  createContext,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useDeferredValue,
+  useSyncExternalStore,
+} from 'react';
+
+const InView = createContext(true);
+
+/**
+ * Tells a screen's reads whether it is in view. They hear after the frame that shows or
+ * covers it, because hearing redraws the whole screen, and the tap must not wait for that.
+ */
+export function ScreenReads({ children }: { children: ReactNode }) {
+  return <InView value={useDeferredValue(useIsFocused())}>{children}</InView>;
+}
+
+/** Makes a query fetch, and follow changes, only while its screen is in view. */
+export function useWhileInView<O extends { queryKey: QueryKey }>(options: O) {
+  const queries = useQueryClient();
+  const navigation = useNavigation();
+  // What has changed under cover is in the first frame all the same.
+  useSyncExternalStore(
+    useCallback(check => navigation.addListener('focus', check), [navigation]),
+    () => queries.getQueryData(options.queryKey),
+  );
+  // A sheet that is opened before its screen has heard does not wait to read.
+  const subscribed = useContext(InView) || navigation.isFocused();
+  return { ...options, subscribed };
+}

@@ -1,0 +1,3 @@
+export type AbsencesRoutes = {
+  Away: { childId: string; date?: string };
+};

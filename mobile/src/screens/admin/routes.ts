@@ -1,6 +1,0 @@
-export type AdminRoutes = {
-  Roster: { sessionId: string };
-  RosterHistory: { sessionId: string };
-  CheckInCode: { sessionId: string };
-  Shuttle: { date: string };
-};

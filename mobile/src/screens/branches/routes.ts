@@ -1,0 +1,6 @@
+export type BranchesRoutes = {
+  BranchMenu: undefined;
+  BranchMore: undefined;
+  BranchDetails: undefined;
+  LegalDetails: undefined;
+};

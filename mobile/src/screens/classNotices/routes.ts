@@ -1,0 +1,5 @@
+export type ClassNoticesRoutes = {
+  ClassNotices: undefined;
+  NewClassNotice: { classId?: string } | undefined;
+  ClassNotice: { id: string };
+};

@@ -1,0 +1,4 @@
+export type DepositsRoutes = {
+  MatchDeposits: undefined;
+  Statement: { statementId: string };
+};

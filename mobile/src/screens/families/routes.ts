@@ -1,0 +1,4 @@
+export type FamiliesRoutes = {
+  Family: { parentId: string; childId?: string };
+  UnpaidSeats: undefined;
+};

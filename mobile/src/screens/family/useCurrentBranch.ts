@@ -1,9 +1,0 @@
-import { familyApi } from '@hoopbell/domain';
-import { useRead } from '../../api/useRead';
-import { useAccount } from '../../hooks/useAccount';
-
-export function useCurrentBranch() {
-  const { currentBranchId } = useAccount();
-  const { data } = useRead(familyApi.branches, {});
-  return data?.items.find(({ id }) => id === currentBranchId);
-}

@@ -1,0 +1,4 @@
+export type PaperworkRoutes = {
+  YearStatements: undefined;
+  CashBook: { month?: string } | undefined;
+};

@@ -1,0 +1,5 @@
+export type RosterRoutes = {
+  Roster: { sessionId: string };
+  RosterHistory: { sessionId: string };
+  CheckInCode: { sessionId: string };
+};

@@ -1,0 +1,4 @@
+export type SessionsRoutes = {
+  Cancellations: undefined;
+  Holidays: undefined;
+};

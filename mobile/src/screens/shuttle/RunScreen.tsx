@@ -1,0 +1,232 @@
+import {
+  classesOfRun,
+  isLongBefore,
+  passengersOf,
+  ridersIn,
+  type Run,
+  type RunDay,
+  runName,
+  seoulTime,
+  timesOfRun,
+} from '@hoopbell/domain';
+import Bus from 'lucide-react-native/icons/bus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { Read } from '../../api/useRead';
+import {
+  Button,
+  Callout,
+  Counter,
+  EmptyState,
+  Loaded,
+  Menu,
+  MenuRow,
+  Row,
+  Screen,
+  Stack,
+} from '../../components';
+import { TapShield } from '../../components/TapShield';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useNow, useToday } from '../../hooks/useNow';
+import { useFormats, useLanguage, useText } from '../../i18n';
+import { runsText } from '../../i18n/runs';
+import type { ScreenProps } from '../../navigation/routes';
+import type { OwnEvent } from '../../store/runLog';
+import { space } from '../../theme';
+import { RefusedEvents } from './RefusedEvents';
+import { RunFooter } from './RunFooter';
+import type { RunSheet } from './runSheet';
+import { RunSheets } from './RunSheets';
+import { RunStops } from './RunStops';
+import { Unplaced } from './Unplaced';
+import { useRecorder, useRun, useRunDay } from './useRun';
+
+function useRunHeader(run: Run) {
+  const t = useText(runsText);
+  const f = useFormats();
+  const when = run.startedAt
+    ? t('leftAt', { time: seoulTime(run.startedAt) })
+    : t('dueAt', { time: timesOfRun(run).first });
+  return {
+    title: runName(run, useLanguage()),
+    subtitle: [
+      run.date !== useToday() && f.day(run.date),
+      when,
+      classesOfRun(run).join(', '),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  };
+}
+
+function RunCounters({ run }: { run: Run }) {
+  const t = useText(runsText);
+  const waiting = ridersIn(run, 'waiting').length;
+  return (
+    <Row gap={6} align="stretch">
+      {waiting > 0 && (
+        <Counter tone="info" label={t('waiting')} count={waiting} />
+      )}
+      <Counter
+        tone="warning"
+        label={t('aboard')}
+        count={ridersIn(run, 'aboard').length}
+      />
+      <Counter
+        tone="success"
+        label={t('got_off')}
+        count={ridersIn(run, 'got_off', 'returned').length}
+      />
+      <Counter
+        tone="neutral"
+        label={t('not_riding')}
+        count={ridersIn(run, 'not_riding', 'no_show').length}
+      />
+    </Row>
+  );
+}
+
+function NotYetDue({ run }: { run: Run }) {
+  const t = useText(runsText);
+  if (!isLongBefore(run, useNow())) return null;
+  return (
+    <Callout
+      tone="warning"
+      text={t('notYetDue', { time: timesOfRun(run).first })}
+    />
+  );
+}
+
+function OpenRun({
+  run,
+  own,
+  day,
+}: {
+  run: Run;
+  own: OwnEvent[];
+  day: Read<RunDay>;
+}) {
+  const t = useText(runsText);
+  const record = useRecorder(run);
+  const [sheet, setSheet] = useState<RunSheet>();
+  const ahead = run.date > useToday();
+  const unplaced = (day.data?.unplaced ?? []).filter(
+    child =>
+      run.status !== 'finished' &&
+      run.classTime ===
+        (run.direction === 'home' ? child.endTime : child.startTime) &&
+      run.riders.every(rider => rider.childId !== child.childId),
+  );
+  useKeepAwake();
+
+  return (
+    <Screen
+      bare
+      {...useRunHeader(run)}
+      read={day}
+      footer={
+        !ahead && (
+          <RunFooter run={run} own={own} record={record} onOpen={setSheet} />
+        )
+      }
+    >
+      <ScrollView tabIndex={0}>
+        <Stack gap={space.chip} style={styles.block}>
+          <RunCounters run={run} />
+          {ahead ? (
+            <Callout tone="info" text={t('laterDay')} />
+          ) : (
+            <NotYetDue run={run} />
+          )}
+          {run.reopened && <Callout tone="danger" text={t('reopened')} />}
+          {run.overSeats && (
+            <Callout
+              tone="warning"
+              text={t('overSeats', {
+                van: run.vanName,
+                riders: passengersOf(run).length,
+                seats: run.seats,
+              })}
+            />
+          )}
+          <RefusedEvents runId={run.id} own={own} />
+          <Unplaced date={run.date} pupils={unplaced} />
+        </Stack>
+        <RunStops
+          run={run}
+          own={own}
+          locked={ahead}
+          record={record}
+          onOpen={setSheet}
+        >
+          {!ahead && (
+            <Stack gap={space.chip} style={styles.block}>
+              <Button
+                small
+                kind="secondary"
+                icon={UserPlus}
+                label={t('boardAnother')}
+                onPress={() => setSheet({ kind: 'board' })}
+              />
+              {run.startedAt !== null && (
+                <Menu>
+                  <MenuRow
+                    title={t('crew')}
+                    hint={`${run.driver} · ${run.attendant}`}
+                    onPress={() => setSheet({ kind: 'start' })}
+                  />
+                </Menu>
+              )}
+            </Stack>
+          )}
+        </RunStops>
+        {/* "Boarded", which tells a family at once, appears where the run's card has just been tapped. */}
+        <TapShield />
+      </ScrollView>
+      {sheet && (
+        <RunSheets
+          sheet={sheet}
+          run={run}
+          day={day.data}
+          record={record}
+          onOpen={setSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function RunScreen({ navigation, route }: ScreenProps<'Run'>) {
+  const t = useText(runsText);
+  const today = useToday();
+  const { runId, date = today } = route.params;
+  const day = useRunDay(date);
+  const { run, own } = useRun(
+    runId,
+    day.data?.items.find(({ id }) => id === runId),
+  );
+  if (run) return <OpenRun key={runId} run={run} own={own} day={day} />;
+
+  return (
+    <Screen title={t('runs')} read={day}>
+      <Loaded read={day} skeleton={[54, 320]}>
+        {() => (
+          <EmptyState
+            icon={Bus}
+            title={t('gone')}
+            hint={t('goneHint')}
+            action={{
+              label: t('runs'),
+              onPress: () => navigation.popTo('Shuttle', { date }),
+            }}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { paddingHorizontal: space.gutter, paddingVertical: space.gap },
+});
