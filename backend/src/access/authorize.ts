@@ -48,17 +48,17 @@ export async function authorize(
   ).filter(each => may(caller.duties[each], action));
   const branchId =
     allowed.find(each => each === caller.adminBranchId) ?? allowed[0];
-  if (branchId) return { ...owners, branchId, familyIds, asStaff: true };
+  if (branchId) return { familyIds, asStaff: true, ...owners, branchId };
 
   const access = caller.families[owners.familyId ?? ''];
   // A card stops being usable for a family with the right to pay for it.
   const pays = may('payer', action) && may(access, 'tuition.pay');
   if (may(access, action) || (pays && owners.payerId === caller.id))
     return {
-      ...owners,
-      branchId: owners.branchId ?? undefined,
       familyIds,
       asStaff: false,
+      ...owners,
+      branchId: owners.branchId ?? undefined,
     };
 
   // Her own family's record is no secret to a guardian.

@@ -18,7 +18,8 @@ export function batched<Item, Result>(
       loaders.get(db) ??
       new DataLoader((items: readonly Item[]) => runAll(db, items), {
         cache: false,
-        batchScheduleFn: setImmediate,
+        // Those in one transaction move in step, so they need not wait for what other sockets bring.
+        batchScheduleFn: db.isTransaction ? undefined : setImmediate,
         maxBatchSize,
       });
     loaders.set(db, loader);

@@ -3,7 +3,9 @@ import type { Request } from 'express';
 import * as z from 'zod';
 import type { SentRequest } from '../repeats/answers';
 
-const keyHeader = z.object({ 'idempotency-key': field.line(200).optional() });
+const keyHeader = z.compile(
+  z.object({ 'idempotency-key': field.line(200).optional() }),
+);
 
 /** With no sign-in, a key that can be guessed would let a stranger try codes past their limit. */
 const MIN_PUBLIC_KEY_LENGTH = 20;

@@ -6,6 +6,7 @@ import {
   parseInput,
 } from '@hoopbell/domain';
 import type { Express, Request } from 'express';
+import * as z from 'zod';
 import { authenticate } from '../access/authenticate';
 import { assertMayTry, authorize } from '../access/authorize';
 import type {
@@ -53,6 +54,7 @@ export function route<E extends Endpoint>(
 ) {
   const method = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
   const write = writerFor(endpoint.output);
+  let inputSchema: E['input'] | undefined;
 
   async function serve(server: Context, request: Request) {
     const keyed = keyedRequest(endpoint, request);
@@ -67,20 +69,22 @@ export function route<E extends Endpoint>(
       return earlier.result;
     }
     const sent: object = method === 'get' ? request.query : request.body;
-    const input = parseInput<E['input']>(endpoint.input, {
-      ...sent,
-      ...request.params,
-    });
+    inputSchema ??= z.compile<E['input']>(endpoint.input);
+    const input = parseInput(
+      inputSchema,
+      Object.assign({}, sent, request.params),
+    );
 
     async function call(journal?: Journal) {
       const context: RequestContext & Partial<CallerContext> = {
-        ...server,
         language: languageOf(request.headers['accept-language']),
         address: request.ip ?? '',
         brief: stayOf(request) === 'brief',
         journal,
         caller,
         scope: caller && (await authorize(server, caller, endpoint, input)),
+        // Last, since V8 gives each object that adds to a leading spread a shape of its own.
+        ...server,
       };
       return service(context as ContextFor<E>, input);
     }

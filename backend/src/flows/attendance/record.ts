@@ -131,11 +131,11 @@ export async function record(
   const roster = withEntry(before, save, now);
   const notices = noticesOf(roster, save.changes, now);
   const { revision, makeups } = await store(trx, {
-    ...save,
     context,
     roster,
     notices,
     now,
+    ...save,
   });
   await followAbsences(context, trx, roster, save, makeups);
 
