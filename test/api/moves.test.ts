@@ -347,22 +347,10 @@ describe('the way back', () => {
     ]);
   });
 
-  const retireBears = async (family, lastMonth = null) => {
-    const path = `/classes/${family.bears.id}`;
-    const { body: impact } = await family.coach.get(
-      `${path}/retire-impact${lastMonth ? `?lastMonth=${lastMonth}` : ''}`,
-    );
-    await family.coach.post(`${path}/retire`, {
-      lastMonth,
-      shownImpact: impact.digest,
-    });
-    return impact;
-  };
-
   test('the manager is told who stays, and the family is not told that anything ends', async () => {
     const family = await familyInTerm(academy);
     await family.move('2027-02-01');
-    expect(await retireBears(family)).toMatchObject({
+    expect(await family.retireBears()).toMatchObject({
       movesCalledOff: [{ childName: 'Minjun' }],
       leftWithoutClass: [],
     });
@@ -376,7 +364,7 @@ describe('the way back', () => {
     const family = await familyInTerm(academy);
     await family.move('2027-01-22');
     await family.liveTo('2027-01-25');
-    const { refundsDue } = await retireBears(family);
+    const { refundsDue } = await family.retireBears();
     expect(refundsDue).toEqual([
       { childName: 'Minjun', month: '2027-01', amount: 69_340 },
     ]);
@@ -389,7 +377,7 @@ describe('the way back', () => {
       const family = await familyInTerm(academy, { tigers: { capacity: 1 } });
       await addWaiter(academy, family.academyClass, 'Next');
       await family.move('2027-03-01');
-      expect((await retireBears(family, lastMonth)).leftWithoutClass).toEqual([
+      expect((await family.retireBears(lastMonth)).leftWithoutClass).toEqual([
         { childName: 'Minjun', title: 'Tigers', date: '2027-02-28' },
       ]);
       expect((await family.list('/notices'))[0]).toMatchObject({
@@ -423,7 +411,7 @@ describe('the way back', () => {
       lastMonth: '2027-01',
     });
     await family.move('2027-02-01');
-    expect(await retireBears(family)).toMatchObject({
+    expect(await family.retireBears()).toMatchObject({
       movesCalledOff: [],
       leftWithoutClass: [{ title: 'Tigers', date: '2027-01-31' }],
     });
@@ -434,7 +422,7 @@ describe('the way back', () => {
     const family = await familyInTerm(academy, { tigers: { capacity: 1 } });
     await addWaiter(academy, family.academyClass, 'Next');
     await family.move('2027-02-01');
-    await retireBears(family);
+    await family.retireBears();
     expect((await family.subscription()).status).toBe('cancelled');
     expect((await family.list('/notices'))[0].body).toContain(
       'Auto-pay has stopped.',

@@ -1,4 +1,4 @@
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, describe, expect, test } from 'vitest';
 import { expectBalancedBooks } from '../support/books';
 import { sharedAcademy } from '../support/sharedAcademy';
 import { addWaiter, expectSoundSeats, twoFullClasses } from '../support/term';
@@ -103,6 +103,86 @@ test("a seat that one of the two gives up goes to the line, and is not the other
       )
     ).body.code,
   ).toBe('old_seat_taken');
+});
+
+describe('the class is retired before the child has swapped into it', () => {
+  /** Tigers meets four times a month, and its seat has gone to Seojun. */
+  async function strand(firstDay, { on = undefined, lastMonth = null } = {}) {
+    const { minjun, swap } = await twoFullClasses(academy);
+    await swap(firstDay);
+    if (on) await minjun.liveTo(on);
+    return {
+      minjun,
+      impact: await minjun.retireBears(lastMonth),
+      async moveOn() {
+        const { id } = await academy.addClass(minjun.branch, {
+          title: 'Lions',
+          weekday: 2,
+        });
+        return (await minjun.move(firstDay, { classId: id })).body.enrollment;
+      },
+    };
+  }
+
+  test('the lessons lost are refunded as in the class itself, unless another class gives them', async () => {
+    const { minjun, impact, moveOn } = await strand('2027-02-15', {
+      on: '2027-02-05',
+    });
+    expect(impact).toMatchObject({
+      leftWithoutClass: [{ childName: 'Minjun', date: '2027-02-14' }],
+      refundsDue: [{ childName: 'Minjun', month: '2027-02', amount: 96_000 }],
+    });
+    expect((await minjun.list('/notices'))[0].body).toContain('₩96,000');
+    const refundOwed = async () =>
+      (await minjun.list('/payments'))[0].refundOwed;
+    expect(await refundOwed()).toBe(96_000);
+
+    await moveOn();
+    expect([await refundOwed(), (await minjun.balances())[1]]).toEqual([
+      0,
+      '2027-02 Minjun 160000 0',
+    ]);
+    expect(await minjun.notices()).toContain('refund_changed');
+  });
+
+  test('a refund that has gone back is owed again with the new class', async () => {
+    // January has not met yet, and still has one lesson for the child.
+    const { minjun, impact, moveOn } = await strand('2027-01-27');
+    expect(impact.refundsDue[0]).toMatchObject({
+      childName: 'Minjun',
+      amount: 96_000,
+    });
+    const { coach, invoice } = minjun;
+    await coach.post(`/invoices/${invoice.id}/refunds`, {
+      reason: 'Class retired',
+      shownAmount: 96_000,
+    });
+    const { id } = await moveOn();
+    expect(await minjun.balances()).toEqual(['2027-01 Minjun 256000 96000']);
+
+    await minjun.send(96_000);
+    await minjun.liveTo('2027-01-27');
+    expect(
+      (await coach.get(`/enrollments/${id}`)).body.leavingEarly.underWay,
+    ).toMatchObject({ fee: 160_000, returned: 0 });
+  });
+
+  test.each([
+    ['2027-02-15', null, 64_000],
+    ['2027-02-03', '2027-01', 0],
+    ['2027-02-26', null, 160_000],
+  ])(
+    'a month still to be billed leaves them out (from %s)',
+    async (firstDay, lastMonth, amount) => {
+      const { minjun, moveOn } = await strand(firstDay, { lastMonth });
+      await minjun.liveTo('2027-02-01');
+      expect((await minjun.invoices())[1]).toBe(`2027-02 paid ${amount}`);
+      await moveOn();
+      expect((await minjun.balances())[1]).toBe(
+        `2027-02 Minjun 160000 ${160_000 - amount}`,
+      );
+    },
+  );
 });
 
 test('only a manager swaps, and only with a child of that class whom the other class would take', async () => {

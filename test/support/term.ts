@@ -59,6 +59,18 @@ export async function familyInTerm(
         firstDay,
         ...more,
       }),
+    /** Gives what its sheet showed. */
+    async retireBears(lastMonth = null) {
+      const path = `/classes/${other.id}`;
+      const { body: impact } = await coach.get(
+        `${path}/retire-impact${lastMonth ? `?lastMonth=${lastMonth}` : ''}`,
+      );
+      await coach.post(`${path}/retire`, {
+        lastMonth,
+        shownImpact: impact.digest,
+      });
+      return impact;
+    },
     undoMove: (as = coach) => as.post(`/enrollments/${id}/move/undo`, {}),
     leave: (firstMonth, lastMonth = firstMonth, of = id) =>
       coach.post(`/enrollments/${of}/leaves`, { firstMonth, lastMonth }),

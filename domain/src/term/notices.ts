@@ -133,12 +133,18 @@ export const termNotices = {
     link: toChange,
   }),
   left_without_class: noticeKind<
-    Change<{ autopayStopped: boolean }> & { otherTitle: string }
+    Change<{ refundDue: number; autopayStopped: boolean }> & {
+      otherTitle: string;
+    }
   >({
     en: ({ childName, classTitle, otherTitle, date, tuition }, f) => [
       `${childName} needs another class after ${f.date(date)}`,
       said(
         `${otherTitle} ends before the move to it, and the seat in ${classTitle} cannot be kept past that day.`,
+        tuition &&
+          (tuition.refundDue > 0
+            ? `Unless another class takes its place, ${f.won(tuition.refundDue)} is refunded.`
+            : 'Later lessons are not billed.'),
         tuition?.autopayStopped && 'Auto-pay has stopped.',
         tuition && 'Choose another with Change class, or call the branch.',
       ),
@@ -147,6 +153,10 @@ export const termNotices = {
       `${childName}: ${f.date(date)} 이후 들을 수업을 정해 주세요`,
       said(
         `옮기기로 한 ${otherTitle} 수업이 폐강되며, ${classTitle} 수업은 그날까지만 들을 수 있습니다.`,
+        tuition &&
+          (tuition.refundDue > 0
+            ? `다른 수업으로 옮기지 않으면 ${f.won(tuition.refundDue)}을 환불해 드립니다.`
+            : '그 이후의 수강료는 받지 않습니다.'),
         tuition?.autopayStopped && '자동 결제는 해지되었습니다.',
         tuition && '반 변경에서 다른 수업을 선택하거나 지점에 문의해 주세요.',
       ),

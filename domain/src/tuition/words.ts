@@ -43,6 +43,7 @@ const words = {
   cancelled_lesson: ['Cancelled lesson', '휴강 차감'],
   leave: ['On leave', '휴원'],
   leaving: ['Left early', '중도 퇴원 정산'],
+  stayed: ['Stayed after all', '수강 유지로 재청구'],
   total: ['Total', '합계'],
   balance: ['Left to pay', '남은 금액'],
   credit: ['Credit', '예치금'],
@@ -104,13 +105,15 @@ export const signedAmount = (amount: number, language: Language) =>
 
 /** What a line of an invoice is for: "Sibling discount, 10%". */
 export function lineLabel(
-  { kind, reason, sessions, sibling, date }: InvoiceLine,
+  { kind, amount, reason, sessions, sibling, date }: InvoiceLine,
   language: Language,
 ) {
   if (reason && ['standing', 'adjustment', 'extra'].includes(kind))
     return reason;
   const korean = language === 'ko';
-  const name = tuitionWords(language)(kind);
+  const name = tuitionWords(language)(
+    kind === 'leaving' && amount > 0 ? 'stayed' : kind,
+  );
   const detail = [
     sessions &&
       (korean

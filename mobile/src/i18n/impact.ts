@@ -6,8 +6,8 @@ export const impactText = strings('impact', {
     '수업 시간이 겹치는 학생: {{names}}. 두 수업 모두 수강이 유지되니 학부모와 상의해 주세요.',
   ],
   leftWithoutClass: [
-    'Due to move here, and left with no class: {{names}}. Afterwards, call the family and use Change class on its page.',
-    '이 수업으로 옮길 예정이어서 들을 수업이 없어지는 학생: {{names}}. 폐강한 뒤 보호자와 상의해 가족 정보에서 반을 변경해 주세요.',
+    'Due to move here, and left with no class: {{names}}. Later lessons are refunded or not billed, unless another class gives them. Afterwards, call the family and use Change class on its page.',
+    '이 수업으로 옮길 예정이어서 들을 수업이 없어지는 학생: {{names}}. 다른 수업으로 옮기지 않으면 그 이후 수강료는 환불하거나 청구하지 않습니다. 폐강한 뒤 보호자와 상의해 가족 정보에서 반을 변경해 주세요.',
   ],
   inClassUntil: [
     '{{name}} (in {{title}} until {{date}})',

@@ -1,10 +1,11 @@
 import type { EnrollmentEntry, Impact } from '@hoopbell/domain';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
+import { refundLostLessons } from '../../services/tuition/fallenMoves';
 import { lockedEnrollment } from '../enrollment/release';
 import { aboutPupil, tellGuardians } from './tell';
 
-/** Says what has become of the children who were to move into these ended seats, and tells each family that is left with no class. */
+/** Says what has become of the children who were to move into these ended seats. A family that is left with no class is refunded and told. */
 export async function followArrivals(
   context: CallerContext,
   trx: Db,
@@ -24,6 +25,7 @@ export async function followArrivals(
       continue;
     }
     lines.leftWithoutClass.push({ childName, title, date });
+    const refundDue = await refundLostLessons(context, trx, old.id);
     await tellGuardians(context, trx, old.familyId, {
       kind: 'left_without_class',
       data: {
@@ -32,6 +34,7 @@ export async function followArrivals(
         date,
         tuition: {
           enrollmentId: old.id,
+          refundDue,
           autopayStopped: seat.autopay && !old.autopay,
         },
       },

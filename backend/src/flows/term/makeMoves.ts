@@ -22,6 +22,7 @@ import {
 import { passOnLeaveRequest } from '../../services/enrollment/changeRequests';
 import { storeMove } from '../../services/enrollment/moves';
 import { releaseDisplacedMakeups } from '../../services/makeups/displaced';
+import { billLostLessonsAgain } from '../../services/tuition/fallenMoves';
 import {
   agreedAmount,
   namedEnrollments,
@@ -112,6 +113,7 @@ async function store(
   const { mover, target, swappedWith, day, months } = prepared;
   const now = context.clock.now();
   const days = await daysOfMove(trx, mover, target.id, day, now);
+  if (mover.movedTo) await billLostLessonsAgain(context, trx, mover.id);
   const id = await storeMove(
     trx,
     mover.id,

@@ -57,7 +57,7 @@ export async function grantCredit(
   return stored.map(each => ({ ...each, amount: -each.amount }));
 }
 
-async function addAdjustments(
+export async function addAdjustments(
   actor: Actor,
   trx: Db,
   adjustments: (NewAdjustment & { was: number })[],

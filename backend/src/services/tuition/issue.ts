@@ -10,6 +10,7 @@ import { lockBooksOf } from '../enrollment/locking';
 import { announceInvoices } from './announce';
 import { owed } from './balances';
 import { feeOnFirst } from './classFees';
+import { waiveLostLessons } from './fallenMoves';
 import { creditNewInvoices } from './lessonCredits';
 import { priceMonths } from './pricing';
 import { storeInvoices } from './storeInvoices';
@@ -49,7 +50,9 @@ export async function issueFor(trx: Db, enrollmentIds: string[], now: Date) {
     await unbilledMonths(trx, active, now),
     now,
   );
-  if (ids.length > 0) await creditNewInvoices(trx, ids, now);
+  if (ids.length === 0) return ids;
+  await creditNewInvoices(trx, ids, now);
+  await waiveLostLessons(trx, enrollmentIds, ids, now);
   return ids;
 }
 

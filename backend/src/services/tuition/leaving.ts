@@ -55,6 +55,9 @@ const outlastsClass = sql`exists (
     and to_char(newer.first_day, 'YYYY-MM') = i.month
     and (select to_char(meets_until + 1, 'YYYY-MM') from classes where id = e.class_id) = i.month)`;
 
+/** The child has yet to move into `e`, and is still in the class before. */
+export const stillToMoveIn = sql<boolean>`exists (select from enrollments where moved_to = e.id and status = 'active')`;
+
 /**
  * Each invoice of the enrollment, with the facts that decide its fate if classes stop after `lastDay`.
  * Months that were paid and have met are left out, as nothing can befall them.
@@ -82,7 +85,7 @@ export async function invoicesOnLeaving(db: Db, seat: Seat, lastDay: string) {
         select i.id from enrollments e, lateral (
           select array_agg(distinct to_char(date, 'YYYY-MM')) as months from sessions
           where class_id = e.class_id and status <> 'cancelled' and date between e.first_day and least(e.last_day, ${lastDay})) held, invoices i
-        where e.id = ${seat.id} and ${paysForSeat}
+        where e.id = ${seat.id} and ${paysForSeat} and (i.enrollment_id = e.id or not ${stillToMoveIn})
           and (i.enrollment_id = e.id and i.status = 'paid' and i.month::text = any(held.months) and not ${unansweredOffer(lastDay)}) is not true))`,
     )
     .orderBy('i.month')

@@ -30,8 +30,9 @@ import {
   lessonsBeforeImport,
   quoteLeaving,
   type Seat,
+  stillToMoveIn,
 } from './leaving';
-import { invoiceLines } from './lines';
+import { invoiceLines, waivedOnLeaving } from './lines';
 import { makeRefundDue } from './refundsDue';
 
 // The month in which a child leaves. Whole months are settled in leaving.ts.
@@ -53,32 +54,42 @@ const sessionsBought = (lastDay: string) => sql`(
     and s.status <> 'cancelled' and ${heldIn(sql.ref('i.month'))}
     and s.date >= same.first_day and (same.id = e.id or s.date <= same.last_day))`;
 
-async function monthUnderWay(db: Db, seat: Seat, lastDay: string) {
-  if (seat.status !== 'active') return undefined;
+/** The month of a move can be cut short twice. What the invoice `i` lost the first time then counts as a refund would. */
+const waivedInMonthOfMove = sql`(select case when moved_to is null then 0 else ${waivedOnLeaving} end
+  from enrollments where id = i.enrollment_id)`;
+
+/** How the month of `lastDay` stands for an enrollment whose classes stop after it, if it has tuition. */
+export async function monthUpTo(db: Db, enrollmentId: string, lastDay: string) {
   // Giving up a seat that the child has yet to move into only calls that move off.
   const { rows } = await sql<
     Omit<MonthUnderWay, 'rule' | 'fee'> & {
       invoiceId: string;
       branchId: string;
       lines: InvoiceLine[];
+      waived: number;
     }
   >`
-    select i.id as invoice_id, i.month, ${invoiceLines} as lines, ${sessionsBought(lastDay)} as sessions,
+    select i.id as invoice_id, i.month, ${invoiceLines} as lines, ${sessionsBought(lastDay)} as sessions, ${waivedInMonthOfMove} as waived,
       m.refunded + greatest(m.collected - m.kept, 0) as returned, m.owed, m.kept, (select branch_id from classes where id = e.class_id)
     from enrollments e, invoices i, lateral ${money} m
-    where e.id = ${seat.id} and ${paysForSeat} and i.month = ${monthOf(lastDay)} and m.owed + m.kept > 0
-      and not exists (select from enrollments where moved_to = e.id and status = 'active')`.execute(
-    db,
-  );
-  if (!rows[0]?.sessions.used) return undefined;
-  const { branchId, lines, ...facts } = rows[0];
+    where e.id = ${enrollmentId} and ${paysForSeat} and i.month = ${monthOf(lastDay)} and m.owed + m.kept > 0
+      and not ${stillToMoveIn}`.execute(db);
+  if (!rows[0]) return undefined;
+  const { branchId, lines, waived, returned, ...facts } = rows[0];
+  const fee = tuitionOf(lines) + waived;
+  if (fee <= 0) return undefined;
+  const { refundRule: rule } = await pricingOf(db, branchId);
+  return { ...facts, fee, rule, returned: returned + waived };
+}
+
+async function monthUnderWay(db: Db, seat: Seat, lastDay: string) {
+  if (seat.status !== 'active') return undefined;
+  const month = await monthUpTo(db, seat.id, lastDay);
+  if (!month?.sessions.used) return undefined;
   const goesWhole = (await invoicesOnLeaving(db, seat, lastDay)).some(
-    ({ id, met }) => id === facts.invoiceId && !met,
+    ({ id, met }) => id === month.invoiceId && !met,
   );
-  const fee = tuitionOf(lines);
-  return goesWhole || fee <= 0
-    ? undefined
-    : { ...facts, fee, rule: (await pricingOf(db, branchId)).refundRule };
+  return goesWhole ? undefined : month;
 }
 
 /** What a manager may say of that month. */
@@ -133,7 +144,7 @@ export async function quoteCutShort(
   return { underWay, sum: totalOf(linesByRule(underWay, true)) };
 }
 
-/** Does what was quoted to the month under way, and keeps the rule's arithmetic on its invoice. */
+/** Does what was quoted to the month under way, keeps the rule's arithmetic on its invoice, and gives the refund. */
 export async function settleMonthUnderWay(
   context: CallerContext,
   trx: Db,
@@ -153,6 +164,7 @@ export async function settleMonthUnderWay(
     terms?.academyAtFault,
   );
   await updateInvoice(trx, invoiceId, { refundLines: JSON.stringify(lines) });
+  return refund;
 }
 
 /** The refund if classes stop after `lastDay`. Its lines add up to it. */

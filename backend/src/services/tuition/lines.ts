@@ -21,6 +21,7 @@ export const invoiceLines = sql<InvoiceLine[]>`${priceLines} || coalesce((
 
 export const adjusted = sql<number>`(select coalesce(sum(amount), 0)::int from ${standing})`;
 export const writtenOff = sql<number>`(select coalesce(-sum(amount), 0)::int from ${standing} and kind = 'write_off')`;
+export const waivedOnLeaving = sql<number>`(select coalesce(-sum(amount), 0)::int from ${standing} and kind = 'leaving')`;
 
 /** What the family was let off a month that the child still has. */
 export const letOff = sql<number>`(select coalesce(-sum(amount), 0)::int from ${standing}
