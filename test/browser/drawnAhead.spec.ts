@@ -39,6 +39,45 @@ test('the roster that is drawn ahead opens up to date, afresh, and for its own c
   await expect(minjun).toHaveCount(0);
 });
 
+test("a finger's double tap that opens the roster marks nobody", async ({
+  academy,
+  open,
+}) => {
+  const { coach } = await academy.addRoster(['Minjun', 'Seoyeon']);
+  const phone = await open(coach, { hasTouch: true });
+  const { page } = phone;
+  const minjun = phone.role('radio', 'Minjun: Present');
+  await phone.tap('Take attendance');
+  const box = await minjun.boundingBox();
+  await phone.tap('Back');
+  await phone.button('Take attendance').click({ trial: true });
+  // The top of the first child's mark lies where that button does.
+  const spot = { x: box.x + 20, y: box.y + 4 };
+
+  const devTools = await phone.context.newCDPSession(page);
+  const start = Date.now() / 1000;
+  // Each touch carries its own time, so a slow machine cannot part the two.
+  const send = (type, touchPoints, seconds) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: start + seconds,
+    });
+  const touchAt = seconds =>
+    Promise.all([
+      send('touchStart', [spot], seconds),
+      send('touchEnd', [], seconds),
+    ]);
+  await touchAt(0);
+  await minjun.waitFor();
+  await touchAt(0.2);
+  await touchAt(1);
+  await phone.choose('Seoyeon: Present');
+  // Had both taps counted, the second would have taken the mark back.
+  await expect(phone.button('Save 2 changes')).toBeVisible();
+  await expect(minjun).toBeChecked();
+});
+
 test('a double tap that opens a run boards nobody', async ({
   academy,
   open,

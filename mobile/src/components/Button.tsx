@@ -10,6 +10,7 @@ import {
   textOn,
   tones,
 } from '../theme';
+import { unlessStray } from './doubleTaps';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 
@@ -56,7 +57,7 @@ export function Button({
       aria-label={name ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      {...unlessStray(() => onPress())}
       style={({ pressed }) => [
         { flex, backgroundColor: colors[fills[kind]] },
         cx(styles, 'button', {

@@ -28,6 +28,7 @@ export function Header({ title, subtitle, actions }: HeaderProps) {
       {pushed && (
         <IconButton
           bare
+          repeats
           icon={ArrowLeft}
           label={t('back')}
           onPress={navigation.goBack}

@@ -11,6 +11,7 @@ interface Props {
   bare?: boolean;
   disabled?: boolean;
   count?: number;
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -20,11 +21,13 @@ export function IconButton({
   bare,
   disabled,
   count = 0,
+  repeats,
 }: Props) {
   return (
     <Touch
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => onPress()}
       style={[
         styles.button,

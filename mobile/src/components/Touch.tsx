@@ -6,18 +6,24 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { size } from '../theme';
+import { unlessStray } from './doubleTaps';
 
 /** Anything tappable: large enough for a thumb, and dimmed while pressed. */
 export function Touch({
   style,
+  onPress,
+  repeats,
   ...rest
 }: Omit<ComponentProps<typeof Pressable>, 'style'> & {
   style?: StyleProp<ViewStyle>;
+  /** It is meant to be tapped again on the next screen, as Back is. */
+  repeats?: boolean;
 }) {
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [styles.touch, style, pressed && styles.pressed]}
+      {...unlessStray(onPress, repeats)}
       {...rest}
     />
   );

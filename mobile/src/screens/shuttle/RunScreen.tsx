@@ -26,7 +26,6 @@ import {
   Screen,
   Stack,
 } from '../../components';
-import { TapShield } from '../../components/TapShield';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useNow, useToday } from '../../hooks/useNow';
 import { useFormats, useLanguage, useText } from '../../i18n';
@@ -181,8 +180,6 @@ function OpenRun({
             </Stack>
           )}
         </RunStops>
-        {/* "Boarded", which tells a family at once, appears where the run's card has just been tapped. */}
-        <TapShield />
       </ScrollView>
       {sheet && (
         <RunSheets
