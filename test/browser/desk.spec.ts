@@ -125,4 +125,9 @@ test("a refund is refused once a colleague's has changed what is left, and then 
   await expect(admin.text('Up to ₩120,000')).toBeVisible();
   await admin.tap('Record a refund');
   await expect(admin.text('₩110,000')).toBeVisible();
+
+  const { parent } = family;
+  await parent.post('/me/deletion', { password: parent.password });
+  await admin.tap('Record a refund');
+  await expect(admin.text('erased for good')).toBeVisible();
 });

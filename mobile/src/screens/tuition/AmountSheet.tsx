@@ -18,6 +18,7 @@ interface Props extends SheetOptions {
   signed?: boolean;
   /** What is to be chosen before the amount. */
   choice?: ReactNode;
+  children?: ReactNode;
   rule?: typeof someWon;
   initial?: number;
   /** What the amount typed so far would do. */
@@ -35,6 +36,7 @@ export function AmountSheet({
   consequence,
   onConfirm,
   action,
+  children,
   ...sheet
 }: Props) {
   const t = useText(booksText);
@@ -94,6 +96,7 @@ export function AmountSheet({
         hint={hint}
       />
       {told ? <Callout tone="info" text={told} /> : null}
+      {children}
     </FormSheet>
   );
 }

@@ -25,6 +25,7 @@ import { ledgerText } from '../../i18n/ledger';
 import { tuitionText, useTuitionWords } from '../../i18n/tuition';
 import type { ScreenProps } from '../../navigation/routes';
 import { AmountSheet } from './AmountSheet';
+import { ErasureWarning } from './ErasureWarning';
 import { LedgerEntry } from './LedgerEntry';
 import { PaymentCard } from './PaymentCard';
 import { PaymentSheet } from './PaymentSheet';
@@ -57,7 +58,9 @@ function FamilyPaymentSheet({ whose, books, onClose }: SheetProps) {
         record.run({ ...whose, ...payment, shownAmount: balanceOf(open) })
       }
       onClose={onClose}
-    />
+    >
+      <ErasureWarning of={{ ...books, parentPhone: books.phone }} />
+    </PaymentSheet>
   );
 }
 

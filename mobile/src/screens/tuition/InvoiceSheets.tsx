@@ -5,13 +5,14 @@ import {
   wonOrNothing,
 } from '@hoopbell/domain';
 import { useState } from 'react';
-import { Callout, Chips, ConfirmSheet, Text } from '../../components';
+import { Chips, ConfirmSheet, Text } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { booksText } from '../../i18n/books';
 import { commonText } from '../../i18n/common';
 import { correctionsText } from '../../i18n/corrections';
 import { ledgerText } from '../../i18n/ledger';
 import { AmountSheet } from './AmountSheet';
+import { ErasureWarning } from './ErasureWarning';
 import { namesOfAll, sentences } from './names';
 import { ReasonSheet } from './ReasonSheet';
 import { useTakesCards } from './useCheckout';
@@ -97,7 +98,9 @@ export function AdjustSheet({ row: current, onClose }: InvoiceSheetProps) {
         })
       }
       onClose={onClose}
-    />
+    >
+      {sign < 0 && <ErasureWarning of={row} />}
+    </AmountSheet>
   );
 }
 
@@ -131,9 +134,7 @@ export function ReturnRefundSheet({
       }
       onClose={onClose}
     >
-      {row.accountDeleted && row.parentPhone !== null && (
-        <Callout tone="warning" text={ledger('erasesDebtor')} />
-      )}
+      <ErasureWarning of={row} />
     </ReasonSheet>
   );
 }
@@ -194,6 +195,8 @@ export function RefundDueSheet({ row: current, onClose }: InvoiceSheetProps) {
         change.run({ id: row.id, ...due, shownAmount: row.refundOwed })
       }
       onClose={onClose}
-    />
+    >
+      <ErasureWarning of={row} />
+    </AmountSheet>
   );
 }

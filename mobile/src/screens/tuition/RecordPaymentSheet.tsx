@@ -6,9 +6,10 @@ import {
 } from '@hoopbell/domain';
 import { useState } from 'react';
 import { useWrite } from '../../api/useWrite';
-import { Callout, useToast } from '../../components';
+import { useToast } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { ledgerText } from '../../i18n/ledger';
+import { ErasureWarning } from './ErasureWarning';
 import { namesOfAll } from './names';
 import { PaymentSheet } from './PaymentSheet';
 import { useShown } from './useShown';
@@ -61,9 +62,7 @@ export function RecordPaymentSheet({
       }
       onClose={onClose}
     >
-      {row.accountDeleted && wasOwed && (
-        <Callout tone="warning" text={t('erasesDebtor')} />
-      )}
+      {wasOwed && <ErasureWarning of={row} />}
     </PaymentSheet>
   );
 }

@@ -13,6 +13,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useFormats, useText } from '../../i18n';
 import { ledgerText } from '../../i18n/ledger';
 import type { ScreenProps } from '../../navigation/routes';
+import { ErasureWarning } from './ErasureWarning';
 import { useShown } from './useShown';
 
 export function RefundScreen({ route }: ScreenProps<'Refund'>) {
@@ -21,6 +22,10 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>) {
   const toast = useToast();
   const { paymentId, names, refundable: listed, refundOwed } = route.params;
   const receipt = useRead(tuitionApi.receipt, { id: paymentId }).data;
+  const invoice = useRead(
+    tuitionApi.invoiceLedger,
+    receipt ? { id: receipt.invoiceId } : null,
+  ).data;
   const { form, control, submit, pending, error } = useWriteForm(
     tuitionApi.refund,
     {
@@ -51,6 +56,7 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>) {
       }
     >
       <Callout tone="warning" text={t('refundOutside')} />
+      {invoice && <ErasureWarning of={invoice} />}
       <FormField
         control={control}
         name="amount"

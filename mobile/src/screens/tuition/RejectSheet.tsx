@@ -4,6 +4,7 @@ import { ConfirmSheet, Detail, useToast } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { ledgerText } from '../../i18n/ledger';
 import { useTuitionWords } from '../../i18n/tuition';
+import { ErasureWarning } from './ErasureWarning';
 import { namesOfAll, sentences } from './names';
 import { useTakesCards } from './useCheckout';
 import { useShown } from './useShown';
@@ -50,6 +51,7 @@ export function RejectSheet({ row: current, onClose }: Props) {
       {claimedAt && (
         <Detail label={t('reportedAt')} value={f.moment(claimedAt)} />
       )}
+      {!isOwed(row) && <ErasureWarning of={row} />}
     </ConfirmSheet>
   );
 }

@@ -3,7 +3,7 @@ import { useWrite } from '../../api/useWrite';
 import { Callout, useToast } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { correctionsText } from '../../i18n/corrections';
-import { ledgerText } from '../../i18n/ledger';
+import { ErasureWarning } from './ErasureWarning';
 import { namesOf } from './names';
 import { ReasonSheet } from './ReasonSheet';
 import { useTakesCards } from './useCheckout';
@@ -16,7 +16,6 @@ interface Props {
 
 export function WriteOffSheet({ row: current, onClose }: Props) {
   const t = useText(correctionsText);
-  const ledger = useText(ledgerText);
   const f = useFormats();
   const toast = useToast();
   const writeOff = useWrite(tuitionApi.writeOff, {
@@ -41,9 +40,7 @@ export function WriteOffSheet({ row: current, onClose }: Props) {
       }
       onClose={onClose}
     >
-      {row.accountDeleted && (
-        <Callout tone="warning" text={ledger('erasesDebtor')} />
-      )}
+      <ErasureWarning of={row} />
     </ReasonSheet>
   );
 }
