@@ -104,6 +104,12 @@ test(
       const old = await versionIn(roster).getAttribute('content');
       const script = version => `${webBuild}/assets/stored-${version}.js`;
       await academy.restart(async () => {
+        // More failures than the connection has changes, so only a retry gets past them.
+        await idle.page.route(
+          '**/version.json',
+          route => route.fulfill({ status: 503, json: {} }),
+          { times: 4 },
+        );
         await rename(script(old), script('next'));
         for (const name of [
           'index.html',

@@ -10,6 +10,7 @@ import { browserText } from './text';
 import { hasUnsavedForm } from './unsaved';
 
 const LOOK_EVERY_MS = 300;
+const FIRST_RETRY_MS = 1000;
 /** While old and new servers both answer, a reload may bring the old version back. So a tab tries only once. */
 const TRIED = 'hoopbell.triedVersion';
 
@@ -44,21 +45,35 @@ async function storeNewVersion() {
 
 async function versionOnReload() {
   const answer = await fetch(`${APP_PATH}/version.json`);
+  if (!answer.ok) throw new Error('No version');
   const { version = running } = (await answer.json()) as { version?: string };
   if (version !== running) await storeNewVersion();
   return version;
 }
 
-/** An upgrade restarts the server, so the socket coming back is the surest time to ask. */
+/**
+ * An upgrade restarts the server, so the socket coming back is the surest time to ask.
+ * It is also the likeliest to fail, so a failed check is repeated, ever more slowly.
+ */
 function useNewVersion() {
   const connection = useAppSelector(state => state.connection);
   const shown = useAppState();
   const [served, setServed] = useState(running);
   useEffect(() => {
-    const ask = () => versionOnReload().then(setServed, () => undefined);
+    let timer: ReturnType<typeof setTimeout>;
+    let current = true;
+    async function ask(retryMs = FIRST_RETRY_MS) {
+      const failed = await versionOnReload().then(setServed, () => true);
+      if (!current) return;
+      timer = failed
+        ? setTimeout(() => ask(Math.min(retryMs * 2, HOUR)), retryMs)
+        : setTimeout(() => ask(), HOUR);
+    }
     void ask();
-    const timer = setInterval(ask, HOUR);
-    return () => clearInterval(timer);
+    return () => {
+      current = false;
+      clearTimeout(timer);
+    };
   }, [connection, shown]);
   return served === running ? undefined : served;
 }
