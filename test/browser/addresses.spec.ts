@@ -41,6 +41,7 @@ test('a link leads through sign-in; Back, Forward and reload keep their place', 
   await isAt('/app/enrollments');
   await page.goBack();
   await expect(phone.role('heading', 'My page')).toBeVisible();
+  await expect(phone.button('Enrollment history')).toBeFocused();
   await page.goForward();
   await page.reload();
   await expect(phone.role('heading', 'Enrollment history')).toBeVisible();

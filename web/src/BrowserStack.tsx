@@ -17,6 +17,7 @@ import { StyleSheet, View } from 'react-native';
 import { afterNextFrame } from '../../mobile/src/hooks/useFrameLate';
 import type { StackNavigator } from '../../mobile/src/ports/browser';
 import { colors, cx } from '../../mobile/src/theme';
+import { useReturningFocus } from './useReturningFocus';
 
 type State = StackNavigationState<ParamListBase>;
 
@@ -55,6 +56,7 @@ function Navigator(props: NativeStackNavigatorProps) {
     ...useJustLeft(descriptors, state),
     ...state.preloadedRoutes.map(route => describe(route, true)),
   ];
+  const noteFocus = useReturningFocus(state.routes[state.index]?.key);
   return render(
     <View style={styles.stack}>
       {scenes.map((scene, index) => {
@@ -67,6 +69,7 @@ function Navigator(props: NativeStackNavigatorProps) {
           <View
             key={scene.route.key}
             {...covered}
+            onFocus={() => noteFocus(scene.route.key)}
             style={cx(styles, 'scene', { front })}
           >
             {scene.render()}
