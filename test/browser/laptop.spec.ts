@@ -1,4 +1,5 @@
 import { LOGINS, PASSWORD } from '../../dev/logins';
+import { serverFault } from '../scenes/stage';
 import { violations } from '../support/axe';
 import { expect, test } from '../support/browser';
 import { statementOf } from '../support/deposits';
@@ -132,6 +133,16 @@ test('the keyboard works a table and its pane, and resizing loses nothing typed'
   await desk.button('Call Parent of Child 03').press('Escape');
   await expect(pane).toBeHidden();
   await expect(desk.role('row', /^Child 03/)).toBeFocused();
+
+  const aFamily = /\/families\/[\w-]+$/;
+  await page.route(aFamily, route => route.fulfill(serverFault(academy, 'en')));
+  await desk.role('row', /^Child 04/).click();
+  await expect(pane).toContainText('We could not load this');
+  await expect(desk.text('Part of this did not load')).toBeHidden();
+  await page.unroute(aFamily);
+  await desk.tap('Retry');
+  await expect(pane).toContainText('Parent of Child 04');
+
   await desk.role('row', /^Child 30/).focus();
   await expect(desk.role('row', /^Child 35/)).toBeAttached();
 

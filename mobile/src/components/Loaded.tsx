@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useContext } from 'react';
 import type { ApiError } from '../api/ApiError';
-import { useRetry } from '../api/failedReads';
+import { useRetry, useShownInPlace } from '../api/failedReads';
 import type { Read } from '../api/useRead';
 import { useText } from '../i18n';
 import { commonText } from '../i18n/common';
@@ -23,6 +23,7 @@ interface Props<T> {
 function Failure({ read, error }: { read: Read; error: ApiError }) {
   const t = useText(commonText);
   const inSection = useContext(InSection);
+  useShownInPlace(error);
   const action = { label: t('retry'), onPress: useRetry(read) };
   const { icon, tone, hint } =
     error.code === 'offline'

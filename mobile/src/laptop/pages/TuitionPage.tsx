@@ -12,7 +12,7 @@ import Search from 'lucide-react-native/icons/search';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePagedRead, useRead } from '../../api/useRead';
+import { type PagedRead, usePagedRead, useRead } from '../../api/useRead';
 import {
   Button,
   Chips,
@@ -65,11 +65,13 @@ function StandingCell({ row }: { row: LedgerRow }) {
 }
 
 function Invoices({
+  read,
   q,
   month,
   selectedId,
   select,
 }: {
+  read: PagedRead<LedgerRow>;
   q: string;
   month: string;
   selectedId?: string;
@@ -79,11 +81,6 @@ function Invoices({
   const word = useTuitionWords();
   const f = useFormats();
   const label = useText(laptopText)('invoices');
-  const read = usePagedRead(tuitionApi.searchLedger, {
-    id: useAdminBranchId(),
-    q,
-    month,
-  });
   const nothing = q
     ? {
         icon: Search,
@@ -199,6 +196,13 @@ export function TuitionPage(props: ScreenProps<'PaymentStatus'>) {
   const [tab, setTab] = useState<'invoices' | 'classes'>('invoices');
   const [selectedId, select] = useState<string>();
   const classes = tab === 'classes' && !q ? read.data?.classes : undefined;
+  const id = useAdminBranchId();
+  const invoices = usePagedRead(
+    tuitionApi.searchLedger,
+    classes?.length ? null : { id, q, month },
+  );
+  // The table then says so for both, and its Retry repeats both.
+  const nothingLoaded = !read.data && !invoices.data && invoices.error;
   return (
     <SplitScreen
       title={t('paymentStatus')}
@@ -234,7 +238,7 @@ export function TuitionPage(props: ScreenProps<'PaymentStatus'>) {
             id={selectedId}
             onClose={() => select(undefined)}
           />
-        ) : (
+        ) : nothingLoaded ? null : (
           <Pane title={f.monthYear(month)}>
             <Loaded read={read} skeleton={[160]}>
               {status => (
@@ -268,7 +272,13 @@ export function TuitionPage(props: ScreenProps<'PaymentStatus'>) {
       {classes?.length ? (
         <ByClass classes={classes} month={month} />
       ) : (
-        <Invoices q={q} month={month} selectedId={selectedId} select={select} />
+        <Invoices
+          read={invoices}
+          q={q}
+          month={month}
+          selectedId={selectedId}
+          select={select}
+        />
       )}
     </SplitScreen>
   );
