@@ -83,6 +83,7 @@ function formatsFor(language: Language) {
       SAYS_BRANCH.test(name) ? name : `${name} ${pick('branch', '지점')}`,
     /** Grade 4 */
     grade,
+    shortGrade: (value: number) => grade(value).replace('Grade ', 'Gr '),
     /** Grades 3–4 */
     grades: (min: number, max: number) =>
       min === max

@@ -13,3 +13,7 @@ const INSIDE_WORD = new RegExp(
  */
 export const joinSyllables = (text: string) =>
   text.replace(INSIDE_WORD, `$&${WORD_JOINER}`);
+
+/** Lets an e-mail address that is too long for its line wrap before a dot of its name, or the @. */
+export const wrappingAddress = (address: string) =>
+  address.replace(/\.(?=.*@)|@/g, '\u200B$&');

@@ -31,6 +31,7 @@ import { commonText } from '../../i18n/common';
 import { myPageText } from '../../i18n/myPage';
 import { noticeSettingsText } from '../../i18n/noticeSettings';
 import { securityText } from '../../i18n/security';
+import { wrappingAddress } from '../../i18n/wholeWords';
 import { space } from '../../theme';
 import { OpenMakeups } from '../makeups/OpenMakeups';
 import { NumberPrompt } from '../security/NumberPrompt';
@@ -78,7 +79,9 @@ export function MyPageScreen() {
           <Avatar name={name} fill="blue" size={52} />
           <Stack grow gap={0}>
             <Text variant="header">{name}</Text>
-            <Text color="muted">{[phone, email].join('\n').trim()}</Text>
+            <Text color="muted">
+              {[phone, wrappingAddress(email ?? '')].join('\n').trim()}
+            </Text>
           </Stack>
         </Row>
       </Card>

@@ -11,7 +11,7 @@ import {
   tripFlag,
 } from '@hoopbell/domain';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Checkbox, Icon, Row, Text, Touch, useToast } from '../../components';
 import { useFormats, useText } from '../../i18n';
@@ -30,6 +30,8 @@ import { useDraftUpdate } from './useRoster';
 
 export const SHUTTLE_COLUMN = 56;
 export const ROW_END = 6;
+/** In a narrower window, "Grade 4" would not fit on the school's line. */
+const WHOLE_GRADE_FROM = 360;
 
 interface Props {
   stored: RosterRow;
@@ -56,6 +58,8 @@ export const ChildRow = memo(
       shallowEqual,
     );
     const name = distinctName(row) || t('formerMember');
+    const narrow = useWindowDimensions().width < WHOLE_GRADE_FROM;
+    const grade = narrow ? f.shortGrade(row.grade) : f.grade(row.grade);
     const unsaved = !shallowEqual(row, stored);
     const ride = tripFlag(row);
     const idle =
@@ -102,7 +106,7 @@ export const ChildRow = memo(
                 </Text>
               )}
 
-              {[row.school, f.grade(row.grade).replace(' ', '\u00a0')]
+              {[row.school, grade.replace(' ', '\u00a0')]
                 .filter(Boolean)
                 .join(' · ')}
             </Text>

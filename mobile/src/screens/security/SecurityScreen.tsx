@@ -15,6 +15,7 @@ import {
 import { useLatestAccount } from '../../hooks/useLatestAccount';
 import { useText } from '../../i18n';
 import { securityText } from '../../i18n/security';
+import { wrappingAddress } from '../../i18n/wholeWords';
 import type { ScreenProps } from '../../navigation/routes';
 import { CodeRefusal } from '../auth/CodeRefusal';
 import { DeviceList } from './DeviceList';
@@ -44,7 +45,7 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>) {
                 key={channel}
                 icon={channel === 'sms' ? MessageSquareText : Mail}
                 title={t(channel)}
-                hint={address}
+                hint={wrappingAddress(address)}
                 trailing={
                   confirmed ? (
                     <Badge fill="green" label={t('confirmed')} />
