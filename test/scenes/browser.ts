@@ -1,5 +1,6 @@
 import { commonText } from '../../mobile/src/i18n/common';
 import { stayText } from '../../mobile/src/i18n/stay';
+import { tab, tap } from './stage';
 
 const visit =
   path =>
@@ -38,6 +39,18 @@ export const browserScenes = [
     ],
   },
   { name: 'no-such-page', as: 'parent', steps: [visit('/app/payment-status')] },
+  {
+    name: 'offline-nothing-saved',
+    as: 'parent',
+    steps: [
+      tab(commonText, 'Attendance'),
+      tap(commonText, 'nextMonth'),
+      ({ phone }) => phone.context.setOffline(true),
+      tap(commonText, 'nextMonth'),
+      ({ phone, say }) =>
+        phone.text(say(commonText, 'offlineUnsaved')).waitFor(),
+    ],
+  },
   { name: 'crash', as: 'parent', steps: [crash] },
   {
     name: 'no-camera',
