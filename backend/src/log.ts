@@ -1,4 +1,4 @@
-import { type Logger, pino } from 'pino';
+import { type DestinationStream, type Logger, pino } from 'pino';
 
 /**
  * An error's message can quote a name, number or address (PostgreSQL and SMTP
@@ -17,8 +17,8 @@ function withoutMessage(error: unknown) {
   };
 }
 
-export const createLog = (level: string) =>
-  pino({ level, serializers: { err: withoutMessage } });
+export const createLog = (level: string, destination?: DestinationStream) =>
+  pino({ level, serializers: { err: withoutMessage } }, destination);
 
 /** graphile-worker prints some of its faults on the console, whatever logger it is given. */
 export function logConsoleFaults(log: Logger) {

@@ -30,6 +30,7 @@ interface ServerOptions {
   prepare?: (context: Context) => Promise<Router | undefined>;
   /** False leaves it to the caller to run the sweep of due work. */
   sweeps?: boolean;
+  log?: Context['log'];
 }
 
 async function listen(http: Server, { PORT, HOST }: Settings) {
@@ -51,8 +52,8 @@ export async function startServer({
   checkDatabase,
   prepare,
   sweeps = true,
+  log = createLog(settings.LOG_LEVEL),
 }: ServerOptions) {
-  const log = createLog(settings.LOG_LEVEL);
   const { db, pool } = await connect(settings, log);
   await checkDatabase?.(db);
   await migrate(settings.DATABASE_URL, log);

@@ -1,3 +1,4 @@
+import { logConsoleFaults } from '@hoopbell/backend/log';
 import { runUntilStopped } from '@hoopbell/backend/process';
 import { WEB_ROOT } from '../../web/tools/config';
 import { LOGIN_GUIDE, PASSWORD } from '../logins';
@@ -22,6 +23,7 @@ await runUntilStopped(async () => {
     ? undefined
     : await serveWeb(server.url, webPort);
 
+  logConsoleFaults(server.context.log);
   console.log(
     [
       '',

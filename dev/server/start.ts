@@ -1,6 +1,5 @@
 import type { Ports } from '@hoopbell/backend/context';
 import { connect } from '@hoopbell/backend/db/connect';
-import { createLog } from '@hoopbell/backend/log';
 import { smtpMailer } from '@hoopbell/backend/ports/mail';
 import { startServer } from '@hoopbell/backend/server';
 import { readSettings } from '@hoopbell/backend/settings';
@@ -8,6 +7,7 @@ import { seedOnce } from '../seed';
 import { localBilling } from './billing';
 import { settableClock } from './clock';
 import { claimDatabase } from './database';
+import { plainLog } from './log';
 import { createOutbox } from './outbox';
 import { localPushSender } from './push';
 import { devRoutes } from './routes';
@@ -37,11 +37,9 @@ export async function startDevServer(
   { seed = true, sweeps, webBuild, adjust = ports => ports }: Options = {},
 ) {
   const settings = readSettings({ ...DEFAULTS, ...env });
+  const log = plainLog(settings.LOG_LEVEL);
   // The stand-ins keep their records in the database, where they outlast a restart and serve two servers.
-  const { db } = await connect(
-    { ...settings, DATABASE_POOL_SIZE: 3 },
-    createLog(settings.LOG_LEVEL),
-  );
+  const { db } = await connect({ ...settings, DATABASE_POOL_SIZE: 3 }, log);
   await claimDatabase(db);
   const clock = await settableClock(db);
   const outbox = createOutbox(db);
@@ -50,6 +48,7 @@ export async function startDevServer(
 
   const server = await startServer({
     settings,
+    log,
     sweeps,
     webBuild,
     ports: adjust({

@@ -20,7 +20,10 @@ const workbenchAtRoot: Plugin = {
 export async function serveWeb(serverUrl: string, port: number) {
   const { createLogger, createServer } = await import('vite');
   const { default: react } = await import('@vitejs/plugin-react');
-  const logger = createLogger('error');
+  // The global console's errors go to the server's log, which leaves their messages out.
+  const logger = createLogger('error', {
+    console: new console.Console(process.stdout, process.stderr),
+  });
   const vite = await createServer({
     ...viteConfig(DEV_WEB_ROOT, true),
     plugins: [react(), workbenchAtRoot],
