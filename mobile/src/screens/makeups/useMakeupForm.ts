@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useWhileInView } from '../../api/inView';
 import { useRuntime } from '../../api/runtime';
-import { readKey } from '../../api/useRead';
+import { pagedQuery } from '../../api/useRead';
 import { useWriteForm } from '../../api/useWriteForm';
 import type { MakeupsRoutes } from './routes';
 
@@ -11,13 +11,7 @@ import type { MakeupsRoutes } from './routes';
 function useSlots(absence: MakeupsRoutes['MakeupRequest']) {
   const { call } = useRuntime();
   return useInfiniteQuery({
-    ...useWhileInView({
-      queryKey: [...readKey(makeupsApi.slots, absence), 'pages'],
-    }),
-    queryFn: ({ pageParam }) =>
-      call(makeupsApi.slots, { ...absence, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
+    ...useWhileInView(pagedQuery(call, makeupsApi.slots, absence)),
     select: ({ pages }) =>
       pages[0] && { ...pages[0], items: pages.flatMap(page => page.items) },
   });
