@@ -81,6 +81,31 @@ test('reopening closed days leaves a session that was cancelled on its own', asy
   ]);
 });
 
+test('families hear of closing and reopening once, and not of a sheet or a refusal', async () => {
+  const it = await managedBranch(academy);
+  const heard = async () => [
+    (await it.told(it.aram, 'days_closed')).length,
+    (await it.told(it.aram, 'days_reopened')).length,
+  ];
+  const sheet = await it.coach.get(
+    `/branches/${it.branch.id}/closure-impact?firstDay=2027-02-04&lastDay=2027-02-04`,
+  );
+  expect(sheet.status).toBe(200);
+  expect(await heard()).toEqual([0, 0]);
+
+  const { body: closure } = await it.close('2027-02-04', '2027-02-04');
+  const path = `/closures/${closure.id}`;
+  const { digest } = (await it.coach.get(`${path}/reopen-impact`)).body;
+  const outdated = await it.coach.delete(path, {
+    shownImpact: 'A'.repeat(digest.length),
+  });
+  expect(outdated.body.code).toBe('impact_changed');
+  expect(await heard()).toEqual([1, 0]);
+
+  await it.coach.delete(path, { shownImpact: digest });
+  expect(await heard()).toEqual([1, 1]);
+});
+
 test('closing and reopening leave alone the sessions that are over', async () => {
   const it = await managedBranch(academy);
   await it.travelTo('2027-01-21T18:00');

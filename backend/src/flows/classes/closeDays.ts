@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
-import { rehearse } from '../../db/rehearse';
+import { isRehearsal, rehearse } from '../../db/rehearse';
 import { transaction } from '../../db/transaction';
 import { tellClosed } from '../../services/classes/announce';
 import { addClosure, lockTimetable } from '../../services/classes/closures';
@@ -26,7 +26,7 @@ import { callOff } from './sessionSteps';
 
 type Days = Pick<Closure, 'firstDay' | 'lastDay' | 'reason'>;
 
-/** Closes several ranges of days as one change. `tell` tells every family, which a rehearsal need not. */
+/** Closes several ranges of days as one change. */
 async function close(
   context: CallerContext,
   trx: Db,
@@ -59,7 +59,7 @@ async function close(
         credited,
       });
   });
-  async function tell() {
+  if (!isRehearsal(trx))
     for (const closure of closures)
       await tellClosed(
         context,
@@ -67,8 +67,7 @@ async function close(
         closure,
         await lessonCreditsAt(trx, idsOf(during(closure))),
       );
-  }
-  return { closures, impact, tell };
+  return { closures, impact };
 }
 
 export const readClosureImpact = (
@@ -86,15 +85,8 @@ export const closeDays = (
   { id, credit, shownImpact, ...days }: Parsed<typeof classesApi.closeDays>,
 ) =>
   transaction(context.db, async trx => {
-    const { closures, impact, tell } = await close(
-      context,
-      trx,
-      id,
-      [days],
-      credit,
-    );
+    const { closures, impact } = await close(context, trx, id, [days], credit);
     assertAsShown(impact, shownImpact);
-    await tell();
     return found(closures[0]);
   });
 
@@ -137,12 +129,7 @@ export const closeHolidays = (
   input: Parsed<typeof classesApi.closeHolidays>,
 ) =>
   transaction(context.db, async trx => {
-    const { closures, impact, tell } = await closeOnHolidays(
-      context,
-      trx,
-      input,
-    );
+    const { closures, impact } = await closeOnHolidays(context, trx, input);
     assertAsShown(impact, input.shownImpact);
-    await tell();
     return { items: closures };
   });

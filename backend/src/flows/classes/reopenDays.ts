@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
-import { rehearse } from '../../db/rehearse';
+import { isRehearsal, rehearse } from '../../db/rehearse';
 import { transaction } from '../../db/transaction';
 import { tellReopened } from '../../services/classes/announce';
 import {
@@ -24,7 +24,6 @@ import { lockTuitionAt } from '../../services/tuition/lessonCredits';
 import { assertAsShown, impactOf } from './impact';
 import { putBackOn, uncredit } from './sessionSteps';
 
-/** `tell` tells every family, which a rehearsal need not. */
 async function reopen(context: CallerContext, trx: Db, id: string) {
   const branchId = found(context.scope.branchId);
   const now = context.clock.now();
@@ -53,22 +52,20 @@ async function reopen(context: CallerContext, trx: Db, id: string) {
     },
   );
   const firstDay = closure.firstDay > today ? closure.firstDay : today;
-  const tell = () =>
-    tellReopened(context, trx, { ...closure, firstDay }, takenBack);
-  return { impact, tell };
+  if (!isRehearsal(trx))
+    await tellReopened(context, trx, { ...closure, firstDay }, takenBack);
+  return impact;
 }
 
 export const readReopenImpact = (
   context: CallerContext,
   { id }: { id: string },
-) => rehearse(context.db, async trx => (await reopen(context, trx, id)).impact);
+) => rehearse(context.db, trx => reopen(context, trx, id));
 
 export const reopenDays = (
   context: CallerContext,
   { id, shownImpact }: Parsed<typeof classesApi.reopenDays>,
 ) =>
-  transaction(context.db, async trx => {
-    const { impact, tell } = await reopen(context, trx, id);
-    assertAsShown(impact, shownImpact);
-    await tell();
-  });
+  transaction(context.db, async trx =>
+    assertAsShown(await reopen(context, trx, id), shownImpact),
+  );
