@@ -122,11 +122,22 @@ describe('too much', () => {
     expect(await credits()).toEqual([]);
   });
 
+  test('comes with the first page of invoices only', async () => {
+    const { id } = await family.latestInvoice();
+    expect((await family.parent.get('/invoices')).body.credits).toHaveLength(1);
+    expect((await family.parent.get(`/invoices?cursor=${id}`)).body).toEqual({
+      items: [],
+    });
+  });
+
   test('pays nothing at another branch', async () => {
     const academyClass = await academy.addClass(await academy.addBranch());
     expect((await family.addSibling({ academyClass })).invoice.balance).toBe(
       160_000,
     );
+    expect(await credits()).toMatchObject([
+      { branchId: family.branch.id, amount: 40_000 },
+    ]);
   });
 
   test('is taken back from where it was spent when the payment is undone, as was foretold', async () => {

@@ -209,6 +209,7 @@ export const tuitionRoutes = [
     tuitionApi.invoices,
     (state, { status }) => ({
       items: (status ? invoicesOwedBy : familyInvoices)(state).reverse(),
+      credits: [],
     }),
   ],
   [tuitionApi.invoice, (state, { id }) => byId(familyInvoices(state), id)],

@@ -25,18 +25,20 @@ export const tuitionApi = {
     path: '/invoices',
     action: 'tuition.pay',
     summary:
-      "The caller's invoices, latest month first (all, or those owed), and any credit",
+      "The caller's invoices, latest month first (all, or those owed), and on the first page any credit",
     input: paged.extend({ status: z.literal('owed').optional() }),
     output: listOf(invoiceEntrySchema).extend({
-      /** What the caller's families have in hand, branch by branch. */
-      credits: z.array(
-        z.object({
-          familyId: field.id,
-          branchId: field.id,
-          branchName: z.string(),
-          amount: z.int(),
-        }),
-      ),
+      /** What the caller's families have in hand, branch by branch. Only the first page has it. */
+      credits: z
+        .array(
+          z.object({
+            familyId: field.id,
+            branchId: field.id,
+            branchName: z.string(),
+            amount: z.int(),
+          }),
+        )
+        .optional(),
     }),
     offline: true,
   }),

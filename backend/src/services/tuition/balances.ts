@@ -1,5 +1,5 @@
 import type { FamilyAtBranch, Payment } from '@hoopbell/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../db/connect';
 import type { Given } from '../../db/hotRead';
 
@@ -90,22 +90,32 @@ export const movements = sql<
   select (created_at at time zone 'Asia/Seoul')::date, created_at, 'refund', -amount from refunds r
   where invoice_id = i.id and payment_id is not null and not exists (select from corrections where refund_id = r.id)) moved)`;
 
-/** The rows `(family_id, branch_id, amount)` of all credit there is. Narrow it by family or branch. */
-export const credits = sql<FamilyAtBranch & { amount: number }>`(
-  select kin.family_id, taken.branch_id, -sum(move.amount)::int as amount
-  from credit_moves move join invoices source on source.id = move.invoice_id
-  join enrollments seat on seat.id = source.enrollment_id
-  join children kin on kin.id = seat.child_id join classes taken on taken.id = seat.class_id
-  group by 1, 2 having sum(move.amount) <> 0)`;
+type Credit = FamilyAtBranch & { amount: number };
 
-/** `offset 0` keeps each step on its index. Left free, the planner scans whole tables for each of an import's families. */
-export const creditOf = (familyId: Given, branchId: Given) =>
-  sql<number>`(select coalesce(-sum(move.amount), 0)::int from children kin,
+/** The rows `(family_id, branch_id, amount)` that these moves add up to. */
+const creditsFrom = (moves: RawBuilder<unknown>) => sql<Credit>`(
+  select kin.family_id, taken.branch_id, -sum(move.amount)::int as amount
+  from ${moves} group by 1, 2 having sum(move.amount) <> 0)`;
+
+/** All credit there is. Narrow it by branch. */
+export const credits = creditsFrom(sql`credit_moves move
+  join invoices source on source.id = move.invoice_id join enrollments seat on seat.id = source.enrollment_id
+  join children kin on kin.id = seat.child_id join classes taken on taken.id = seat.class_id`);
+
+/** `offset 0` keeps each step on its index. Left free, the planner scans whole tables for each family. */
+const movesOf = (condition: RawBuilder<unknown>) => sql`children kin,
     lateral (select id, class_id from enrollments where child_id = kin.id offset 0) seat,
+    lateral (select branch_id from classes where id = seat.class_id offset 0) taken,
     lateral (select id from invoices where enrollment_id = seat.id offset 0) source,
     lateral (select amount from credit_moves where invoice_id = source.id offset 0) move
-  where exists (select from credit_moves) and kin.family_id = ${familyId}
-    and (select branch_id from classes where id = seat.class_id) = ${branchId})`;
+  where exists (select from credit_moves) and ${condition}`;
+
+export const creditsOfFamilies = (familyIds: Given<string[]>) =>
+  creditsFrom(movesOf(sql`kin.family_id = any(${familyIds})`));
+
+export const creditOf = (familyId: Given, branchId: Given) =>
+  sql<number>`(select coalesce(-sum(move.amount), 0)::int
+  from ${movesOf(sql`kin.family_id = ${familyId} and taken.branch_id = ${branchId}`)})`;
 
 /** The credit of the family of the child `ch`, at the branch of the class `c`. */
 export const familyCredit = creditOf(

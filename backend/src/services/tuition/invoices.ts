@@ -17,7 +17,7 @@ import { hotRead } from '../../db/hotRead';
 import type { Tables } from '../../db/tables';
 import { seatDeadline } from '../enrollment/hold';
 import { ofFamilies } from '../families/children';
-import { amountOwed, credits, creditUsed, owed } from './balances';
+import { amountOwed, creditsOfFamilies, creditUsed, owed } from './balances';
 import { invoiceLines } from './lines';
 import { senderNames } from './senders';
 
@@ -145,11 +145,10 @@ const PAGES = { owed: invoicePages(owed), all: invoicePages(sql`true`) };
 
 const creditsOf = hotRead({ familyIds: 'uuid[]' }, ({ familyIds }, db) =>
   db
-    .selectFrom(credits.as('credit'))
+    .selectFrom(creditsOfFamilies(familyIds).as('credit'))
     .innerJoin('branches as b', 'b.id', 'credit.branchId')
     .selectAll('credit')
     .select('b.name as branchName')
-    .where(sql<boolean>`credit.family_id = any(${familyIds})`)
     .orderBy('b.name'),
 );
 
@@ -159,7 +158,7 @@ export async function listInvoices(
 ) {
   const [invoices, inHand] = await Promise.all([
     PAGES[status ?? 'all'](db, { familyIds, cursor }),
-    creditsOf(db, { familyIds }),
+    cursor ? undefined : creditsOf(db, { familyIds }),
   ]);
   return { ...pageOf(invoices), credits: inHand };
 }
