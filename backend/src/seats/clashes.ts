@@ -72,7 +72,12 @@ export async function clashesCausedBy(
   return clashes.filter(other => !timetablesOverlap(other, was));
 }
 
-/** The title of what the child has during `sessions s`, or null: a class, or a makeup for another absence than `missed`. */
+const withinADay = sql`date between s.date - 1 and s.date + 1`;
+
+/**
+ * The title of what the child has during `sessions s`, or null: a class, or a makeup for another absence than `missed`.
+ * The makeups are gathered into an array, so that years of them are read once however many sessions are judged.
+ */
 export const dueElsewhere = (
   child: string | RawBuilder<unknown>,
   missed: string | RawBuilder<unknown>,
@@ -80,10 +85,12 @@ export const dueElsewhere = (
   select (select title from classes where id = other.class_id) from sessions other
   where other.id = any(array(
       select session_id from places
-      where child_id = ${child} and not makeup and date between s.date - 1 and s.date + 1
+      where child_id = ${child} and not makeup and ${withinADay}
       union all
-      select target_session_id from makeup_requests
-      where child_id = ${child} and missed_session_id <> ${missed} and status in ('pending', 'approved')))
+      select id from unnest(array(
+        select (target_session_id, (select date from sessions where id = target_session_id)) from makeup_requests
+        where child_id = ${child} and missed_session_id <> ${missed} and status in ('pending', 'approved'))) slot (id uuid, date date)
+      where ${withinADay}))
     and other.status <> 'cancelled'
     and (other.date + other.start_time, other.duration_min * interval '1 minute')
       overlaps (s.date + s.start_time, s.duration_min * interval '1 minute')

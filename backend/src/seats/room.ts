@@ -74,10 +74,13 @@ export const classesWithSeats = (db: Db) =>
     ])
     .select([seatsLeft.as('seatsLeft'), laterSeats.as('laterSeats')]);
 
-const placesTaken = sql`(select count(*) from places where session_id = s.id)`;
+/** One row, of the two figures below. Join it laterally where both are needed. */
+export const sessionRoom = sql`(
+  select greatest(0, c.capacity - count(*)) as seats_left, count(*) > c.capacity as overfull
+  from places where session_id = s.id)`;
 
 /** The seats that `sessions s` of `classes c` can still lend to guests. */
-export const sessionSeatsLeft = sql`greatest(0, c.capacity - ${placesTaken})`;
+export const sessionSeatsLeft = sql`(select seats_left from ${sessionRoom} room)`;
 
 /** Whether `sessions s` of `classes c` has lent a seat that it no longer has. */
-export const sessionOverfull = sql`(${placesTaken} > c.capacity)`;
+export const sessionOverfull = sql`(select overfull from ${sessionRoom} room)`;

@@ -10,7 +10,7 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../db/connect';
 import { dueElsewhere } from '../../seats/clashes';
-import { sessionOverfull, sessionSeatsLeft } from '../../seats/room';
+import { sessionRoom } from '../../seats/room';
 import { awayFromMissedClass } from '../../seats/terms';
 
 type Absence = Pick<Makeup, 'childId' | 'missedSessionId' | 'branchId'>;
@@ -41,11 +41,12 @@ export async function judgeSlots(
     .executeTakeFirstOrThrow();
   const { rows } = await sql<SessionFacts>`
     select s.id, c.title, s.date, s.start_time, s.duration_min, c.grade_min, c.grade_max, c.next_grades, c.gender,
-      ${sessionSeatsLeft} as seats_left, ${sessionOverfull} as overfull, s.status = 'cancelled' as cancelled,
+      room.seats_left, room.overfull, s.status = 'cancelled' as cancelled,
       ${dueElsewhere(childId, missedSessionId)} as clash, c.type = 'private' as is_private,
       ${awayFromMissedClass(childId, missedSessionId)} as on_leave
     from classes c
     join sessions s on s.class_id = c.id
+    cross join lateral ${sessionRoom} room
     where c.branch_id = ${branchId} and ${condition}
     order by ${soonestFirst}`.execute(db);
   return rows.map(({ cancelled, clash, overfull, isPrivate, ...stored }) => {
@@ -69,13 +70,15 @@ export async function pageOfSlots(
   now: Date,
   { cursor, except }: { cursor?: string; except?: string | null },
 ) {
-  const sessions = sql`sessions s join classes c on c.id = s.class_id`;
+  // Shown the day itself, PostgreSQL would plan the query anew each time in a branch with years of sessions.
+  const coming = sql`classes c, lateral (
+    select * from sessions where class_id = c.id and date >= (select ${seoulDay(now)}::date) offset 0) s`;
   const slots: MakeupSlot[] = [];
   let last = cursor;
   do {
     const next = sql`s.id = any(array(
-      select s.id from ${sessions} where c.branch_id = ${absence.branchId} and s.date >= ${seoulDay(now)}
-        and ${last ? sql`(${soonestFirst}) > (select ${soonestFirst} from ${sessions} where s.id = ${last})` : sql`true`}
+      select s.id from ${coming} where c.branch_id = ${absence.branchId}
+        and ${last ? sql`(${soonestFirst}) > (select ${soonestFirst} from sessions s join classes c on c.id = s.class_id where s.id = ${last})` : sql`true`}
       order by ${soonestFirst} limit ${sql.lit(JUDGED_AT_ONCE)}))`;
     const judged = await judgeSlots(db, absence, next, now);
     for (const { slot, refusal } of judged)
