@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@hoopbell/domain';
 import { expect, test } from 'vitest';
 import { joinRoom } from '../support/chat';
 import { addMessages, enrolledAt, numbered } from '../support/messages';
@@ -127,6 +128,32 @@ test("what she writes under a coach's name is labelled, and paying opens the roo
   expect(said(items)).toContain('이서영: Earlier');
   expect(items[1]).toMatchObject(labelled);
   expect((await coach.get(`${at}/visitors`)).body.items).toEqual([]);
+});
+
+test('visitors come newest first and once each, whether they chose the branch, hold a seat there or both', async () => {
+  const branch = await academy.addBranch();
+  const elsewhere = await academy.addBranch();
+  const coach = await academy.addAdmin(branch);
+  const academyClass = await academy.addClass(branch, { capacity: 40 });
+  const visitors = [];
+  for (let age = 0; age < PAGE_SIZE + 3; age++) {
+    const visitor = await academy.addParent(age % 3 ? branch : elsewhere, {
+      createdAt: new Date(Date.UTC(2026, 11, 31 - age)),
+    });
+    if (age % 3 < 2)
+      await academy.addEnrollment(
+        await academy.addChild(visitor),
+        academyClass,
+        { status: 'pending' },
+      );
+    visitors.push({ id: visitor.id });
+  }
+  const path = `/branches/${branch.id}/visitors`;
+  const first = (await coach.get(path)).body;
+  const rest = (await coach.get(`${path}?cursor=${first.nextCursor}`)).body;
+
+  expect([...first.items, ...rest.items]).toMatchObject(visitors);
+  expect(rest.nextCursor).toBeUndefined();
 });
 
 test('coming back to a branch starts a new visit, but choosing it twice does not', async () => {

@@ -27,9 +27,10 @@ function isListed({ id, group, cursor }: Asked, among?: string[]) {
     enrolled,
     // Few owe, so they are found first. Left free, the planner reads every family.
     owing: sql`p.id = any(array(
-      select (select family_id from children where id = seat.child_id)
-      from invoices i join enrollments seat on seat.id = i.enrollment_id join classes taken on taken.id = seat.class_id
-      where ${owed} and taken.branch_id = ${id} and ${childAmong('seat.child_id', among)}))`,
+      select family_id from children where id = any(array(
+        select child_id from enrollments seat join classes taken on taken.id = seat.class_id
+        where taken.branch_id = ${id} and ${childAmong('seat.child_id', among)}
+          and exists (select from invoices i where enrollment_id = seat.id and ${owed})))))`,
     former: sql`${has(sql`kin.deleted_at is null`)} and not ${enrolled}`,
   };
   return sql`${groups[group]}

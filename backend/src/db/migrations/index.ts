@@ -26,6 +26,7 @@ import { term } from './025-term';
 import { search } from './026-search';
 import { swapsAndExtras } from './027-swaps-and-extras';
 import { largeBranches } from './028-large-branches';
+import { branchHistory } from './029-branch-history';
 
 /** Applied in order of name. A released migration is never edited; add another. */
 export const migrations = {
@@ -57,4 +58,5 @@ export const migrations = {
   '026-search': search,
   '027-swaps-and-extras': swapsAndExtras,
   '028-large-branches': largeBranches,
+  '029-branch-history': branchHistory,
 };

@@ -32,7 +32,7 @@ async function noticesWhere(db: Db, condition: RawBuilder<unknown>) {
       (select name from parents where id = cn.author_id) as author_name
     from (
       select cn.*, c.title from class_notices cn join classes c on c.id = cn.class_id
-      where ${condition} order by cn.created_at desc, cn.id desc limit ${PAGE_SIZE + 1}) cn,
+      where ${condition} order by cn.created_at desc, cn.id desc limit ${sql.lit(PAGE_SIZE + 1)}) cn,
     lateral (
       select count(*) as families, count(*) filter (where state = 'read') as read,
         coalesce(json_agg(reader order by "childNames"), '[]') as readers

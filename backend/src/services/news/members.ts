@@ -6,7 +6,7 @@ import {
   pageOf,
   type Parsed,
 } from '@hoopbell/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import { barredAt } from '../bars/check';
 import { knownAccount } from '../bars/known';
@@ -31,20 +31,23 @@ export async function listVisitors(
   { db }: CallerContext,
   { id, cursor }: Parsed<typeof newsApi.visitors>,
 ) {
-  // Whoever may be one is sorted first, so that only a page of them needs judging.
+  const newestPage = sql`order by p.created_at desc, p.id desc limit ${sql.lit(PAGE_SIZE + 1)}`;
+  const newestAmong = (accounts: RawBuilder<unknown>) => sql`(
+    select id, name, created_at from parents p where ${accounts}
+      and ${cursor ? sql`(created_at, id) < (select created_at, id from parents where id = ${cursor})` : sql`true`}
+      and exists (
+        select from chat_members room where room.parent_id = p.id and room.branch_id = ${id} and ${visitorAfter} is not null offset 0)
+    ${newestPage})`;
+  // These are read apart, in the order of their index, so that only a page of them needs judging.
+  const choseBranch = sql`current_branch_id = ${id}`;
+  const onlyHoldsSeat = sql`not ${choseBranch} and id = any(array(
+    select parent_id from classes c join enrollments e on e.class_id = c.id and e.status = 'pending'
+    join children ch on ch.id = e.child_id join guardians using (family_id) where c.branch_id = ${id}))`;
   const { rows } = await sql<Output<typeof newsApi.visitors>['items'][number]>`
     select p.id, p.name, p.created_at as signed_up_at,
       (select count(*) from chat_messages where author_id = p.id and branch_id = ${id}) as messages
-    from (
-      select id, name, created_at from parents
-      where (current_branch_id = ${id} or id = any(array(
-          select parent_id from classes c join enrollments e on e.class_id = c.id and e.status = 'pending'
-          join children ch on ch.id = e.child_id join guardians using (family_id) where c.branch_id = ${id})))
-        and ${cursor ? sql`(created_at, id) < (select created_at, id from parents where id = ${cursor})` : sql`true`}
-      order by created_at desc, id desc offset 0) p
-    where exists (
-      select from chat_members room where room.parent_id = p.id and room.branch_id = ${id} and ${visitorAfter} is not null offset 0)
-    order by p.created_at desc, p.id desc limit ${PAGE_SIZE + 1}`.execute(db);
+    from (${newestAmong(choseBranch)} union all ${newestAmong(onlyHoldsSeat)}) p
+    ${newestPage}`.execute(db);
   return pageOf(rows);
 }
 

@@ -1,4 +1,5 @@
 import {
+  DIRECTIONS,
   found,
   type Parsed,
   type PlanChoices,
@@ -91,11 +92,11 @@ export async function readUsualRide(
   const ride = await usualRideOf(db, id);
   const { rows: others } = await sql<PlanChoices['others'][number]>`
     select r.direction, r.van_id, r.stop_id, r.time
-    from classes own
-    join classes c on (c.branch_id, c.weekday) = (own.branch_id, own.weekday)
+    from classes own cross join unnest(array[${sql.join(DIRECTIONS)}]) way
+    join classes c on (c.branch_id, c.weekday) = (own.branch_id, own.weekday) and ${classTime('way', 'c')} = ${classTime('way', 'own')}
     join enrollments e on e.class_id = c.id and ${hasSeat} and e.child_id <> ${ride.childId}
-    join rides r on r.enrollment_id = e.id
-    where own.id = ${ride.classId} and ${classTime('r.direction', 'c')} = ${classTime('r.direction', 'own')}
+    cross join lateral (select * from rides where (enrollment_id, direction) = (e.id, way) offset 0) r
+    where own.id = ${ride.classId}
     order by r.time`.execute(db);
   return withChoices(db, { ...ride, others });
 }
