@@ -38,7 +38,10 @@ test('a father joins by link and sees the child, also after the mother has delet
   await mother.tap('Delete for good');
   await expect(mother.text('Your account is deleted')).toBeVisible();
 
-  await father.relaunch();
+  // He comes back by the only link that he has.
+  await father.page.goto(academy.url + link.pathname + link.hash);
+  await father.text('Already accepted it?').waitFor();
+  await father.tap('Go to the first screen');
   await expect(father.text('Tigers · Gangnam')).toBeVisible();
   await father.tap(/unread/);
   await expect(father.text('Auto-pay has stopped')).toBeVisible();

@@ -41,6 +41,11 @@ export const invitationsText = strings('invitations', {
     'A family or a branch sends a code with its link.',
     '가족이나 지점에서 보낸 초대 코드를 입력해 주세요.',
   ],
+  joinedBefore: ['Already accepted it?', '이미 초대를 수락하셨나요?'],
+  joinedBeforeHint: [
+    'Then you need no new invitation.',
+    '수락하셨다면 새 초대는 필요하지 않습니다.',
+  ],
   next: ['Continue', '다음'],
 
   from: ['From {{name}}', '{{name}} 님의 초대'],

@@ -1,16 +1,24 @@
 import { invitationsApi } from '@hoopbell/domain';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useWriteForm } from '../../api/useWriteForm';
 import { EmptyState, FormField, FormFooter, Screen } from '../../components';
+import { AccountContext } from '../../hooks/useAccount';
 import { useText } from '../../i18n';
+import { authText } from '../../i18n/auth';
 import { invitationsText } from '../../i18n/invitations';
+import { linksText } from '../../i18n/links';
 import type { ScreenProps } from '../../navigation/routes';
 import { type Found, InvitationOffer } from './InvitationOffer';
 
 /** Where an invitation's link opens and its code is typed, whether or not anyone is signed in. */
-export function InvitationScreen({ route }: ScreenProps<'Invitation'>) {
+export function InvitationScreen({
+  navigation,
+  route,
+}: ScreenProps<'Invitation'>) {
   const t = useText(invitationsText);
+  const auth = useText(authText);
+  const links = useText(linksText);
   const linked = route.params?.code;
   const [invitation, setInvitation] = useState<Found>();
   const { form, control, submit, pending, error } = useWriteForm(
@@ -28,6 +36,10 @@ export function InvitationScreen({ route }: ScreenProps<'Invitation'>) {
     if (linked) lookUp(linked);
   }, [linked]);
 
+  const wayIn = useContext(AccountContext)
+    ? { label: links('toStart'), onPress: navigation.popToTop }
+    : { label: auth('signIn'), onPress: () => navigation.navigate('SignIn') };
+
   if (invitation) return <InvitationOffer invitation={invitation} />;
   return (
     <Screen
@@ -41,11 +53,21 @@ export function InvitationScreen({ route }: ScreenProps<'Invitation'>) {
         />
       }
     >
-      <EmptyState
-        icon={Ticket}
-        title={t('wasInvited')}
-        hint={t('wasInvitedHint')}
-      />
+      {/* The link in her messenger is how she comes back, long after it is used up. */}
+      {linked && form.formState.errors.code ? (
+        <EmptyState
+          icon={Ticket}
+          title={t('joinedBefore')}
+          hint={t('joinedBeforeHint')}
+          action={wayIn}
+        />
+      ) : (
+        <EmptyState
+          icon={Ticket}
+          title={t('wasInvited')}
+          hint={t('wasInvitedHint')}
+        />
+      )}
       <FormField
         control={control}
         name="code"
