@@ -43,6 +43,10 @@ export const depositsText = strings('deposits', {
   allDone: ['Done', '완료'],
 
   ownColumns: ['Pick the columns myself', '열 직접 지정하기'],
+  rightFile: [
+    "If these are not your bank's transactions, close this and choose another file.",
+    '은행 거래 내역이 아니라면 닫고 다른 파일을 선택해 주세요.',
+  ],
   columnsHint: [
     'We remember this for files with the same columns.',
     '같은 양식의 파일은 다음부터 자동으로 읽습니다.',
