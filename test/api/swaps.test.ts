@@ -183,6 +183,20 @@ describe('the class is retired before the child has swapped into it', () => {
       );
     },
   );
+
+  test.each(['2027-01-21', '2027-02-01'])(
+    'so does a month that is billed on coming back from a leave taken on %s',
+    async day => {
+      const { minjun, moveOn } = await strand('2027-02-15');
+      await minjun.liveTo(day);
+      const { body } = await minjun.leave('2027-02');
+      await minjun.liveTo('2027-02-02');
+      await minjun.comeBack(body, '2027-02');
+      expect((await minjun.balances())[1]).toContain('2027-02 Minjun 64000 ');
+      await moveOn();
+      expect((await minjun.balances())[1]).toContain('2027-02 Minjun 160000 ');
+    },
+  );
 });
 
 test('only a manager swaps, and only with a child of that class whom the other class would take', async () => {

@@ -60,7 +60,7 @@ export async function refundLostLessons(
     : 0;
 }
 
-/** Lowers these enrollments' new invoices where the move fell through before its month was billed. */
+/** Lowers these enrollments' invoices, billed just now or again after a leave, where the move has fallen through already. */
 export async function waiveLostLessons(
   trx: Db,
   enrollmentIds: string[],
@@ -69,6 +69,7 @@ export async function waiveLostLessons(
 ) {
   const billedNow = sql`e.id = any(${enrollmentIds}) and i.id = any(${invoiceIds})`;
   for (const { underWay, lines, sum } of await lessonsLost(trx, billedNow)) {
+    if (sum <= 0) continue;
     const { invoiceId } = underWay;
     await grantCredit({ clock: { now: () => now } }, trx, [
       { invoiceId, kind: 'leaving', amount: sum },

@@ -13,6 +13,7 @@ import { idsOf } from '../../db/ids';
 import { grantCredit, revokeCredit } from './adjustments';
 import { collected } from './balances';
 import { feeOnFirst } from './classFees';
+import { waiveLostLessons } from './fallenMoves';
 import { unbilledMonths } from './issue';
 import { creditNewInvoices } from './lessonCredits';
 import { invoiceLines } from './lines';
@@ -74,15 +75,12 @@ export async function billMonthsAgain(
   );
   await revokeCredit(context, trx, idsOf(waivers), '');
   // A lesson that was cancelled during the leave is the child's again.
-  await creditNewInvoices(
-    trx,
-    waivers.map(each => each.invoiceId),
-    now,
-  );
+  const restored = waivers.map(each => each.invoiceId);
+  await creditNewInvoices(trx, restored, now);
 
   // The monthly run looks only for the latest month, so any that it has yet to bill go first.
   const ofTerm = sql`e.id = any(${enrollmentIds})`;
-  await storeInvoices(
+  const earlier = await storeInvoices(
     trx,
     await unbilledMonths(
       trx,
@@ -96,6 +94,16 @@ export async function billMonthsAgain(
     where ${ofTerm} and ${months.firstMonth === month} and ${month} between e.start_month and coalesce(e.end_month, ${month})
       and (e.status = 'active' or e.end_month is not null)
       and not exists (select from invoices where enrollment_id = e.id and month = ${month})`;
-  await storeInvoices(trx, await priceMonths(trx, unbilled, now), now);
+  const latest = await storeInvoices(
+    trx,
+    await priceMonths(trx, unbilled, now),
+    now,
+  );
+  await waiveLostLessons(
+    trx,
+    enrollmentIds,
+    [...restored, ...earlier, ...latest],
+    now,
+  );
   await realignSubscriptions(trx, enrollmentIds);
 }
