@@ -43,12 +43,34 @@ test('a link leads through sign-in; Back, Forward and reload keep their place', 
   await expect(phone.role('heading', 'My page')).toBeVisible();
   await expect(phone.button('Enrollment history')).toBeFocused();
   await page.goForward();
-  await page.reload();
   await expect(phone.role('heading', 'Enrollment history')).toBeVisible();
+  await page.reload();
+  await expect(phone.role('group', 'Minjun, Tigers')).toBeVisible();
   await page.goBack();
   await expect(phone.role('heading', 'My page')).toBeVisible();
   await page.goBack();
   await expect(phone.role('heading', 'Classes')).toBeVisible();
+});
+
+test('a Back that comes while the first screen is being drawn is followed', async ({
+  academy,
+  open,
+}) => {
+  const phone = await open(await academy.addParent(await academy.addBranch()), {
+    path: '/app/enrollments',
+    // A real Back cannot be timed so closely.
+    beforeLoad: context =>
+      context.addInitScript(() =>
+        new MutationObserver((_, observer) => {
+          if (!document.querySelector('[aria-label=Back]')) return;
+          observer.disconnect();
+          history.replaceState(null, '', '/app/my-page');
+          dispatchEvent(new PopStateEvent('popstate'));
+        }).observe(document, { childList: true, subtree: true }),
+      ),
+  });
+  await expect(phone.role('heading', 'My page')).toBeVisible();
+  await expect(phone.page).toHaveURL(`${academy.url}/app/my-page`);
 });
 
 test('a link outlasts a sign-in that has expired, and its code leaves the address bar', async ({

@@ -37,6 +37,19 @@ const restorable = (state: NavigationState) =>
     ),
   }) as unknown as State;
 
+/** The router hears Back and Forward only once its first screen is drawn. Gives the way to repeat one that came sooner. */
+function noteEarlySteps() {
+  let missed: string | undefined;
+  const note = () => (missed = here());
+  window.addEventListener('popstate', note);
+  return () => {
+    window.removeEventListener('popstate', note);
+    if (!missed) return;
+    history.replaceState(history.state, '', missed);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  };
+}
+
 /** Joins the app's stack of screens to the address bar and the browser's history. */
 export function browserAddresses(): Addresses {
   let trail: Trail = JSON.parse(
@@ -65,6 +78,7 @@ export function browserAddresses(): Addresses {
     if (wanted && !view.signedIn && screenOf(wanted, view.screens))
       wanted = undefined;
 
+    const repeatEarlyStep = opened ? undefined : noteEarlySteps();
     const ref = createNavigationContainerRef();
     function remember() {
       const state = ref.getRootState();
@@ -86,7 +100,11 @@ export function browserAddresses(): Addresses {
     return {
       ref,
       initialState,
-      onReady: remember,
+      onReady() {
+        remember();
+        // The router starts to listen just after it says that it is ready.
+        if (repeatEarlyStep) queueMicrotask(repeatEarlyStep);
+      },
       onStateChange: remember,
       linking: {
         prefixes: [],
