@@ -16,5 +16,6 @@ export function writerFor(output: z.ZodType) {
         },
       }) as Schema,
     );
-  return (result: unknown) => (write ??= compile())(result);
+  // Given text, Node would go through it twice: for its length, and to send it.
+  return (result: unknown) => Buffer.from((write ??= compile())(result));
 }

@@ -22,8 +22,10 @@ export const absenceNoticeOf = (childId: RawBuilder<unknown>) => sql`(
     'at', to_char(told.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
   from absence_notices told
   where told.child_id = ${childId} and told.date = s.date and coalesce(told.session_id, s.id) = s.id
-    and not ${cameByVan(childId)}
-  order by told.session_id nulls last limit 1)`;
+    -- The session's own notice outranks the day's. An order would cost a sort for each child of a roster.
+    and (told.session_id is not null or not exists (
+      select from absence_notices own where (own.child_id, own.date, own.session_id) = (told.child_id, s.date, s.id) offset 0))
+    and not ${cameByVan(childId)})`;
 
 export type ComingPlace = ComingSession & {
   branchId: string;

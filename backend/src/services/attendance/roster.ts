@@ -1,16 +1,19 @@
 import {
+  field,
   found,
   gradeIn,
   monthOf,
   namesakeHint,
   type Roster,
-  type RosterRow,
-  type Trip,
+  rosterRowSchema,
+  tripSchema,
 } from '@hoopbell/domain';
 import { type Expression, sql } from 'kysely';
+import * as z from 'zod';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { hotRead } from '../../db/hotRead';
+import { type Packed, packedRows } from '../../db/packedRows';
 import { absenceNoticeOf } from '../absences/records';
 import { sessionColumns } from '../classes/sessions';
 import { vansAt } from '../shuttle/expected';
@@ -22,15 +25,35 @@ export const rides = sql`(a.shuttle and coalesce(a.status = 'present', ${absence
 /** The time of the scan in `attendance a`, in the API's form even inside JSON. */
 export const scannedAt = sql`to_char(a.scanned_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-type ChildTrip = Trip & { childId: string };
+const childRows = packedRows(rosterRowSchema.extend({ schoolYear: z.int() }));
+const tripRows = packedRows(tripSchema.extend({ childId: field.id }));
 
 type Stored = Roster['session'] & {
   /** In one object, since Kysely would copy every element of a column that is a list. */
-  lists: {
-    items: (RosterRow & { schoolYear: number })[];
-    trips: ChildTrip[] | null;
-  };
+  lists: { items: Packed; trips: Packed | null };
 };
+
+/** The children at `sessions s`, given the `previous.riders`. `rosterOf` fills in what is null. */
+const packedChildren = childRows.pack(
+  sql`
+  select ch.id as "childId", ch.name, null as "namesakeHint", ch.school, ch.grade, ch.school_year as "schoolYear",
+    parent.name as "parentName", parent.phone as "parentPhone", p.unpaid, p.makeup,
+    a.status, a.shuttle is true as shuttle, a.scanned_at is not null as scanned,
+    case when a.late_scan then ${scannedAt} end as "lateScanAt",
+    json_build_object('status', coalesce(a.status_revision, 0),
+      'shuttle', coalesce(a.shuttle_revision, 0)) as revisions,
+    ${absenceNoticeOf(sql`ch.id`)} as "absenceNotice",
+    (ch.id = any(previous.riders)) is true as "rodeLastTime", null as trips
+  from places p
+  join children ch on ch.id = p.child_id
+  join family_contacts parent on parent.id = ch.family_id
+  left join attendance a on a.session_id = s.id and a.child_id = ch.id
+  where p.session_id = s.id`,
+  sql`name, "childId"`,
+);
+
+const packedTrips = (sessionId: Expression<string>) =>
+  tripRows.pack(tripsAtSession(sessionId), sql`direction desc`);
 
 const rosterWith = (
   tripsOf: (sessionId: Expression<string>) => Expression<unknown>,
@@ -42,21 +65,8 @@ const rosterWith = (
       (select attendance_method from sessions
        where class_id = s.class_id and date < s.date and attendance_method is not null
        order by date desc limit 1) as last_method,
-      json_build_object('items', (select coalesce(json_agg(child order by child.name, child."childId"), '[]') from (
-        select ch.id as "childId", ch.name, ch.school, ch.grade, ch.school_year as "schoolYear",
-          parent.name as "parentName", parent.phone as "parentPhone", p.unpaid, p.makeup,
-          a.status, a.shuttle is true as shuttle, a.scanned_at is not null as scanned,
-          case when a.late_scan then ${scannedAt} end as "lateScanAt",
-          json_build_object('status', coalesce(a.status_revision, 0),
-            'shuttle', coalesce(a.shuttle_revision, 0)) as revisions,
-          ${absenceNoticeOf(sql`ch.id`)} as "absenceNotice",
-          (ch.id = any(previous.riders)) is true as "rodeLastTime"
-        from places p
-        join children ch on ch.id = p.child_id
-        join family_contacts parent on parent.id = ch.family_id
-        left join attendance a on a.session_id = s.id and a.child_id = ch.id
-        where p.session_id = s.id) child),
-      'trips', case when ${vansAt(sql`c.branch_id`)} then ${tripsOf(sessionId)} end) as lists
+      json_build_object('items', ${packedChildren},
+        'trips', case when ${vansAt(sql`c.branch_id`)} then ${tripsOf(sessionId)} end) as lists
     from sessions s
     join classes c on c.id = s.class_id
     -- "Last time" is the latest earlier session at which anything was recorded.
@@ -69,17 +79,18 @@ const rosterWith = (
     where s.id = ${sessionId}`,
   );
 
-const storedRoster = rosterWith(tripsAtSession);
+const storedRoster = rosterWith(packedTrips);
 const storedMarks = rosterWith(() => sql`'[]'::json`);
 const storedTrips = hotRead(
   { sessionId: 'uuid' },
   ({ sessionId }) =>
     sql<{
-      lists: { trips: ChildTrip[] };
-    }>`select json_build_object('trips', ${tripsAtSession(sessionId)}) as lists`,
+      lists: { trips: Packed };
+    }>`select json_build_object('trips', ${packedTrips(sessionId)}) as lists`,
 );
 
-function dealTrips(roster: Roster, trips: ChildTrip[] | null) {
+function dealTrips(roster: Roster, packed: Packed | null) {
+  const trips = packed && tripRows.unpack(packed);
   for (const row of roster.items)
     row.trips = trips?.filter(trip => trip.childId === row.childId);
   return roster;
@@ -87,13 +98,13 @@ function dealTrips(roster: Roster, trips: ChildTrip[] | null) {
 
 function rosterOf([stored]: Stored[]) {
   const { lists, ...session } = found(stored);
-  const { items, trips } = lists;
+  const items = childRows.unpack(lists.items);
   const month = monthOf(session.date);
   for (const row of items) {
     row.grade = gradeIn(row, month);
     row.namesakeHint = namesakeHint(row, items);
   }
-  return dealTrips({ session, items }, trips);
+  return dealTrips({ session, items }, lists.trips);
 }
 
 /** A session and its children, read in one statement so that they agree. */

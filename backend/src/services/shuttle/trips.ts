@@ -32,10 +32,8 @@ const tripsWhere = (
     select name, branch_id from vans
     where id = coalesce((select van_id from runs where id = rr.run_id), t.van_id) limit 1) van`;
 
-/** A JSON list of the trips at a session, for a roster's query to carry. */
-export const tripsAtSession = (sessionId: Given) => sql`(
-  select coalesce(json_agg(trip order by direction desc), '[]')
-  from (${tripsWhere(sql`s.id = ${sessionId}`, sql`rr.session_id = ${sessionId}`)}) trip)`;
+export const tripsAtSession = (sessionId: Given) =>
+  tripsWhere(sql`s.id = ${sessionId}`, sql`rr.session_id = ${sessionId}`);
 
 /** A JSON list of a day's `FamilyTrip`s of those `children ch` who meet a condition; null if there are none. */
 const familyTrips = (children: RawBuilder<unknown>, date: Given) => sql<
