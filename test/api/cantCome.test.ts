@@ -131,6 +131,18 @@ test('it is refused once the class has started, been cancelled or moved, and for
   });
 });
 
+test("a session's own notice outranks the day's", async () => {
+  const it = await managedBranch(academy);
+  await tell(it.aram, await it.on('2027-01-28'), { reason: 'Dentist' });
+  for (const date of ['2027-01-28', '2027-02-04'])
+    await academy.sql`insert into absence_notices (child_id, date, reason, created_at)
+      values (${it.aram.id}, ${date}, 'Jeju', now())`;
+  expect(await toldOf(it.aram)).toEqual([
+    '01-28 Tigers Dentist',
+    '02-04 Tigers Jeju',
+  ]);
+});
+
 test('a range follows a class to its new day, and a single notice stays behind', async () => {
   const it = await managedBranch(academy);
   await tell(it.aram, await it.on('2027-01-28'), { reason: 'Dentist' });
