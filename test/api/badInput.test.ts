@@ -82,6 +82,11 @@ test.each([
   ['a list', '[]', 422],
   ['no body', undefined, 422],
   [
+    'a body under __proto__',
+    '{"__proto__":{"identifier":"010-1234-5678","password":"not-her-password"}}',
+    422,
+  ],
+  [
     'deep nesting',
     `{"identifier":${'['.repeat(30_000)}${']'.repeat(30_000)}}`,
     422,

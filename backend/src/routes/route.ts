@@ -70,10 +70,7 @@ export function route<E extends Endpoint>(
     }
     const sent: object = method === 'get' ? request.query : request.body;
     inputSchema ??= z.compile<E['input']>(endpoint.input);
-    const input = parseInput(
-      inputSchema,
-      Object.assign({}, sent, request.params),
-    );
+    const input = parseInput(inputSchema, { ...sent, ...request.params });
 
     async function call(journal?: Journal) {
       const context: RequestContext & Partial<CallerContext> = {
