@@ -11,7 +11,7 @@ import {
   tripFlag,
 } from '@hoopbell/domain';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Checkbox, Icon, Row, Text, Touch, useToast } from '../../components';
 import { useFormats, useText } from '../../i18n';
@@ -30,8 +30,6 @@ import { useDraftUpdate } from './useRoster';
 
 export const SHUTTLE_COLUMN = 56;
 export const ROW_END = 6;
-/** In a narrower window, "Grade 4" would not fit on the school's line. */
-const WHOLE_GRADE_FROM = 360;
 
 interface Props {
   stored: RosterRow;
@@ -39,11 +37,13 @@ interface Props {
   date: string;
   today: string;
   locked: boolean;
+  /** "Grade 4" would not fit on the school's line. */
+  narrow: boolean;
   onOpen(row: RosterRow): void;
 }
 
 export const ChildRow = memo(
-  ({ stored, sessionId, date, today, locked, onOpen }: Props) => {
+  ({ stored, sessionId, date, today, locked, narrow, onOpen }: Props) => {
     const t = useText(sessionsText);
     const attendance = useText(attendanceText);
     const saveText = useText(rosterSaveText);
@@ -58,7 +58,6 @@ export const ChildRow = memo(
       shallowEqual,
     );
     const name = distinctName(row) || t('formerMember');
-    const narrow = useWindowDimensions().width < WHOLE_GRADE_FROM;
     const grade = narrow ? f.shortGrade(row.grade) : f.grade(row.grade);
     const unsaved = !shallowEqual(row, stored);
     const ride = tripFlag(row);

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Callout, EmptyState, Row, Stack, Text } from '../../components';
 import { useMay } from '../../hooks/useAccount';
 import { useFirstRows } from '../../hooks/useFirstRows';
+import { useNarrow } from '../../hooks/useNarrow';
 import { useToday } from '../../hooks/useNow';
 import { useText } from '../../i18n';
 import { attendanceText } from '../../i18n/attendance';
@@ -58,6 +59,7 @@ const ControlsAndRows = memo(({ roster, onOpen }: Props) => {
   const { session, items } = roster;
   const t = useText(sessionsText);
   const today = useToday();
+  const narrow = useNarrow();
   const mayCancel = useMay('classes.manage');
   const saveText = useText(rosterSaveText);
   const [filter, setFilter] = useState<RosterFilter>();
@@ -126,6 +128,7 @@ const ControlsAndRows = memo(({ roster, onOpen }: Props) => {
           date={session.date}
           today={today}
           locked={cancelled}
+          narrow={narrow}
           onOpen={onOpen}
         />
       ))}
