@@ -16,7 +16,7 @@ import { useEffect, useReducer, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { afterNextFrame } from '../../mobile/src/hooks/useFrameLate';
 import type { StackNavigator } from '../../mobile/src/ports/browser';
-import { colors, cx } from '../../mobile/src/theme';
+import { Scene } from './Scene';
 import { useReturningFocus } from './useReturningFocus';
 
 type State = StackNavigationState<ParamListBase>;
@@ -59,23 +59,16 @@ function Navigator(props: NativeStackNavigatorProps) {
   const noteFocus = useReturningFocus(state.routes[state.index]?.key);
   return render(
     <View style={styles.stack}>
-      {scenes.map((scene, index) => {
-        const front = index === state.index;
-        const covered = {
-          'aria-hidden': !front,
-          dataSet: { covered: !front, unopened: index > state.index },
-        };
-        return (
-          <View
-            key={scene.route.key}
-            {...covered}
-            onFocus={() => noteFocus(scene.route.key)}
-            style={cx(styles, 'scene', { front })}
-          >
-            {scene.render()}
-          </View>
-        );
-      })}
+      {scenes.map((scene, index) => (
+        <Scene
+          key={scene.route.key}
+          front={index === state.index}
+          unopened={index > state.index}
+          onFocus={() => noteFocus(scene.route.key)}
+        >
+          {scene.render()}
+        </Scene>
+      ))}
     </View>,
   );
 }
@@ -86,8 +79,4 @@ function Navigator(props: NativeStackNavigatorProps) {
  */
 export const BrowserStack: StackNavigator = createNavigatorFactory(Navigator)();
 
-const styles = StyleSheet.create({
-  stack: { flex: 1 },
-  scene: { position: 'absolute', inset: 0 },
-  front: { zIndex: 1, backgroundColor: colors.white },
-});
+const styles = StyleSheet.create({ stack: { flex: 1 } });

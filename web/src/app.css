@@ -61,6 +61,10 @@ body {
   }
 }
 
+[data-long-list] {
+  display: block !important;
+}
+
 /* Only the text whose Korean words Android keeps whole too. */
 [data-whole-words] {
   word-break: keep-all;

@@ -4,6 +4,7 @@ import type { Ports } from '../../mobile/src/ports';
 import { browserAddresses } from './addresses';
 import { BrowserScanner } from './BrowserScanner';
 import { BrowserStack } from './BrowserStack';
+import { BrowserTabs } from './BrowserTabs';
 import { deviceNameOf } from './deviceName';
 import { pickSpreadsheet } from './filePicker';
 import { otherTabs } from './otherTabs';
@@ -43,6 +44,7 @@ export const browserPorts: Ports = {
   browser: {
     addresses: browserAddresses(),
     Stack: BrowserStack,
+    Tab: BrowserTabs,
     otherTabs: otherTabs(),
     stay: stayChoice,
     holdPage,

@@ -8,6 +8,8 @@ import {
   useDeferredValue,
   useSyncExternalStore,
 } from 'react';
+import { useStore } from 'react-redux';
+import type { AppState } from '../store';
 
 const InView = createContext(true);
 
@@ -31,4 +33,21 @@ export function useWhileInView<O extends { queryKey: QueryKey }>(options: O) {
   // A sheet that is opened before its screen has heard does not wait to read.
   const subscribed = useContext(InView) || navigation.isFocused();
   return { ...options, subscribed };
+}
+
+/** Selects from the store, and follows it only while its screen is in view. `select` must make no new object. */
+export function useSelectorInView<T>(select: (state: AppState) => T) {
+  const store = useStore<AppState>();
+  const navigation = useNavigation();
+  const follow = useCallback(
+    (check: () => void) => {
+      const stops = [
+        navigation.addListener('focus', check),
+        store.subscribe(() => navigation.isFocused() && check()),
+      ];
+      return () => stops.forEach(stop => stop());
+    },
+    [navigation, store],
+  );
+  return useSyncExternalStore(follow, () => select(store.getState()));
 }

@@ -12,6 +12,7 @@ import {
 } from '../theme';
 import { unlessStray } from './doubleTaps';
 import { type Glyph, Icon } from './Icon';
+import { memoControl } from './memoControl';
 import { Text } from './Text';
 
 const fills = {
@@ -37,50 +38,52 @@ interface Props {
   name?: string;
 }
 
-export function Button({
-  label,
-  onPress,
-  kind = 'primary',
-  icon,
-  main,
-  small,
-  flex,
-  busy,
-  disabled,
-  name,
-}: Props) {
-  const color = disabled ? 'muted' : textOn(fills[kind]);
-  const raised = main && !disabled;
-  return (
-    <Pressable
-      role="button"
-      aria-label={name ?? label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      {...unlessStray(() => onPress())}
-      style={({ pressed }) => [
-        { flex, backgroundColor: colors[fills[kind]] },
-        cx(styles, 'button', {
-          small,
-          shared: flex,
-          disabled,
-          raised: raised && !pressed,
-          sunk: raised && pressed,
-          dimmed: !raised && pressed,
-        }),
-      ]}
-    >
-      {busy ? (
-        <ActivityIndicator aria-hidden size="small" color={colors[color]} />
-      ) : (
-        icon && <Icon glyph={icon} color={color} size={small ? 16 : 18} />
-      )}
-      <Text bold center variant={small ? 'secondary' : 'body'} color={color}>
-        {label}
-      </Text>
-    </Pressable>
-  );
-}
+export const Button = memoControl(
+  ({
+    label,
+    onPress,
+    kind = 'primary',
+    icon,
+    main,
+    small,
+    flex,
+    busy,
+    disabled,
+    name,
+  }: Props) => {
+    const color = disabled ? 'muted' : textOn(fills[kind]);
+    const raised = main && !disabled;
+    return (
+      <Pressable
+        role="button"
+        aria-label={name ?? label}
+        aria-busy={busy}
+        disabled={disabled || busy}
+        {...unlessStray(onPress)}
+        style={({ pressed }) => [
+          { flex, backgroundColor: colors[fills[kind]] },
+          cx(styles, 'button', {
+            small,
+            shared: flex,
+            disabled,
+            raised: raised && !pressed,
+            sunk: raised && pressed,
+            dimmed: !raised && pressed,
+          }),
+        ]}
+      >
+        {busy ? (
+          <ActivityIndicator aria-hidden size="small" color={colors[color]} />
+        ) : (
+          icon && <Icon glyph={icon} color={color} size={small ? 16 : 18} />
+        )}
+        <Text bold center variant={small ? 'secondary' : 'body'} color={color}>
+          {label}
+        </Text>
+      </Pressable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   button: {

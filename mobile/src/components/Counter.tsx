@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, size, type Tone, tones } from '../theme';
+import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -12,48 +13,49 @@ interface Props {
   onPress?(): void;
 }
 
-export function Counter({
-  count,
-  label,
-  tone,
-  selected = false,
-  onPress,
-}: Props) {
-  const { text, tint } = tones[tone];
-  const color = selected ? 'white' : text;
-  const look = [
-    styles.counter,
-    {
-      borderColor: colors[text],
-      backgroundColor: selected ? colors[text] : tint,
-    },
-  ];
-  const content = (
-    <>
-      <Text variant="header" center color={color}>
-        {count}
-      </Text>
-      <Text
-        variant="caption"
-        center
-        color={color}
-        maxFontSizeMultiplier={1.1}
-        style={styles.label}
+export const Counter = memoControl(
+  ({ count, label, tone, selected = false, onPress }: Props) => {
+    const { text, tint } = tones[tone];
+    const color = selected ? 'white' : text;
+    const look = [
+      styles.counter,
+      {
+        borderColor: colors[text],
+        backgroundColor: selected ? colors[text] : tint,
+      },
+    ];
+    const content = (
+      <>
+        <Text variant="header" center color={color}>
+          {count}
+        </Text>
+        <Text
+          variant="caption"
+          center
+          color={color}
+          maxFontSizeMultiplier={1.1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </>
+    );
+    return onPress ? (
+      <Touch
+        role="switch"
+        aria-checked={selected}
+        onPress={onPress}
+        style={look}
       >
-        {label}
-      </Text>
-    </>
-  );
-  return onPress ? (
-    <Touch role="switch" aria-checked={selected} onPress={onPress} style={look}>
-      {content}
-    </Touch>
-  ) : (
-    <View accessible style={look}>
-      {content}
-    </View>
-  );
-}
+        {content}
+      </Touch>
+    ) : (
+      <View accessible style={look}>
+        {content}
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   counter: { flex: 1, borderWidth: size.border, paddingVertical: 5 },

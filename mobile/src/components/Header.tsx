@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLaptop } from '../hooks/useLaptop';
 import { useText } from '../i18n';
@@ -16,7 +16,7 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, actions }: HeaderProps) {
+export const Header = memo(({ title, subtitle, actions }: HeaderProps) => {
   const t = useText(commonText);
   const navigation = useNavigation();
   const laptop = useLaptop();
@@ -49,7 +49,7 @@ export function Header({ title, subtitle, actions }: HeaderProps) {
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

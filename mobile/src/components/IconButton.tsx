@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, outline } from '../theme';
 import { CountBadge } from './Badge';
 import { type Glyph, Icon } from './Icon';
+import { memoControl } from './memoControl';
 import { Touch } from './Touch';
 
 interface Props {
@@ -14,21 +15,13 @@ interface Props {
   repeats?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  bare,
-  disabled,
-  count = 0,
-  repeats,
-}: Props) {
-  return (
+export const IconButton = memoControl(
+  ({ icon, label, onPress, bare, disabled, count = 0, repeats }: Props) => (
     <Touch
       aria-label={label}
       disabled={disabled}
       repeats={repeats}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         !bare && styles.boxed,
@@ -42,8 +35,8 @@ export function IconButton({
         </View>
       )}
     </Touch>
-  );
-}
+  ),
+);
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center' },

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, type Ref, useContext, useState } from 'react';
 import {
   KeyboardAvoidingView,
@@ -9,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Read } from '../api/useRead';
+import { AboveTabs } from '../hooks/aboveTabs';
 import { Opening } from '../hooks/opening';
 import { useLaptop } from '../hooks/useLaptop';
 import { colors, column, measure, space } from '../theme';
@@ -41,7 +41,7 @@ export function Screen({
 }: Props) {
   const insets = useSafeAreaInsets();
   const laptop = useLaptop();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const aboveTabs = useContext(AboveTabs);
   const paddingBottom =
     space.wideGutter + (footer || aboveTabs ? 0 : insets.bottom);
   const [refreshing, setRefreshing] = useState(false);

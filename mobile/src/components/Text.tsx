@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import {
   Platform,
   Text as NativeText,
@@ -41,33 +41,35 @@ function wholeWords(children: ReactNode, selectable = false) {
   return { children, dataSet: { wholeWords: true } };
 }
 
-export function Text({
-  variant = 'body',
-  color,
-  bold = variant !== 'body' && variant !== 'secondary',
-  center,
-  style,
-  children,
-  ...rest
-}: Props) {
-  const face = faces[useLanguage()][bold ? 'bold' : 'regular'];
-  const shade = color ?? (variant === 'secondary' && !bold ? 'muted' : 'ink');
-  return (
-    <NativeText
-      lineBreakStrategyIOS="hangul-word"
-      style={[
-        variants[variant],
-        face,
-        shades[shade],
-        styles.text,
-        center && styles.center,
-        style,
-      ]}
-      {...wholeWords(children, rest.selectable)}
-      {...rest}
-    />
-  );
-}
+export const Text = memo(
+  ({
+    variant = 'body',
+    color,
+    bold = variant !== 'body' && variant !== 'secondary',
+    center,
+    style,
+    children,
+    ...rest
+  }: Props) => {
+    const face = faces[useLanguage()][bold ? 'bold' : 'regular'];
+    const shade = color ?? (variant === 'secondary' && !bold ? 'muted' : 'ink');
+    return (
+      <NativeText
+        lineBreakStrategyIOS="hangul-word"
+        style={[
+          variants[variant],
+          face,
+          shades[shade],
+          styles.text,
+          center && styles.center,
+          style,
+        ]}
+        {...wholeWords(children, rest.selectable)}
+        {...rest}
+      />
+    );
+  },
+);
 
 const variants = StyleSheet.create({
   figure: { fontSize: 24, lineHeight: 31 },

@@ -56,6 +56,10 @@ export function Row({
   );
 }
 
+/** Rows one under another. A browser's style sheet lays them out as blocks, so that one can change alone. */
+export const LongList = (props: ViewProps) => <View {...longList} {...props} />;
+const longList = { dataSet: { longList: true } };
+
 export const Divider = () => <View style={styles.divider} />;
 
 const styles = StyleSheet.create({

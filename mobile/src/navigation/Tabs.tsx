@@ -40,7 +40,7 @@ const MyPageScreen = onDemand(
   async () => (await import('../screens/myPage/MyPageScreen')).MyPageScreen,
 );
 
-const Tab = createBottomTabNavigator<TabRoutes>();
+const PhoneTab = createBottomTabNavigator<TabRoutes>();
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 const screenLayout = ({ children }: { children: ReactElement }) => (
@@ -50,8 +50,10 @@ const screenLayout = ({ children }: { children: ReactElement }) => (
 export function Tabs() {
   const { role, duty, families, currentBranchId } = useAccount();
   const onlyRuns = role === 'admin' && !may(duty, 'roster.take');
+  const { browser } = useRuntime().ports;
+  const Tab = browser?.Tab ?? PhoneTab;
   // A browser's Back retraces every step, where Android's goes to the first tab.
-  const back = useRuntime().ports.browser ? 'fullHistory' : 'firstRoute';
+  const back = browser ? 'fullHistory' : 'firstRoute';
   const unread = useNewsFeed();
   const prepared = usePreparedTabs();
   useLanguageSync();

@@ -1,4 +1,5 @@
 import type { SignedIn, Stay } from '@hoopbell/domain';
+import type { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type {
   NavigationContainer,
   ParamListBase,
@@ -6,6 +7,7 @@ import type {
 import type { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { ComponentProps } from 'react';
+import type { TabRoutes } from '../navigation/routes';
 
 /** Begins the key of a route that a link opened, whose params may therefore be incomplete. */
 export const LINKED = 'linked:';
@@ -31,6 +33,10 @@ export type StackNavigator = ReturnType<
   typeof createNativeStackNavigator<ParamListBase>
 >;
 
+export type TabNavigator = ReturnType<
+  typeof createBottomTabNavigator<TabRoutes>
+>;
+
 export type TabNews =
   | { type: 'signedIn'; answer: SignedIn }
   | { type: 'signedOut'; expired: boolean }
@@ -51,8 +57,9 @@ export interface StayChoice {
 /** What a browser has and a phone has not. */
 export interface Browser {
   addresses: Addresses;
-  /** Takes the place of the phone's stack of screens. */
+  /** These take the place of the phone's navigators. */
   Stack: StackNavigator;
+  Tab: TabNavigator;
   otherTabs: OtherTabs;
   stay: StayChoice;
   /** Has the browser ask before it closes or reloads the page, until stopped. */

@@ -1,22 +1,21 @@
 import { hasHealthNote } from '@hoopbell/domain';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { Text } from '../../components';
 import { useText } from '../../i18n';
 import { careText } from '../../i18n/care';
 import type { Color } from '../../theme';
-import { useCareNote } from './useCareNote';
+import { useCareNote } from './CareNotes';
 
 interface Props {
   childId: string;
-  date: string;
   /** Leaves out how the child goes home. */
   healthOnly?: boolean;
 }
 
 /** One line for a child's row. Others may read it over a shoulder, so it says that there is a health note and no more. */
-export function CareFlags({ childId, date, healthOnly }: Props) {
+export const CareFlags = memo(({ childId, healthOnly }: Props) => {
   const t = useText(careText);
-  const note = useCareNote(childId, date);
+  const note = useCareNote(childId);
   if (!note) return null;
 
   const parts: [string, Color?][] = [];
@@ -41,4 +40,4 @@ export function CareFlags({ childId, date, healthOnly }: Props) {
       ))}
     </Text>
   );
-}
+});

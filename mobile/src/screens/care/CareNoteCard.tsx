@@ -6,21 +6,15 @@ import { useText } from '../../i18n';
 import { careText } from '../../i18n/care';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { careNoteOpenedOffline } from '../../store/session';
+import { useCareNote } from './CareNotes';
 import { CareNoteView } from './CareNoteView';
-import { useCareNote } from './useCareNote';
 
 /** For staff: a child's whole note. The kept copy shows at once, and asking for the note logs the look. */
-export function CareNoteCard({
-  childId,
-  date,
-}: {
-  childId: string;
-  date: string;
-}) {
+export function CareNoteCard({ childId }: { childId: string }) {
   const t = useText(careText);
   const dispatch = useAppDispatch();
   const offline = useAppSelector(state => state.connection.offline);
-  const kept = useCareNote(childId, date);
+  const kept = useCareNote(childId);
   const blank = kept?.revision === 0;
   const { data, error } = useRead(careApi.note, blank ? null : { id: childId });
   const note = data && data.revision >= (kept?.revision ?? 0) ? data : kept;

@@ -13,7 +13,7 @@ import {
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Checkbox, Icon, Row, Text, Touch, useToast } from '../../components';
+import { Checkbox, Row, Text, Touch, useToast } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { absencesText } from '../../i18n/absences';
 import { attendanceText } from '../../i18n/attendance';
@@ -22,10 +22,10 @@ import { runsText } from '../../i18n/runs';
 import { sessionsText } from '../../i18n/sessions';
 import { useAppSelector } from '../../store';
 import { selectDraft } from '../../store/drafts';
-import { colors, outline, size, space, textOn } from '../../theme';
+import { colors, space } from '../../theme';
 import { useNotComing } from '../absences/useNotComing';
-import { statusLooks } from '../attendance/statusLooks';
 import { CareFlags } from '../care/CareFlags';
+import { MarkButton } from './MarkButton';
 import { useDraftUpdate } from './useRoster';
 
 export const SHUTTLE_COLUMN = 56;
@@ -130,30 +130,18 @@ export const ChildRow = memo(
               {notComing(row.absenceNotice)}
             </Text>
           )}
-          <CareFlags healthOnly childId={row.childId} date={date} />
+          <CareFlags healthOnly childId={row.childId} />
         </Touch>
-        {MARKS.map(mark => {
-          const chosen = row.status === mark;
-          const { icon, fill } = statusLooks[mark];
-          const disabled = locked || !canMark(mark, date, today);
-          return (
-            <Touch
-              key={mark}
-              role="radio"
-              aria-label={t('markFor', { name, mark: attendance(mark) })}
-              aria-checked={chosen}
-              disabled={disabled}
-              onPress={() => tap({ status: chosen ? null : mark })}
-              style={[
-                styles.mark,
-                chosen && { backgroundColor: colors[fill] },
-                disabled && styles.disabled,
-              ]}
-            >
-              <Icon glyph={icon} color={chosen ? textOn(fill) : 'muted'} />
-            </Touch>
-          );
-        })}
+        {MARKS.map(mark => (
+          <MarkButton
+            key={mark}
+            mark={mark}
+            name={name}
+            chosen={row.status === mark}
+            disabled={locked || !canMark(mark, date, today)}
+            onPress={() => tap({ status: row.status === mark ? null : mark })}
+          />
+        ))}
         <View style={styles.shuttle}>
           <Checkbox
             label={t('markFor', { name, mark: attendance('shuttle') })}
@@ -186,7 +174,5 @@ const styles = StyleSheet.create({
   name: { flex: 1, paddingRight: space.chip },
   covered: { opacity: 0 },
   flag: { position: 'absolute', top: 2, left: 0, right: -4 },
-  mark: { ...outline, marginLeft: -size.border, alignItems: 'center' },
-  disabled: { opacity: 0.25 },
   shuttle: { width: SHUTTLE_COLUMN },
 });

@@ -42,7 +42,7 @@ export function ChildSheet({
           text={`${notComing(row.absenceNotice)}\n${absences('toldAt', { time: f.moment(row.absenceNotice.at) })}`}
         />
       )}
-      <CareNoteCard childId={row.childId} date={date} />
+      <CareNoteCard childId={row.childId} />
       <ChildTrips
         row={row}
         sessionId={sessionId}

@@ -2,7 +2,14 @@ import { MARKS, type Roster, type RosterRow } from '@hoopbell/domain';
 import Users from 'lucide-react-native/icons/users';
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Callout, EmptyState, Row, Stack, Text } from '../../components';
+import {
+  Callout,
+  EmptyState,
+  LongList,
+  Row,
+  Stack,
+  Text,
+} from '../../components';
 import { useMay } from '../../hooks/useAccount';
 import { useFirstRows } from '../../hooks/useFirstRows';
 import { useNarrow } from '../../hooks/useNarrow';
@@ -13,6 +20,7 @@ import { rosterSaveText } from '../../i18n/rosterSave';
 import { sessionsText } from '../../i18n/sessions';
 import { useAppSelector } from '../../store';
 import { colors, size, space } from '../../theme';
+import { CareNotes } from '../care/CareNotes';
 import { CancelSession } from '../classes/CancelSession';
 import { WriteToClass } from '../classNotices/WriteToClass';
 import { ChildRow, ROW_END, SHUTTLE_COLUMN } from './ChildRow';
@@ -120,18 +128,20 @@ const ControlsAndRows = memo(({ roster, onOpen }: Props) => {
       <View>
         <ColumnHeads />
       </View>
-      {drawn.map(row => (
-        <ChildRow
-          key={row.childId}
-          stored={row}
-          sessionId={session.id}
-          date={session.date}
-          today={today}
-          locked={cancelled}
-          narrow={narrow}
-          onOpen={onOpen}
-        />
-      ))}
+      <LongList>
+        {drawn.map(row => (
+          <ChildRow
+            key={row.childId}
+            stored={row}
+            sessionId={session.id}
+            date={session.date}
+            today={today}
+            locked={cancelled}
+            narrow={narrow}
+            onOpen={onOpen}
+          />
+        ))}
+      </LongList>
       {rows.length === 0 && (
         <Text color="muted" center style={styles.controls}>
           {t('noMatch')}
@@ -145,7 +155,7 @@ const ControlsAndRows = memo(({ roster, onOpen }: Props) => {
 export function RosterTable({ roster }: Pick<Props, 'roster'>) {
   const [opened, setOpened] = useState<RosterRow>();
   return (
-    <>
+    <CareNotes date={roster.session.date}>
       <ControlsAndRows roster={roster} onOpen={setOpened} />
       {opened && (
         <ChildSheet
@@ -155,7 +165,7 @@ export function RosterTable({ roster }: Pick<Props, 'roster'>) {
           onClose={() => setOpened(undefined)}
         />
       )}
-    </>
+    </CareNotes>
   );
 }
 

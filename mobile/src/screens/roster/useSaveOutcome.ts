@@ -4,7 +4,7 @@ import {
   type RosterChange,
 } from '@hoopbell/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useWhileInView } from '../../api/inView';
+import { useSelectorInView, useWhileInView } from '../../api/inView';
 import { useRuntime } from '../../api/runtime';
 import { readQuery } from '../../api/useRead';
 import { useAppSelector } from '../../store';
@@ -23,17 +23,14 @@ export function useSaveOutcome(id: string, key: string | undefined) {
   }).data;
 }
 
-/**
- * Whether this phone holds such a change that the server is not known to have.
- * It selects only the answer, so a tap on the roster redraws nothing beneath it.
- */
+/** Whether this phone holds such a change that the server is not known to have. */
 export function useHasUnsaved(
   sessionId: string,
   counts: (change: RosterChange) => unknown = Boolean,
 ) {
   const key = useAppSelector(state => selectDraft(state, sessionId).sent?.key);
   const stored = useSaveOutcome(sessionId, key)?.revision;
-  return useAppSelector(state => {
+  return useSelectorInView(state => {
     const draft = selectDraft(state, sessionId);
     return (stored ? draft.edits : draftChanges(draft)).some(counts);
   });

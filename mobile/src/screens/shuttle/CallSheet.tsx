@@ -31,7 +31,7 @@ export function CallFamily({
 }
 
 /** For a child who was not at the stop, or whom nobody met. */
-export function CallSheet({ rider, run, onClose }: RiderSheetProps) {
+export function CallSheet({ rider, onClose }: RiderSheetProps) {
   const t = useText(runsText);
   const common = useText(commonText);
   return (
@@ -43,9 +43,7 @@ export function CallSheet({ rider, run, onClose }: RiderSheetProps) {
         })}
       />
       <CallFamily main rider={rider} />
-      {rider.notMetAt !== null && (
-        <CareNoteCard childId={rider.childId} date={run.date} />
-      )}
+      {rider.notMetAt !== null && <CareNoteCard childId={rider.childId} />}
       <Button kind="secondary" label={common('done')} onPress={onClose} />
     </Sheet>
   );

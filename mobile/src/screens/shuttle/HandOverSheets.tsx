@@ -9,7 +9,7 @@ import { Button, Callout, Card, FormField, Sheet } from '../../components';
 import { useText } from '../../i18n';
 import { careText } from '../../i18n/care';
 import { runsText } from '../../i18n/runs';
-import { useCareNote } from '../care/useCareNote';
+import { useCareNote } from '../care/CareNotes';
 import { CallFamily } from './CallSheet';
 import { NameField } from './NameField';
 import type { RiderSheetProps } from './runSheet';
@@ -31,11 +31,11 @@ function useHandOver(
 }
 
 export function HandOverSheet(props: RiderSheetProps) {
-  const { rider, run, record, conclude, onOpen, onClose } = props;
+  const { rider, record, conclude, onOpen, onClose } = props;
   const { childId, name } = rider;
   const t = useText(runsText);
   const care = useText(careText);
-  const note = useCareNote(childId, run.date);
+  const note = useCareNote(childId);
   const { control, handTo, submit } = useHandOver(props, 'got_off');
   // A family's own list may leave a parent out on purpose.
   const offersParent =

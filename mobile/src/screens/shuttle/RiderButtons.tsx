@@ -23,7 +23,7 @@ import { useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { runsText } from '../../i18n/runs';
 import { colors, type Fill, outline, textOn } from '../../theme';
-import { useCareNote } from '../care/useCareNote';
+import { useCareNote } from '../care/CareNotes';
 import type { RiderRowProps } from './RiderRow';
 
 interface StepProps {
@@ -57,13 +57,12 @@ const StepButton = ({
 function GetOffButton({
   childId,
   name,
-  date,
   notMetAt,
   record,
   onOpen,
 }: RiderRowProps) {
   const t = useText(runsText);
-  const note = useCareNote(childId, date);
+  const note = useCareNote(childId);
   const label = t(notMetAt ? 'handOver' : 'got_off');
   return (
     <StepButton

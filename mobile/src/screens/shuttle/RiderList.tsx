@@ -32,6 +32,7 @@ import { space } from '../../theme';
 import { statusLooks } from '../attendance/statusLooks';
 import { CareFlags } from '../care/CareFlags';
 import { CareNoteCard } from '../care/CareNoteCard';
+import { CareNotes } from '../care/CareNotes';
 import { useShareList } from './useShareList';
 
 type Sessions = Output<typeof attendanceApi.shuttle>['items'];
@@ -45,7 +46,7 @@ export const splitRiders = ({ riders, ...session }: Sessions[number]) => {
   };
 };
 
-function ListedRider({ rider, date }: { rider: RosterRow; date: string }) {
+function ListedRider({ rider }: { rider: RosterRow }) {
   const { childId, name, school, grade, status, parentName, parentPhone } =
     rider;
   const attendance = useText(attendanceText);
@@ -60,7 +61,7 @@ function ListedRider({ rider, date }: { rider: RosterRow; date: string }) {
         <Text variant="secondary">
           {[school, f.grade(grade)].filter(Boolean).join(' · ')}
         </Text>
-        <CareFlags childId={childId} date={date} />
+        <CareFlags childId={childId} />
       </Touch>
       {status && status !== 'present' && (
         <Badge fill={statusLooks[status].fill} label={attendance(status)} />
@@ -74,18 +75,18 @@ function ListedRider({ rider, date }: { rider: RosterRow; date: string }) {
       ) : null}
       {open && (
         <Sheet title={name} onClose={() => setOpen(false)}>
-          <CareNoteCard childId={childId} date={date} />
+          <CareNoteCard childId={childId} />
         </Sheet>
       )}
     </Row>
   );
 }
 
-const Riders = ({ riders, date }: { riders: RosterRow[]; date: string }) =>
+const Riders = ({ riders }: { riders: RosterRow[] }) =>
   riders.length > 0 && (
     <Menu>
       {riders.map(rider => (
-        <ListedRider key={rider.childId} rider={rider} date={date} />
+        <ListedRider key={rider.childId} rider={rider} />
       ))}
     </Menu>
   );
@@ -104,31 +105,33 @@ export function RiderList({
       <EmptyState icon={Bus} title={t('noRiders')} hint={t('noRidersHint')} />
     );
   return (
-    <Stack gap={space.wideGutter}>
-      {sessions
-        .map(splitRiders)
-        .map(({ id, startTime, title, riding, idle }) => (
-          <Stack key={id} gap={space.chip}>
-            <Row spread>
-              <Text role="heading" variant="title">
-                {startTime} {title}
-              </Text>
-              <Badge
-                fill="orange"
-                icon={Bus}
-                label={t('riders', { count: riding.length })}
-              />
-            </Row>
-            <Riders date={date} riders={riding} />
-            {idle.length > 0 && (
-              <Text variant="label" color="warning">
-                {t('notComing')}
-              </Text>
-            )}
-            <Riders date={date} riders={idle} />
-          </Stack>
-        ))}
-    </Stack>
+    <CareNotes date={date}>
+      <Stack gap={space.wideGutter}>
+        {sessions
+          .map(splitRiders)
+          .map(({ id, startTime, title, riding, idle }) => (
+            <Stack key={id} gap={space.chip}>
+              <Row spread>
+                <Text role="heading" variant="title">
+                  {startTime} {title}
+                </Text>
+                <Badge
+                  fill="orange"
+                  icon={Bus}
+                  label={t('riders', { count: riding.length })}
+                />
+              </Row>
+              <Riders riders={riding} />
+              {idle.length > 0 && (
+                <Text variant="label" color="warning">
+                  {t('notComing')}
+                </Text>
+              )}
+              <Riders riders={idle} />
+            </Stack>
+          ))}
+      </Stack>
+    </CareNotes>
   );
 }
 

@@ -11,20 +11,20 @@ import { useLanguage, useText } from '../../i18n';
 import { runsText } from '../../i18n/runs';
 import { type Color, colors, space } from '../../theme';
 import { CareFlags } from '../care/CareFlags';
-import { useCareNote } from '../care/useCareNote';
+import { useCareNote } from '../care/CareNotes';
 import { RiderButtons } from './RiderButtons';
 import type { RunControls } from './runSheet';
 
 export interface RiderRowProps
-  extends Rider, RunControls, Pick<Run, 'date' | 'direction'> {
+  extends Rider, RunControls, Pick<Run, 'direction'> {
   alert: RunAlert['kind'] | undefined;
   unsent: boolean;
   locked: boolean;
 }
 
-function GotOffLine({ childId, date, metBy }: RiderRowProps) {
+function GotOffLine({ childId, metBy }: RiderRowProps) {
   const t = useText(runsText);
-  const alone = useCareNote(childId, date)?.mustBeMet === false;
+  const alone = useCareNote(childId)?.mustBeMet === false;
   return (
     <Text variant="secondary">
       {metBy ? t('metBy', { name: metBy }) : t(alone ? 'walked' : 'got_off')}
@@ -36,7 +36,7 @@ function GotOffLine({ childId, date, metBy }: RiderRowProps) {
 function RiderLine(rider: RiderRowProps) {
   const t = useText(runsText);
   const language = useLanguage();
-  const { childId, date, direction, state, reason, alert } = rider;
+  const { childId, direction, state, reason, alert } = rider;
   const stress = (color: Color, text: string) => (
     <Text variant="secondary" bold color={color}>
       {text}
@@ -65,11 +65,7 @@ function RiderLine(rider: RiderRowProps) {
       {reason !== null && stress('warning', notRidingText(reason, language))}
       {!rider.planned && stress('warning', t('onTheSpot'))}
       {rider.planned && !rider.sessionId && stress('warning', t('classOff'))}
-      <CareFlags
-        childId={childId}
-        date={date}
-        healthOnly={direction === 'to_class'}
-      />
+      <CareFlags childId={childId} healthOnly={direction === 'to_class'} />
     </>
   );
 }

@@ -66,7 +66,7 @@ export function RiderSheet({
           <Detail label={t('boarded')} value={seoulTime(boardedAt)} />
         )}
       </Card>
-      <CareNoteCard childId={childId} date={run.date} />
+      <CareNoteCard childId={childId} />
       {!hasRidden(rider) && run.date <= today && (
         <Button
           icon={LogIn}

@@ -33,6 +33,7 @@ import { runsText } from '../../i18n/runs';
 import type { ScreenProps } from '../../navigation/routes';
 import type { OwnEvent } from '../../store/runLog';
 import { space } from '../../theme';
+import { CareNotes } from '../care/CareNotes';
 import { RefusedEvents } from './RefusedEvents';
 import { RunFooter } from './RunFooter';
 import type { RunSheet } from './runSheet';
@@ -194,11 +195,16 @@ function OpenRun({
   );
 }
 
-export function RunScreen({ navigation, route }: ScreenProps<'Run'>) {
+function RunOfDay({
+  runId,
+  day,
+  onLeave,
+}: {
+  runId: string;
+  day: Read<RunDay>;
+  onLeave(): void;
+}) {
   const t = useText(runsText);
-  const today = useToday();
-  const { runId, date = today } = route.params;
-  const day = useRunDay(date);
   const { run, own } = useRun(
     runId,
     day.data?.items.find(({ id }) => id === runId),
@@ -215,12 +221,27 @@ export function RunScreen({ navigation, route }: ScreenProps<'Run'>) {
             hint={t('goneHint')}
             action={{
               label: t('runs'),
-              onPress: () => navigation.popTo('Shuttle', { date }),
+              onPress: onLeave,
             }}
           />
         )}
       </Loaded>
     </Screen>
+  );
+}
+
+export function RunScreen({ navigation, route }: ScreenProps<'Run'>) {
+  const today = useToday();
+  const { runId, date = today } = route.params;
+  const day = useRunDay(date);
+  return (
+    <CareNotes date={date}>
+      <RunOfDay
+        runId={runId}
+        day={day}
+        onLeave={() => navigation.popTo('Shuttle', { date })}
+      />
+    </CareNotes>
   );
 }
 

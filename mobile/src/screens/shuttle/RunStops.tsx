@@ -9,7 +9,7 @@ import {
 import Bus from 'lucide-react-native/icons/bus';
 import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Stack, Text } from '../../components';
+import { Icon, LongList, Row, Stack, Text } from '../../components';
 import { useFirstRows } from '../../hooks/useFirstRows';
 import { useNow } from '../../hooks/useNow';
 import { useText } from '../../i18n';
@@ -73,7 +73,7 @@ export function RunStops({ run, own, children, ...controls }: Props) {
   );
 
   return (
-    <>
+    <LongList>
       {drawn.map(({ stop, rider }) => (
         <Fragment key={rider.childId}>
           {rider === stop.riders[0] && (
@@ -82,7 +82,6 @@ export function RunStops({ run, own, children, ...controls }: Props) {
           <RiderRow
             {...rider}
             {...controls}
-            date={run.date}
             direction={run.direction}
             alert={alerts.get(rider.childId)}
             unsent={unsent.has(rider.childId)}
@@ -90,7 +89,7 @@ export function RunStops({ run, own, children, ...controls }: Props) {
         </Fragment>
       ))}
       {whole && children}
-    </>
+    </LongList>
   );
 }
 

@@ -1,9 +1,9 @@
 import { attendanceApi, scheduleHorizon } from '@hoopbell/domain';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useRead } from '../../api/useRead';
 import { Footer, Link, Loaded, Screen, Stepper } from '../../components';
 import type { HeaderProps } from '../../components/Header';
+import { AboveTabs } from '../../hooks/aboveTabs';
 import { useAdminBranchId, useMay } from '../../hooks/useAccount';
 import { useLaptop } from '../../hooks/useLaptop';
 import { useToday } from '../../hooks/useNow';
@@ -47,7 +47,7 @@ export function ShuttleDay({ date, onDate, actions, ...header }: Props) {
   const admin = useText(sessionsText);
   const today = useToday();
   const laptop = useLaptop();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const aboveTabs = useContext(AboveTabs);
   const { plain, runs, list, sessions } = useShuttleDay(date);
   const share =
     plain && list.data?.items.length ? (

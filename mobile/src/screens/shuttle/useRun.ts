@@ -11,9 +11,9 @@ import {
   runsApi,
   timeOfTap,
 } from '@hoopbell/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useCallback, useMemo, useRef } from 'react';
+import { useSelectorInView } from '../../api/inView';
 import { useRuntime } from '../../api/runtime';
 import { useRead } from '../../api/useRead';
 import { useAdminBranchId } from '../../hooks/useAccount';
@@ -54,13 +54,7 @@ export function useRun(runId: string, listed: Run | undefined) {
 }
 
 /** A screen that lies under a run does not follow its taps, which keeps them quick. */
-export function useOwnLogs() {
-  const focused = useIsFocused();
-  return useAppSelector(
-    state => state.runLog,
-    (was, is) => was === is || !focused,
-  );
-}
+export const useOwnLogs = () => useSelectorInView(state => state.runLog);
 
 /** The same for a whole day. A run that the server no longer lists stays while it has unsent events. */
 export function useOwnRuns(day: RunDay | undefined, date: string) {
