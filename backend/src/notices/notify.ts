@@ -61,13 +61,14 @@ export function notifying(context: Context, notices: NewNotice[]) {
       from jsonb_to_recordset(${JSON.stringify(flat)}) as notice("parentId" uuid, "familyId" uuid, "childId" uuid,
         "branchId" uuid, standings text[], "except" uuid, kind text, data jsonb),
       lateral (select coalesce("familyId", (select family_id from children where id = "childId")) offset 0) family (id),
+      -- The tests for null let PostgreSQL pass over a branch of the union without starting it.
       lateral (
-        select id from parents where id = "parentId" and deleted_at is null
+        select id from parents where "parentId" is not null and id = "parentId" and deleted_at is null
         union all
         select parent_id from guardians
         where family_id = family.id and access = any(standings) and parent_id is distinct from "except"
         union all
-        select parent_id from staff where branch_id = "branchId" and duty = any(standings)) reader
+        select parent_id from staff where "branchId" is not null and branch_id = "branchId" and duty = any(standings)) reader
       returning id, parent_id)`,
     columns: sql`(select coalesce(json_agg(id), '[]') from noticed) as notice_ids,
       (${toAccounts(sql`select parent_id from noticed`, { type: 'notice' })})`,
