@@ -47,6 +47,7 @@ export async function addImportedFamilies(
 ) {
   const at = after(context.clock.now(), -DAY);
   const schoolYear = schoolYearOf(seoulMonth(at));
+  const billFrom = seoulMonth(at);
   const importId = randomUUID();
   const families = LISTED.map(each => ({ ...each, id: randomUUID() }));
   const children = families.map(({ id, phone, child, gender, grade }) => ({
@@ -69,7 +70,7 @@ export async function addImportedFamilies(
       branchId,
       createdBy: staffId,
       createdAt: at,
-      billFrom: seoulMonth(at),
+      billFrom,
       classChoices: '[]',
     })
     .execute();
@@ -86,7 +87,7 @@ export async function addImportedFamilies(
     children: idsOf(children),
     enrollments: [],
   };
-  await markCommitted(trx, importId, made, [], at);
+  await markCommitted(trx, { id: importId, billFrom }, made, [], at);
 
   const { id: familyId, phone } = found(families[0]);
   await trx

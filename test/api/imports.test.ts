@@ -439,6 +439,15 @@ test('a fee that was corrected before an import is the fee of its first month', 
   expect(await billed(desk.branch)).toEqual([{ month, amount: 150_000 }]);
 });
 
+test('the list of imports gives the first month that was chosen at the commit', async () => {
+  const desk = await addSampleBranch(academy);
+  const billFrom = seoulMonth(academy.context.clock.now());
+  await desk.commit(await desk.preview(csvOf(MINJUN), ''), { billFrom });
+  expect(
+    (await desk.manager.get(`/branches/${desk.branch.id}/imports`)).body.items,
+  ).toMatchObject([{ billFrom }]);
+});
+
 test('namesakes in a class are told apart wherever a manager picks one', async () => {
   const desk = await addSampleBranch(academy);
   await desk.take(

@@ -136,7 +136,13 @@ export async function commitImport(
         .map(({ child }) => child.id),
       enrollments: await seatPlanned(context, trx, plan, billFrom),
     };
-    await markCommitted(trx, id, made, leftoversOf(draft, judged), clock.now());
+    await markCommitted(
+      trx,
+      { id, billFrom },
+      made,
+      leftoversOf(draft, judged),
+      clock.now(),
+    );
     await audit(context, trx, {
       action: 'import.committed',
       branchId,

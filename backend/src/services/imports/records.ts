@@ -123,13 +123,14 @@ export const storeChoices = (
 
 export const markCommitted = (
   trx: Db,
-  id: string,
+  { id, billFrom }: Pick<OpenImport, 'id' | 'billFrom'>,
   made: ImportMade,
   leftovers: Leftover[],
   now: Date,
 ) =>
   theImport(trx, id)
     .set({
+      billFrom,
       committedAt: now,
       made: JSON.stringify(made),
       leftovers: JSON.stringify(leftovers),
