@@ -1,5 +1,6 @@
-import { totalOf } from '@hoopbell/domain';
+import { totalOf, tuitionApi } from '@hoopbell/domain';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { callAs } from '../access/world';
 import { expectBalancedBooks, familyWithBooks } from '../support/books';
 import { addSampleBranch, csvOf } from '../support/imports';
 import { sharedAcademy } from '../support/sharedAcademy';
@@ -223,6 +224,34 @@ test('deleting the account makes the same refund owed as cancelling, and Admin c
     { refundOwed: 104_000, accountDeleted: true },
   ]);
   expect(await refundsDue()).toBe(1);
+});
+
+test("credit is named when a family's last seat ends, and Admin calls it out until it has gone back", async () => {
+  await family.transfer(february);
+  await family.adjust(-40_000, february);
+  const { coach, branch, parent } = family;
+  const creditLeft = async () => (await coach.get(path())).body.creditLeft;
+  const calledOut = async () =>
+    (await coach.get(`/branches/${branch.id}/desk`)).body.leftWithCredit;
+  expect([await creditLeft(), await calledOut()]).toEqual([40_000, 0]);
+
+  const sibling = await academy.addEnrollment(
+    await academy.addChild(parent, { name: 'Seoyeon' }),
+    family.academyClass,
+  );
+  expect(await creditLeft()).toBe(0);
+  await coach.post(`${path()}/cancel`);
+  expect(await calledOut()).toBe(0);
+  await coach.post(`/enrollments/${sibling.id}/cancel`);
+  expect(await calledOut()).toBe(1);
+
+  await callAs(coach, tuitionApi.refundCredit, {
+    id: branch.id,
+    familyId: parent.id,
+    amount: 40_000,
+    reason: 'Left',
+  });
+  expect(await calledOut()).toBe(0);
 });
 
 test('the lessons that a child had before being imported count as used', async () => {

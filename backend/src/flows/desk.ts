@@ -7,9 +7,10 @@ import { requestsWaitingAt } from '../services/enrollment/changeRequests';
 import { lineLength } from '../services/enrollment/waitlist';
 import { vansAt } from '../services/shuttle/expected';
 import { isOwedBack, owed } from '../services/tuition/balances';
+import { leftWithCredit } from '../services/tuition/credits';
 import { type FirstSteps, firstStepsOn } from './firstSteps';
 
-/** How far back unmarked sessions, late scans and refunds' deadlines are called out. */
+/** How far back unmarked sessions, late scans, refunds' deadlines and leavers' credit are called out. */
 const CALLED_OUT_DAYS = 60;
 
 export async function readDesk(
@@ -24,6 +25,7 @@ export async function readDesk(
     unpaidInvoices: number;
     changeRequests: number;
     refundsDue: number;
+    leftWithCredit: number;
     outgrown: number;
     hasVans: boolean;
     hasWaitlists: boolean;
@@ -45,6 +47,7 @@ export async function readDesk(
         select * from invoices i where refund_due_on >= ${since} and b.id = (
           select c.branch_id from enrollments e join classes c on c.id = e.class_id where e.id = i.enrollment_id) offset 0) i
        where ${isOwedBack}) as refunds_due,
+      ${leftWithCredit(id, since)} as left_with_credit,
       ${outgrownAt(id, planningMonth(today))} as outgrown,
       (select count(*) from classes c
        join enrollments e on e.class_id = c.id

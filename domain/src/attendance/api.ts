@@ -42,6 +42,8 @@ export const attendanceApi = {
       changeRequests: z.int().default(0),
       /** Refunds that are owed to children who have left. */
       refundsDue: z.int().default(0),
+      /** Families that have left, and whose credit has not gone back. */
+      leftWithCredit: z.int().default(0),
       /** Children above their class's grades: on 1 March in January and February, and otherwise now. */
       outgrown: z.int().default(0),
       unmarked: z.array(sessionSummarySchema),

@@ -129,5 +129,7 @@ export const enrollmentDetailSchema = enrollmentEntrySchema.extend({
   leavingEarly: z
     .object({ underWay: monthUnderWaySchema, wholeMonths: leavingSchema })
     .nullable(),
+  /** The family's credit, if this is its last seat at the branch. */
+  creditLeft: z.int().default(0),
 });
 export type EnrollmentDetail = z.infer<typeof enrollmentDetailSchema>;

@@ -75,6 +75,10 @@ export const historyText = strings('enrollmentHistory', {
   ],
   staysOwed: ['Stays owed', '납부할 수강료'],
   refundDue: ['The branch refunds', '지점에서 환불할 금액'],
+  creditLeft: [
+    'There is also {{amount}} of credit. The branch returns what no invoice uses.',
+    '예치금 {{amount}}이 따로 있습니다. 수강료에 쓰지 않고 남은 금액은 지점에서 환불합니다.',
+  ],
   dropped: ['No longer owed', '청구가 취소되는 금액'],
   total: ['Total', '합계'],
   nothingOwed: ['Nothing stays owed.', '남는 미납 수강료는 없습니다.'],

@@ -167,6 +167,7 @@ export const termText = strings('term', {
   withdrawn: ['Request withdrawn', '신청을 철회했습니다'],
   dismiss: ['Got it', '확인'],
   answer: ['Answer the request', '신청 처리하기'],
+  creditToReturn: ['Credit to return to leavers', '퇴원생 예치금 환불'],
   requests: ['Changes and leaves', '반 변경·휴원 신청'],
   requestsHint: ["Answer families' requests", '학부모 신청 승인과 반려'],
   noRequests: ['No requests are waiting', '처리할 신청이 없습니다'],

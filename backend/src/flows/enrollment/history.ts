@@ -20,6 +20,7 @@ import {
   hasSubscription,
   namedEnrollments,
 } from '../../services/tuition/invoices';
+import { readCreditLeft } from '../../services/tuition/credits';
 import { quoteLeavingEarly } from '../../services/tuition/leavingEarly';
 import { transferReport } from '../../services/tuition/reportHold';
 
@@ -114,5 +115,6 @@ export async function readEnrollment(
   return {
     ...entry,
     ...(await quoteLeavingEarly(context.db, entry, context.clock.now())),
+    ...(await readCreditLeft(context.db, id)),
   };
 }

@@ -7,6 +7,7 @@ import {
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
+import type { Db } from '../../db/connect';
 import { NO_NAME } from '../auth/records';
 import { credits, familyCredit } from './balances';
 import { needsContact } from './erasure';
@@ -40,6 +41,31 @@ export async function listCredits(
     where credit.branch_id = ${id} order by enrolled, child_names`.execute(db);
   return { items: rows };
 }
+
+/** The credit of the family of the enrollment `e`, unless another of its seats at the branch will use it. */
+const creditLeftBy = sql<number>`case when exists (
+  select from children kin, lateral (
+    select class_id from enrollments
+    where child_id = kin.id and id <> e.id and status in ('pending', 'active') offset 0) seat
+  where kin.family_id = ch.family_id and (select branch_id from classes where id = seat.class_id) = c.branch_id)
+  then 0 else ${familyCredit} end`;
+
+/** The credit that no invoice will use once this enrollment is over. */
+export const readCreditLeft = (db: Db, enrollmentId: string) =>
+  namedEnrollments(db)
+    .clearSelect()
+    .select(creditLeftBy.as('creditLeft'))
+    .where('e.id', '=', enrollmentId)
+    .executeTakeFirstOrThrow();
+
+/** How many families have left a branch since a day, and still have credit there. */
+export const leftWithCredit = (branchId: string, since: string) => sql<number>`(
+  select count(distinct ch.family_id) from classes c,
+    lateral (select id, child_id from enrollments
+      where class_id = c.id and status in ('ended', 'cancelled')
+        and coalesce(last_day, 'infinity') >= ${since} and coalesce(last_day, 'infinity') < 'infinity' offset 0) e,
+    lateral (select family_id from children where id = e.child_id offset 0) ch
+  where c.branch_id = ${branchId} and ${creditLeftBy} > 0)`;
 
 export async function readFamilyBooks(
   { db }: Reader,

@@ -137,7 +137,7 @@ function EndLater({ entry, reason, onDone }: ChoiceProps) {
           entry.autopay && t('autopayUntilThen'),
         )}
       </Text>
-      <LeavingMoney owed={entry.owed} />
+      <LeavingMoney owed={entry.owed} credit={entry.creditLeft} />
       <ReasonField entry={entry} reason={reason} />
       <ErrorCallout error={end.error ?? keep.error} />
       <Button
@@ -199,7 +199,7 @@ function CancelNow({
         )}
       </Text>
       <LeavingEarly {...early} />
-      {leaving && <LeavingMoney {...leaving} />}
+      {leaving && <LeavingMoney {...leaving} credit={entry.creditLeft} />}
       {month && Boolean(shown?.refundDue) && (
         <Text variant="secondary">
           {refunds(`deadline_${month.underWay.rule}`)}

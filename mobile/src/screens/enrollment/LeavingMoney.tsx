@@ -1,5 +1,5 @@
 import { type Leaving, totalOf } from '@hoopbell/domain';
-import { Card, Detail, Stack, Text } from '../../components';
+import { Callout, Card, Detail, Stack, Text } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { historyText } from '../../i18n/enrollmentHistory';
 
@@ -9,8 +9,11 @@ const PARTS = [
   { part: 'dropped', title: 'dropped', tone: 'neutral' },
 ] as const;
 
-/** What ending an enrollment leaves owed, due back and withdrawn, month by month. */
-export function LeavingMoney(leaving: Partial<Leaving>) {
+/** What ending an enrollment leaves owed, due back and withdrawn, month by month, and the credit that it leaves unused. */
+export function LeavingMoney({
+  credit = 0,
+  ...leaving
+}: Partial<Leaving> & { credit?: number }) {
   const t = useText(historyText);
   const f = useFormats();
   return (
@@ -41,6 +44,12 @@ export function LeavingMoney(leaving: Partial<Leaving>) {
           )
         );
       })}
+      {credit > 0 && (
+        <Callout
+          tone="info"
+          text={t('creditLeft', { amount: f.won(credit) })}
+        />
+      )}
       {!leaving.owed?.length && (
         <Text variant="secondary" bold color="success">
           {t('nothingOwed')}

@@ -6,6 +6,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { CountBadge, Menu, MenuRow } from '../../components';
 import { useMay } from '../../hooks/useAccount';
@@ -19,6 +20,7 @@ import { useTuitionWords } from '../../i18n/tuition';
 export function TermCallOuts({
   changeRequests,
   refundsDue,
+  leftWithCredit,
   outgrown,
 }: Output<typeof attendanceApi.desk>) {
   const term = useText(termText);
@@ -27,7 +29,8 @@ export function TermCallOuts({
   const { navigate } = useNavigation();
   const manages = useMay('classes.manage');
   const toPlan = planningMonth(useToday()).endsWith('-03') && outgrown > 0;
-  if (!manages || !(toPlan || changeRequests + refundsDue > 0)) return null;
+  if (!manages || !(toPlan || changeRequests + refundsDue + leftWithCredit > 0))
+    return null;
   return (
     <Menu>
       {refundsDue > 0 && (
@@ -37,6 +40,15 @@ export function TermCallOuts({
           title={word('refundOwed')}
           trailing={<CountBadge count={refundsDue} />}
           onPress={() => navigate('PaymentStatus')}
+        />
+      )}
+      {leftWithCredit > 0 && (
+        <MenuRow
+          icon={PiggyBank}
+          fill="red"
+          title={term('creditToReturn')}
+          trailing={<CountBadge count={leftWithCredit} />}
+          onPress={() => navigate('Credits')}
         />
       )}
       {changeRequests > 0 && (
