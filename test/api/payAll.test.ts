@@ -114,6 +114,14 @@ describe('with a due day', () => {
     expect(await reminders()).toEqual([]);
   });
 
+  test('an unpaid seat is due on the day that it would be lost, if that comes first', async () => {
+    const newcomer = await familyWithBooks(academy, {
+      at: family,
+      startMonth: '2027-02',
+    });
+    expect((await newcomer.latestInvoice()).dueOn).toBe('2027-01-28');
+  });
+
   test('a short month is due on its last day, and a late invoice has a week', async () => {
     await family.adjust(30_000);
     expect((await family.ledger()).dueOn).toBe('2027-01-28');

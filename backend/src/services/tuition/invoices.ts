@@ -66,9 +66,10 @@ export const reported = sql<Payable['reported']>`case when i.claim_open then (
 
 export const owedSince = sql<string>`(coalesce(i.reopened_at, i.created_at) at time zone 'Asia/Seoul')::date`;
 
-/** When an owed invoice `i` of the class `c` is due, if its branch has a due day. */
+/** When an owed invoice `i` of the class `c` is due, if its branch has a due day: never after the enrollment `e` loses its seat. */
 export const dueOn = sql<string | null>`case when ${owed} then (
-  select case when ${owedSince} > day then ${owedSince} + ${sql.lit(DAYS_TO_PAY)} else day end
+  select least(case when ${owedSince} > day then ${owedSince} + ${sql.lit(DAYS_TO_PAY)} else day end,
+    ((${seatDeadline}) at time zone 'Asia/Seoul')::date)
   from branch_pricing, to_date(i.month, 'YYYY-MM') first,
     least(first + due_day - 1, (first + interval '1 month')::date - 1) as due (day)
   where branch_id = c.branch_id and due_day is not null) end`;
