@@ -135,6 +135,14 @@ test('she chooses the rest, books them and undoes it all', async () => {
   expect((await desk.book(statement, { shown: decided.digest })).body).toEqual({
     booked: 4,
   });
+  const { body: booked } = await desk.manager.get(
+    `/statements/${statement.id}`,
+  );
+  for (const { rows } of [decided, booked])
+    expect([rows[2].childNames, rows[3].childNames]).toEqual([
+      [`이하윤 (${namesakes[0].name})`],
+      ['윤건우'],
+    ]);
   expect(await paymentsAt(desk.branch)).toContainEqual({
     name: '윤건우',
     amount: 100_000,

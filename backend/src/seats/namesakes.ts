@@ -1,11 +1,19 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
-/** What tells the child `ch` from another of that name in the class of `e`: the guardian's name, or else the end of their number. */
-export const namesakeInClass = sql<string | null>`(
+/** What tells the child `ch` from another of that name in certain classes: the guardian's name, or else the end of their number. */
+const namesakeIn = (classIds: RawBuilder<unknown>) => sql<string | null>`(
   select case when bool_or(theirs.name = own.name) then right(own.phone, 4) else own.name end
   from (select id, family_id from children
       where lower(name) collate "C" = lower(ch.name) and name = ch.name and id <> ch.id offset 0) namesake,
     lateral (select name from family_contacts where id = namesake.family_id offset 0) theirs,
     lateral (select name, phone from family_contacts where id = ch.family_id offset 0) own
-  where exists (select from enrollments where class_id = e.class_id and child_id = namesake.id and status in ('pending', 'active') offset 0)
+  where exists (select from enrollments where class_id in (${classIds}) and child_id = namesake.id and status in ('pending', 'active') offset 0)
   group by own.name, own.phone)`;
+
+/** In the class of `e`. */
+export const namesakeInClass = namesakeIn(sql`e.class_id`);
+
+/** At the branch of the class `c`. */
+export const namesakeAtBranch = namesakeIn(
+  sql`select id from classes where branch_id = c.branch_id`,
+);

@@ -3,6 +3,7 @@ import {
   type BankStatement,
   byLikelihood,
   type DepositRow,
+  distinctChildName,
   matchDeposits,
   namedBy,
   seoulDay,
@@ -15,6 +16,7 @@ import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
 import { transaction } from '../../db/transaction';
 import { plainHash } from '../../hashes';
+import { namesakeAtBranch } from '../../seats/namesakes';
 import { namedInvoices } from '../tuition/invoices';
 import { lockBooksAt } from '../tuition/locked';
 import { candidatesFor } from './candidates';
@@ -150,7 +152,7 @@ function rowOf(
   if (parts?.length)
     return {
       ...row,
-      ...describe(parts.map(part => part.item)),
+      ...describe(parts.map(({ item }) => invoices.get(item.id) ?? item)),
       result: 'matched',
     };
   const family =
@@ -170,6 +172,36 @@ function rowOf(
   };
 }
 
+/** The invoices that were paid or chosen. Where a manager chose between namesakes, the name says which. */
+async function invoicesNamedIn(db: Db, { deposits, verdicts }: Judged) {
+  const paidBy = ({ paid }: StoredDeposit) => paid.map(part => part.invoiceId);
+  const chosen = verdicts.flatMap(({ deposit, parts = [] }) =>
+    deposit.decision === 'chosen'
+      ? [...paidBy(deposit), ...parts.map(part => part.item.id)]
+      : [],
+  );
+  const invoices = await namedInvoices(db)
+    .select([
+      'i.id',
+      'i.month',
+      sql<
+        string | null
+      >`case when i.id = any(${chosen}) then ${namesakeAtBranch} end`.as(
+        'namesakeHint',
+      ),
+    ])
+    .where(
+      sql<boolean>`i.id = any(${[...deposits.flatMap(paidBy), ...chosen]})`,
+    )
+    .execute();
+  return new Map(
+    invoices.map(each => [
+      each.id,
+      { ...each, childName: distinctChildName(each) },
+    ]),
+  );
+}
+
 export async function readStatement(
   context: CallerContext,
   { id }: { id: string },
@@ -183,13 +215,7 @@ export async function readStatement(
       await storeLinks(trx, linksIn(await judgeStatement(context, trx, id)));
       return judgeStatement(context, trx, id);
     });
-  const paid = await namedInvoices(db)
-    .select(['i.id', 'i.month'])
-    .where(
-      sql<boolean>`i.id = any(${judged.deposits.flatMap(deposit => deposit.paid.map(part => part.invoiceId))})`,
-    )
-    .execute();
-  const invoices = new Map(paid.map(invoice => [invoice.id, invoice]));
+  const invoices = await invoicesNamedIn(db, judged);
   const rows = new Map(
     judged.verdicts.map(verdict => [
       verdict.deposit.id,

@@ -1,4 +1,9 @@
-import { isOwed, type LedgerRow, tuitionApi } from '@hoopbell/domain';
+import {
+  distinctChildName,
+  isOwed,
+  type LedgerRow,
+  tuitionApi,
+} from '@hoopbell/domain';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { useWrite } from '../../api/useWrite';
@@ -31,7 +36,7 @@ export function DebtActions({ row }: { row: LedgerRow }) {
     small: true,
     flex: 1,
     label: t(key),
-    name: `${t(key)}: ${row.childName}`,
+    name: `${t(key)}: ${distinctChildName(row)}`,
   });
 
   if (!useMay('money.record') || !(isOwed(row) || claimOpen)) return null;

@@ -1,10 +1,21 @@
-import type { Formats, InvoiceEntry } from '@hoopbell/domain';
+import {
+  distinctChildName,
+  type Formats,
+  type InvoiceEntry,
+} from '@hoopbell/domain';
 
 /** "Minjun · Tigers · January" */
 export const namesOf = (
-  { childName, classTitle }: { childName: string; classTitle: string },
+  {
+    childName,
+    classTitle,
+    namesakeHint = null,
+  }: { childName: string; classTitle: string; namesakeHint?: string | null },
   ...more: string[]
-) => [childName, classTitle, ...more].join(' · ');
+) =>
+  [distinctChildName({ childName, namesakeHint }), classTitle, ...more].join(
+    ' · ',
+  );
 
 /** One paragraph, of the sentences that apply. */
 export const sentences = (...all: (string | false | null)[]) =>
