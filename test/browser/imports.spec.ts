@@ -118,6 +118,12 @@ test('a manager enters a family, enrolls it, records the payment and corrects he
   await desk.tap('Correct name or number');
   await desk.fill("Guardian's mobile", '01000002001');
   await desk.tap('Save');
+  await desk.tap('Back');
+  await desk.tap(/^Nobody Grade 2/);
+  await expect(desk.role('heading', / · Grade/)).toHaveText([
+    /^Nobody/,
+    /^Minjun/,
+  ]);
   await desk.tap("Correct Nobody's details");
   await desk.tap('Remove Nobody');
   await desk.tap('Remove');

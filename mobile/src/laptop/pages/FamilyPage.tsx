@@ -1,4 +1,4 @@
-import { type FamilyRecord, isSeated } from '@hoopbell/domain';
+import type { FamilyRecord } from '@hoopbell/domain';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import type { Read } from '../../api/useRead';
@@ -11,19 +11,9 @@ import { CollectSheet } from '../../screens/children/SeatCard';
 import { useFamilyRecord } from '../../screens/children/useFamilyRecord';
 import { FamilyDetails } from '../../screens/families/FamilyScreen';
 
-/** The child who was asked for leads, and those who have left come last. */
-function inDeskOrder(family: FamilyRecord, childId?: string) {
-  const rank = ({ id, enrollments }: FamilyRecord['children'][number]) =>
-    id === childId ? 2 : Number(enrollments.some(isSeated));
-  return {
-    ...family,
-    children: [...family.children].sort((a, b) => rank(b) - rank(a)),
-  };
-}
-
 /** A family's page, where what it has owed longest can be recorded at once. */
 export function FamilyAtDesk({
-  read: { data, error, dataUpdatedAt, refetch },
+  read,
   childId,
 }: {
   read: Read<FamilyRecord>;
@@ -32,16 +22,12 @@ export function FamilyAtDesk({
   const t = useText(childrenText);
   const f = useFormats();
   const [collecting, collect] = useState<string>();
-  const oldest = data?.owed[0];
+  const oldest = read.data?.owed[0];
   return (
     <>
       <FamilyDetails
-        read={{
-          data: data && inDeskOrder(data, childId),
-          error,
-          dataUpdatedAt,
-          refetch,
-        }}
+        read={read}
+        childId={childId}
         underDebts={
           oldest && (
             <Button

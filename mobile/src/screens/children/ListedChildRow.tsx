@@ -32,7 +32,12 @@ export function ListedChildRow({
     <Row style={styles.row}>
       <Touch
         style={styles.child}
-        onPress={() => navigation.navigate('Family', { parentId: familyId })}
+        onPress={() =>
+          navigation.navigate('Family', {
+            parentId: familyId,
+            childId: child.id,
+          })
+        }
       >
         <Stack grow gap={0}>
           <Text variant="title">{name}</Text>

@@ -3,6 +3,7 @@ import {
   familiesApi,
   type FamilyRecord,
   type InvoiceEntry,
+  isSeated,
 } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
@@ -38,20 +39,29 @@ import { EnrollmentRecordCard } from './EnrollmentRecordCard';
 export function FamilyScreen({ route }: ScreenProps<'Family'>) {
   const t = useText(directoryText);
   const id = useAdminBranchId();
-  const { parentId } = route.params;
+  const { parentId, childId } = route.params;
   const read = useRead(familiesApi.family, { id, parentId });
   return (
     <Screen title={t('family')} read={read}>
-      <FamilyDetails read={read} />
+      <FamilyDetails read={read} childId={childId} />
     </Screen>
   );
 }
 
+/** The child who was asked for leads, and those who have left come last. */
+function inDeskOrder(children: FamilyRecord['children'], childId?: string) {
+  const rank = ({ id, enrollments }: FamilyRecord['children'][number]) =>
+    id === childId ? 2 : Number(enrollments.some(isSeated));
+  return [...children].sort((a, b) => rank(b) - rank(a));
+}
+
 export function FamilyDetails({
   read: family,
+  childId,
   underDebts,
 }: {
   read: Read<FamilyRecord>;
+  childId?: string;
   underDebts?: ReactNode;
 }) {
   const t = useText(directoryText);
@@ -90,7 +100,7 @@ export function FamilyDetails({
             )}
           </>
           <>
-            {children.map(child => (
+            {inDeskOrder(children, childId).map(child => (
               <Section
                 key={child.id}
                 title={[child.name, child.school, f.grade(child.grade)]
