@@ -1,6 +1,11 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { raiseRunAlerts } from '@hoopbell/backend/services/shuttle/alerts';
-import { classesApi, tripFlag, wordNotice } from '@hoopbell/domain';
+import {
+  classesApi,
+  everybodyAtGym,
+  tripFlag,
+  wordNotice,
+} from '@hoopbell/domain';
 import { describe, expect, test } from 'vitest';
 import { callAs } from '../access/world';
 import { TODAY } from '../support/academy';
@@ -162,6 +167,23 @@ describe('a run', () => {
       Aram: 'waiting',
       Bora: 'absent',
     });
+  });
+
+  test('boards with one tap nobody who missed the van or is marked absent, until they are marked present', async () => {
+    const it = await afternoon();
+    const everybody = async () =>
+      everybodyAtGym(await it.run('home')).map(rider => rider.name);
+    await it.send(
+      it.there,
+      fact('15:45', 'boarded', it.aram),
+      fact('15:46', 'no_show', it.bora),
+    );
+    expect(await everybody()).toEqual(['Aram']);
+    await save(it.coach, it.session, [
+      mark(it.aram, 'absent'),
+      mark(it.bora, 'present'),
+    ]);
+    expect(await everybody()).toEqual(['Bora']);
   });
 
   const cancelSession = it =>

@@ -1,5 +1,5 @@
 import { NO_NAME } from '@hoopbell/backend/services/auth/records';
-import { familiesApi, tripFlag } from '@hoopbell/domain';
+import { familiesApi, ridersAtOldTimes, tripFlag } from '@hoopbell/domain';
 import { describe, expect, test } from 'vitest';
 import { callAs } from '../access/world';
 import { TODAY } from '../support/academy';
@@ -134,9 +134,13 @@ describe('a usual ride', () => {
       expect(
         (await it.coach.get(`/branches/${it.branch.id}/rides`)).body.items,
       ).toMatchObject([{ childName: 'Aram', needsReview: true }]);
+      const atOldTimes = async () =>
+        (await it.day(date)).items.flatMap(ridersAtOldTimes);
+      expect(await atOldTimes()).toHaveLength(change.startTime ? 2 : 0);
 
       await it.giveRide(it.aram, { home: leg(it.van, it.park, '19:20') });
       expect((await it.day()).ridesWaiting).toBe(0);
+      expect(await atOldTimes()).toEqual([]);
     },
   );
 

@@ -97,6 +97,7 @@ test('an afternoon with two vans and twelve children, watched from Home', async 
     await finish(two);
   });
 
+  const coach = await open(it.coach);
   await test.step('at the gym', async () => {
     const father = await open(collected.parent);
     await father.tap('Child 07: Not riding today');
@@ -104,7 +105,6 @@ test('an afternoon with two vans and twelve children, watched from Home', async 
     await expect(father.text('Not riding home')).toBeVisible();
     await father.close();
 
-    const coach = await open(it.coach);
     await coach.tap('Take attendance');
     await expect(coach.button(/Child 07.*No ride home/)).toBeVisible();
     await coach.tap('Rest present');
@@ -117,12 +117,13 @@ test('an afternoon with two vans and twelve children, watched from Home', async 
     await coach.choose('Child 02: Absent');
     await coach.tap('Save 1 change');
     await expect(coach.text('All saved')).toBeVisible();
-    await coach.close();
+    await coach.tap('Back');
   });
 
   await test.step('home', async () => {
     for (const phone of [one, two]) await phone.tap('Back');
-    await clockTo('17:08');
+    await clockTo('17:11');
+    await expect(mother.button('Call the branch')).toBeVisible();
     await one.tap('Open the run');
     await start(one);
     await expect(one.button('Child 02 Absent')).toBeVisible();
@@ -143,6 +144,9 @@ test('an afternoon with two vans and twelve children, watched from Home', async 
     await one.tap('Nobody came');
     await one.tap('Done');
     await expect(one.button('Check the van and finish')).toBeDisabled();
+    await expect(
+      coach.text('Child 03: Nobody came · still aboard'),
+    ).toBeVisible();
     await one.tap('Child 03: Hand over');
     await one.tap('Return to staff at the gym');
     await one.choose('Han Sangwoo');

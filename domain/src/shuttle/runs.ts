@@ -35,10 +35,12 @@ export const riderSchema = riderProgressSchema.extend({
   title: z.string().nullable(),
   startTime: field.time.nullable(),
   present: z.boolean(),
-  /** The van came in vain on the way to this class, and the child has not been marked present since. */
+  /** On the way home: the child is marked away, or the van came in vain and nobody has marked them since. */
   missing: z.boolean(),
   /** On the way to the gym with no class to go to, and on no run home. */
   stranded: z.boolean().optional(),
+  /** The class has moved since the stop's time was set. */
+  outdated: z.boolean().optional(),
   /** Why the family says that the child can't come. */
   absenceReason: z.string().nullable(),
   stopId: field.id.nullable(),
@@ -98,6 +100,14 @@ export const ridersIn = ({ riders }: WithRiders, ...states: RiderState[]) =>
 /** Those who need a seat, or have had one. */
 export const passengersOf = (run: WithRiders) =>
   ridersIn(run, 'waiting', 'aboard', 'got_off', 'returned');
+
+/** Those still to be taken at a time that was set before their class moved. Their families are shown no time. */
+export const ridersAtOldTimes = (run: WithRiders) =>
+  ridersIn(run, 'waiting', 'aboard').filter(rider => rider.outdated);
+
+/** Those whom nobody came for, and who are still on the van. Their families are asked to call the branch. */
+export const ridersNotMet = (run: WithRiders) =>
+  ridersIn(run, 'aboard').filter(rider => rider.notMetAt);
 
 /** A run as its riders and events now stand. */
 export function currentRun<

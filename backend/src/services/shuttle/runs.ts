@@ -35,7 +35,7 @@ async function listRuns(db: Db, branchId: string, date: string, only?: string) {
       select * from runs where van_id = any(array(select id from vans where branch_id = ${branchId})) and date = ${date}
         and ${only ? sql`id = ${only}` : sql`true`}),
     everyone as (
-      select van_id, direction, class_time, child_id, t.session_id is not null as planned, t.reason,
+      select van_id, direction, class_time, child_id, t.session_id is not null as planned, t.reason, t.outdated,
         coalesce(t.session_id, rr.session_id) as session_id, coalesce(rr.stop_id, t.stop_id) as stop_id,
         coalesce(rr.time, t.time) as time
       from (
@@ -53,15 +53,15 @@ async function listRuns(db: Db, branchId: string, date: string, only?: string) {
           contact.name as "parentName", contact.phone as "parentPhone",
           s.id as "sessionId", (select title from classes where id = s.class_id), ${clockTime(sql`s.start_time`)} as "startTime",
           (a.status = 'present') is true as present,
-          e.direction = 'home' and a.status is distinct from 'present' and (
+          e.direction = 'home' and a.status is distinct from 'present' and (a.status is not null or (
             select bool_and(state = 'no_show') from run_riders
-            where (session_id, child_id, direction) = (s.id, ch.id, 'to_class')) is true as missing,
+            where (session_id, child_id, direction) = (s.id, ch.id, 'to_class')) is true) as missing,
           s.id is null and e.direction = 'to_class' and not exists (
             select from everyone home where (home.child_id, home.direction) = (ch.id, 'home') and home.reason is null) as stranded,
           (select id from sessions where id = e.session_id and date = ${date}) as "rodeFor",
           ${absenceNoticeOf(sql`ch.id`)} ->> 'reason' as "absenceReason",
           e.stop_id as "stopId", (select name from stops where id = e.stop_id) as "stopName",
-          ${clockTime(sql`e.time`)} as time, e.planned, e.reason
+          ${clockTime(sql`e.time`)} as time, e.planned, e.reason, e.outdated is true as outdated
         from children ch
         join family_contacts contact on contact.id = ch.family_id
         left join sessions s on s.id = e.session_id and s.status <> 'cancelled' and s.date = ${date}

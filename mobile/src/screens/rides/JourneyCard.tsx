@@ -43,6 +43,7 @@ export function JourneyCard({
     [current, next].find(step => step && step.kind !== 'class')?.trip ??
     journey[0];
   const urgent = alarming && date === today;
+  const silent = next?.state === 'no_news' && date === today;
 
   return (
     <Card
@@ -70,9 +71,9 @@ export function JourneyCard({
         )}
       </Stack>
       <JourneySteps steps={steps} current={current} />
-      {urgent && branchPhone ? (
+      {(urgent || silent) && branchPhone ? (
         <Button
-          kind="accent"
+          kind={urgent ? 'accent' : 'secondary'}
           icon={Phone}
           label={t('callBranch')}
           onPress={() => dial(branchPhone)}

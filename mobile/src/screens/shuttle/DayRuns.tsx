@@ -1,6 +1,7 @@
 import {
   passengersOf,
   type Rider,
+  ridersAtOldTimes,
   ridersIn,
   type Run,
   type RunDay,
@@ -51,6 +52,7 @@ function ShareWithDrivers({ day, date }: { day: RunDay; date: string }) {
     );
     return [
       `${timesOfRun(run).first} ${runName(run, language)} (${admin('riders', { count: riders.length })})`,
+      ...(ridersAtOldTimes(run).length > 0 ? [t('oldTimes')] : []),
       ...stopsOfRun({ riders }).flatMap(stop => [
         stop.name ? `${stop.time} ${stop.name}` : t('noStop'),
         ...stop.riders.map(childLine),

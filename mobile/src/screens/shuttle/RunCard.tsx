@@ -2,6 +2,8 @@ import {
   alertsOfRun,
   classesOfRun,
   passengersOf,
+  ridersAtOldTimes,
+  ridersNotMet,
   type Run,
   runName,
   timesOfRun,
@@ -25,7 +27,7 @@ import { usePreparedScreen } from '../../hooks/usePreparedScreen';
 import { useLanguage, useText } from '../../i18n';
 import { runsText } from '../../i18n/runs';
 import { sessionsText } from '../../i18n/sessions';
-import { space } from '../../theme';
+import { space, type Tone } from '../../theme';
 
 const fills = {
   planned: 'white',
@@ -34,6 +36,11 @@ const fills = {
   started: 'orange',
   finished: 'green',
 } as const;
+
+function Lines({ tone, lines }: { tone: Tone; lines: (string | false)[] }) {
+  const text = lines.filter(Boolean).join('\n');
+  return text !== '' && <Callout tone={tone} text={text} />;
+}
 
 /** `leading` makes it the screen's main card. */
 export function RunCard({ run, leading }: { run: Run; leading?: boolean }) {
@@ -57,18 +64,29 @@ export function RunCard({ run, leading }: { run: Run; leading?: boolean }) {
   const late = alerts.some(alert => alert.kind === 'not_started');
   const unstarted = riders === 0 ? 'nobody' : late ? 'notStarted' : 'planned';
   const state = run.status === 'planned' ? unstarted : run.status;
-  const warning = [
+  const dangers = [
     run.reopened && t('reopenedShort'),
-    run.overSeats &&
-      t('overSeats', { van: run.vanName, riders, seats: run.seats }),
+    ...ridersNotMet(run).map(({ name }) =>
+      t('forRider', { name, what: t('staysAboard') }),
+    ),
     ...alerts.map(({ kind, rider }) =>
       rider
         ? t('forRider', { name: rider.name, what: t(kind) })
         : kind === 'still_open' && t(kind),
     ),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  ];
+  const warnings = [
+    run.overSeats &&
+      run.status !== 'finished' &&
+      t('overSeats', { van: run.vanName, riders, seats: run.seats }),
+    ridersAtOldTimes(run).length > 0 && t('oldTimes'),
+  ];
+  const callOuts = (
+    <>
+      <Lines tone="danger" lines={dangers} />
+      <Lines tone="warning" lines={warnings} />
+    </>
+  );
 
   if (leading)
     return (
@@ -77,7 +95,7 @@ export function RunCard({ run, leading }: { run: Run; leading?: boolean }) {
         title={`${first} ${runName(run, language)}`}
         detail={detail}
       >
-        {warning !== '' && <Callout tone="warning" text={warning} />}
+        {callOuts}
         <Button kind="accent" icon={Bus} label={t('openRun')} onPress={open} />
       </HeroCard>
     );
@@ -97,7 +115,7 @@ export function RunCard({ run, leading }: { run: Run; leading?: boolean }) {
           <Badge fill={fills[state]} label={t(state)} />
         </Row>
       </Row>
-      {warning !== '' && <Callout tone="warning" text={warning} />}
+      {callOuts}
     </Card>
   );
 }

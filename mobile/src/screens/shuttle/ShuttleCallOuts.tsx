@@ -1,4 +1,4 @@
-import { alertsOfRun, seoulDay } from '@hoopbell/domain';
+import { alertsOfRun, ridersNotMet, seoulDay } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import Bus from 'lucide-react-native/icons/bus';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -39,6 +39,7 @@ export function ShuttleCallOuts({ date }: { date: string }) {
   const troubled = runs.filter(
     run =>
       run.reopened ||
+      ridersNotMet(run).length > 0 ||
       (run.overSeats && run.status !== 'finished') ||
       alertsOfRun(run, now).length > 0,
   );
