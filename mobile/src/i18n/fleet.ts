@@ -99,8 +99,8 @@ export const fleetText = strings('fleet', {
     '저장하면 앞으로의 모든 수업에 차량 칸이 체크되고(직접 해제한 날 제외) 보호자에게 안내됩니다.',
   ],
   dayEffect: [
-    'For this day only, and the family is told. To take the child off altogether, untick the roster.',
-    '이날만 적용되며 보호자에게 안내됩니다. 아예 타지 않으면 출석부에서 체크를 해제하세요.',
+    'For this day only, and the family is told. To take the child off altogether, a coach unticks the roster.',
+    '이날만 적용되며 보호자에게 안내됩니다. 아예 타지 않으면 코치가 출석부에서 체크를 해제합니다.',
   ],
   rideSaved: [
     "{{name}}'s ride is saved",

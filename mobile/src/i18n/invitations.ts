@@ -58,8 +58,8 @@ export const invitationsText = strings('invitations', {
   ],
   manage: ['Enroll and pay', '수강 신청과 결제'],
   manageHint: [
-    'You share the invoices. Your card stays your own.',
-    '청구서는 함께 보고, 카드는 본인만 사용합니다.',
+    "You see the family's invoices and receipts.",
+    '가족의 청구서와 영수증을 함께 봅니다.',
   ],
   ownSignIn: ['A sign-in of your own', '나만의 계정'],
   ownSignInHint: [

@@ -58,6 +58,10 @@ export const laptopText = strings('laptop', {
   when: ['When', '입금 일시'],
   sender: ['Sender', '입금자'],
   purpose: ['For', '내용'],
+  bookMatched: [
+    'Now book the matched deposits',
+    '이제 일치한 입금을 수납해 주세요',
+  ],
   pickDeposit: ['Nothing here waits for you', '확인할 입금이 없습니다'],
   pickDepositHint: [
     'Choose a deposit to see what it pays, or to change it.',

@@ -109,8 +109,8 @@ export const ridesText = strings('rides', {
   classEnds: ['Class ends {{time}}', '수업 종료 {{time}}'],
   note: ['Note to the branch', '지점에 남길 말'],
   noteHint: [
-    'For another place, say where.',
-    '다른 장소를 원하시면 위치를 적어 주세요.',
+    'For another place, choose the nearest stop and say where.',
+    '다른 장소를 원하시면 가장 가까운 정류장을 고르고 위치를 적어 주세요.',
   ],
   askHint: [
     'Nothing changes until the branch answers with a van and a time.',

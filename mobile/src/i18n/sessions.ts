@@ -40,14 +40,11 @@ export const sessionsText = strings('admin', {
   ],
   noSessions: ['No sessions on this day', '이날은 수업이 없습니다'],
   noSessionsHint: [
-    'Step to another day, or add a class under Manage branch.',
-    '다른 날짜를 보거나 지점 관리에서 수업을 추가하세요.',
+    'Step to another day, or tap the date to pick one.',
+    '화살표나 날짜를 눌러 다른 날을 확인해 주세요.',
   ],
   wholeBranch: ['All classes at your branch', '지점 전체 수업'],
-  noSessionsInMonthHint: [
-    'Try another month, or add a class under Manage branch on Admin.',
-    '다른 달을 보거나 지점 관리에서 수업을 추가하세요.',
-  ],
+  noSessionsInMonthHint: ['Step to another month.', '다른 달을 확인해 주세요.'],
   lateScans: ['Late scan: {{scans}}', '종료 후 스캔: {{scans}}'],
   lateScanAt: ['Late scan {{time}}', '종료 후 스캔 {{time}}'],
   lateScansLeft: [
@@ -159,8 +156,8 @@ export const sessionsText = strings('admin', {
   notComing: ['Not coming', '오지 않는 학생'],
   noRiders: ['No riders on this day', '이날은 차량 이용 학생이 없습니다'],
   noRidersHint: [
-    'Tick the shuttle column on a roster and save.',
-    '출석부에서 차량 칸을 체크하고 저장하세요.',
+    'Children appear once a roster is saved with their shuttle box ticked.',
+    '출석부에서 차량 칸을 체크해 저장한 학생이 표시됩니다.',
   ],
   shareWithDriver: ['Share with the driver', '기사님께 공유'],
   unsavedRiders: [

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 import { Callout, EmptyState, ErrorCallout } from '../../components';
 import { useFormats, useText } from '../../i18n';
@@ -116,14 +117,18 @@ export function StatementPage({ route }: ScreenProps<'Statement'>) {
                 row={shown}
                 onSettled={view.advance}
               />
+            ) : booking.count > 0 ? (
+              <EmptyState
+                icon={Landmark}
+                title={laptop('bookMatched')}
+                hint={t('bookHint')}
+              />
             ) : (
               <EmptyState
                 icon={Check}
                 tone="success"
                 title={laptop('pickDeposit')}
-                hint={
-                  booking.count > 0 ? t('bookHint') : laptop('pickDepositHint')
-                }
+                hint={laptop('pickDepositHint')}
               />
             )}
           </Pane>
