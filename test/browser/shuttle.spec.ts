@@ -49,6 +49,7 @@ test('an afternoon with two vans and twelve children, watched from Home', async 
     });
   for (const child of [watched, unmet])
     await child.parent.put(`/children/${child.id}/care-note`, MUST_BE_MET);
+  await academy.sql`update branches set phone = '02-555-1234' where id = ${it.branch.id}`;
 
   const attendant = name =>
     academy.addAdmin(it.branch, { name, duty: 'attendant' });

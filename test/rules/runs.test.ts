@@ -7,6 +7,7 @@ import {
   shiftDay,
   shiftQuarter,
   stepsOfJourney,
+  timesOfRun,
 } from '@hoopbell/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -84,6 +85,21 @@ test('a planned journey never reads as one that happened, however late it gets',
   expect(states('15:45')).toEqual(['planned', 'planned', 'planned', 'planned']);
   expect(states('16:05')).toEqual(['no_news', 'planned', 'planned', 'planned']);
   expect(states('23:00')).toEqual(['no_news', 'no_news', 'no_news', 'no_news']);
+
+  journey[0].outdated = true;
+  expect([states('16:05')[0], states('16:15')[0]]).toEqual([
+    'planned',
+    'no_news',
+  ]);
+});
+
+test('a run home is not over before it sets off, though its class has moved past its stops', () => {
+  const run = {
+    direction: 'home',
+    riders: [{ state: 'waiting', time: '17:20' }],
+  };
+  expect(timesOfRun({ ...run, classTime: '17:00' }).last).toBe('17:20');
+  expect(timesOfRun({ ...run, classTime: '18:00' }).last).toBe('18:00');
 });
 
 test('a quarter holds its days, and its neighbours meet it', () =>

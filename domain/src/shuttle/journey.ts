@@ -75,7 +75,9 @@ export function stepsOfJourney(journey: Journey, now: Date) {
     kind: JourneyStep['kind'],
     time: string | null = null,
   ) {
-    const silent = time && now > after(seoulInstant(date, time), SILENCE_MS);
+    // A pick-up with no time of its own is due by the start of class.
+    const due = time ?? (kind === 'pickUp' && session?.startTime);
+    const silent = due && now > after(seoulInstant(date, due), SILENCE_MS);
     steps.push({ trip, kind, state: silent ? 'no_news' : 'planned', time });
   }
 

@@ -129,10 +129,9 @@ export function timesOfRun(
   const times = run.riders
     .flatMap(rider => (rider.state === 'not_riding' ? [] : (rider.time ?? [])))
     .sort();
-  return {
-    first: (run.direction === 'to_class' && times[0]) || run.classTime,
-    last: times.at(-1) ?? run.classTime,
-  };
+  const first = (run.direction === 'to_class' && times[0]) || run.classTime;
+  // Once a class has moved later, the old times of its stops can lie before its end.
+  return { first, last: times.filter(time => time > first).at(-1) ?? first };
 }
 
 const EARLY_MINUTES = 30;

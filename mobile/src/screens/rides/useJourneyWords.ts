@@ -91,7 +91,7 @@ export function useHeadline(steps: JourneyStep[]) {
         place: place ?? t('theStop'),
       });
     }
-    if (next?.trip.outdated) return t('timesToConfirm');
+    if (next?.trip.outdated) return silent ? '' : t('timesToConfirm');
     if (current)
       return current.kind === 'dropOff'
         ? [current.time, current.trip.stopName].filter(Boolean).join(' · ')
