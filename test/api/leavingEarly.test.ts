@@ -241,13 +241,15 @@ test("credit is named when a family's last seat ends, and Admin calls it out unt
   );
   expect(await creditLeft()).toBe(0);
   await coach.post(`${path()}/cancel`);
-  expect(await calledOut()).toBe(0);
+  const whose = { id: branch.id, familyId: parent.id };
+  const enrolled = async () =>
+    (await callAs(coach, tuitionApi.familyBooks, whose)).body.enrolled;
+  expect([await enrolled(), await calledOut()]).toEqual([true, 0]);
   await coach.post(`/enrollments/${sibling.id}/cancel`);
-  expect(await calledOut()).toBe(1);
+  expect([await enrolled(), await calledOut()]).toEqual([false, 1]);
 
   await callAs(coach, tuitionApi.refundCredit, {
-    id: branch.id,
-    familyId: parent.id,
+    ...whose,
     amount: 40_000,
     reason: 'Left',
   });

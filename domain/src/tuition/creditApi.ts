@@ -20,6 +20,8 @@ const familyBooksSchema = z.object({
   phone: z.string().nullable(),
   accountDeleted: z.boolean(),
   credit: z.int(),
+  /** It has a seat here, whose invoices would use the credit. */
+  enrolled: z.boolean(),
   /** What is owed or reported, oldest first. */
   open: z.array(ledgerRowSchema),
   /** The latest of the others, and the latest payments. */

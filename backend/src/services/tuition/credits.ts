@@ -42,13 +42,14 @@ export async function listCredits(
   return { items: rows };
 }
 
-/** The credit of the family of the enrollment `e`, unless another of its seats at the branch will use it. */
-const creditLeftBy = sql<number>`case when exists (
+/** Whether the family of the child `ch` has a seat at the branch of the class `c`, besides the enrollment `e`. */
+const hasOtherSeat = sql<boolean>`exists (
   select from children kin, lateral (
     select class_id from enrollments
     where child_id = kin.id and id <> e.id and status in ('pending', 'active') offset 0) seat
-  where kin.family_id = ch.family_id and (select branch_id from classes where id = seat.class_id) = c.branch_id)
-  then 0 else ${familyCredit} end`;
+  where kin.family_id = ch.family_id and (select branch_id from classes where id = seat.class_id) = c.branch_id)`;
+
+const creditLeftBy = sql<number>`case when ${hasOtherSeat} then 0 else ${familyCredit} end`;
 
 /** The credit that no invoice will use once this enrollment is over. */
 export const readCreditLeft = (db: Db, enrollmentId: string) =>
@@ -82,6 +83,9 @@ export async function readFamilyBooks(
         'family.debtPhone',
         sql<boolean>`family.deleted_at is not null`.as('accountDeleted'),
         familyCredit.as('credit'),
+        sql<boolean>`e.status in ('pending', 'active') or ${hasOtherSeat}`.as(
+          'enrolled',
+        ),
       ])
       .where(theirs)
       .limit(1)

@@ -152,6 +152,7 @@ export function FamilyBooksScreen({ route }: ScreenProps<'FamilyBooks'>) {
       <Loaded read={read} skeleton={[110, 160, 160]}>
         {books => {
           const owed = books.open.filter(isOwed);
+          const creditUse = books.enrolled ? 'paysNext' : 'noSeatLeft';
           return (
             <>
               {owed.length > 0 ? (
@@ -167,7 +168,7 @@ export function FamilyBooksScreen({ route }: ScreenProps<'FamilyBooks'>) {
                   detail={
                     books.accountDeleted && books.phone
                       ? `${books.name}\n${books.phone}`
-                      : t(books.credit > 0 ? 'paysNext' : 'nothingOwed')
+                      : t(books.credit > 0 ? creditUse : 'nothingOwed')
                   }
                 />
               )}
