@@ -76,8 +76,8 @@ export const runsText = strings('runs', {
     '{{van}} 좌석은 {{seats}}석인데 {{riders}}명이 배정되었습니다.',
   ],
   oldTimes: [
-    'The class has moved, but the stops still have their old times. Ask a manager before setting off.',
-    '수업 시간이 바뀌었는데 정류장 시간은 예전 그대로입니다. 출발 전에 지점장에게 확인해 주세요.',
+    'The class has moved, but the stops still have their old times. Check them with a manager.',
+    '수업 시간이 바뀌었는데 정류장 시간은 예전 그대로입니다. 지점장에게 확인해 주세요.',
   ],
   unplaced: [
     {
