@@ -82,6 +82,41 @@ describe('a usual ride', () => {
     });
   });
 
+  test('comes back with a child who is enrolled again, unless a session was missed or its stop has gone', async () => {
+    const it = await riders(['Aram', 'Bora', 'Chan']);
+    const [aram, bora, chan] = it.children;
+    const stop = (
+      await it.coach.post(`/branches/${it.branch.id}/stops`, { name: 'Pier' })
+    ).body;
+    await it.giveRide(chan, {
+      toClass: leg(it.van, stop, '15:30'),
+      home: null,
+    });
+    for (const { enrollment } of [aram, bora, chan])
+      await it.coach.post(`/enrollments/${enrollment.id}/cancel`, {});
+    await it.coach.put(`/stops/${stop.id}/retired`, { retired: true });
+
+    for (const [child, startMonth] of [
+      [aram, '2027-01'],
+      [bora, '2027-02'],
+      [chan, '2027-01'],
+    ]) {
+      const answer = await it.coach.post('/enrollments', {
+        childId: child.id,
+        classId: it.academyClass.id,
+        startMonth,
+      });
+      expect(answer.status).toBe(201);
+    }
+
+    expect(await it.ticked(NEXT_WEEK)).toEqual(['Aram']);
+    expect(await it.ticked('2027-02-04')).toEqual(['Aram']);
+    expect(await it.day()).toMatchObject({
+      items: [{ riders: [{ name: 'Aram' }] }, { riders: [{ name: 'Aram' }] }],
+      unplaced: [],
+    });
+  });
+
   test('leaves a cancelled session, and comes back with it', async () => {
     const it = await riders(['Aram', 'Bora']);
     await save(it.coach, it.session, [ride(it.children[1], false)]);

@@ -32,6 +32,7 @@ import { releaseDisplacedMakeups } from '../../services/makeups/displaced';
 import { invoiceEntries } from '../../services/tuition/invoices';
 import { priceMonths, quoteFirstMonths } from '../../services/tuition/pricing';
 import { storeInvoices } from '../../services/tuition/storeInvoices';
+import { resumeRide } from '../shuttle/resumeRide';
 import { claimSeats } from '../term/line';
 import { classesFor, isFamilyBarred, seatsOfFamily } from './catalog';
 import { lockedEnrollment } from './release';
@@ -141,6 +142,7 @@ async function takeSeat(context: CallerContext, trx: Db, request: Request) {
     throw new Problem('amount_changed');
 
   await releaseDisplacedMakeups(context, trx, classId, [childId]);
+  await resumeRide(trx, id, now);
   await refreshProgress(trx, classId, now);
   if (isAtDesk(context.scope)) {
     const { familyId, childName, classTitle } = await lockedEnrollment(trx, id);
