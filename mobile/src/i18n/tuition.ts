@@ -15,8 +15,8 @@ export const tuitionText = strings('tuition', {
   overdue: ['Was due {{date}}', '납부 기한 {{date}} 지남'],
   creditFrom: ['Credit from {{month}}', '{{month}} 예치금 사용'],
   hasCredit: [
-    'You have {{amount}} of credit at {{branch}}. It pays your next invoice.',
-    '{{branch}} 예치금 {{amount}}은 다음 수강료에서 차감됩니다.',
+    'You have {{amount}} of credit at {{branch}}. It pays your next invoice or, if there is none, is returned.',
+    '{{branch}} 예치금 {{amount}}은 다음 수강료에서 차감되며, 낼 수강료가 없으면 환불됩니다.',
   ],
   awaited: ['Being confirmed', '확인 중인 청구서'],
   whichClass: [
