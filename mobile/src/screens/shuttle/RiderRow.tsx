@@ -63,6 +63,9 @@ function RiderLine(rider: RiderRowProps) {
   return (
     <>
       {reason !== null && stress('warning', notRidingText(reason, language))}
+      {state === 'waiting' &&
+        rider.missing &&
+        stress('danger', t('not_marked'))}
       {!rider.planned && stress('warning', t('onTheSpot'))}
       {rider.planned && !rider.sessionId && stress('warning', t('classOff'))}
       <CareFlags childId={childId} healthOnly={direction === 'to_class'} />

@@ -1,7 +1,5 @@
 import {
   classesOfRun,
-  isLongBefore,
-  passengersOf,
   ridersIn,
   type Run,
   type RunDay,
@@ -16,7 +14,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Read } from '../../api/useRead';
 import {
   Button,
-  Callout,
   Counter,
   EmptyState,
   Loaded,
@@ -27,7 +24,7 @@ import {
   Stack,
 } from '../../components';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { useNow, useToday } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useNow';
 import { useFormats, useLanguage, useText } from '../../i18n';
 import { runsText } from '../../i18n/runs';
 import type { ScreenProps } from '../../navigation/routes';
@@ -35,6 +32,7 @@ import type { OwnEvent } from '../../store/runLog';
 import { space } from '../../theme';
 import { CareNotes } from '../care/CareNotes';
 import { RefusedEvents } from './RefusedEvents';
+import { RunCallOuts } from './RunCallOuts';
 import { RunFooter } from './RunFooter';
 import type { RunSheet } from './runSheet';
 import { RunSheets } from './RunSheets';
@@ -87,17 +85,6 @@ function RunCounters({ run }: { run: Run }) {
   );
 }
 
-function NotYetDue({ run }: { run: Run }) {
-  const t = useText(runsText);
-  if (!isLongBefore(run, useNow())) return null;
-  return (
-    <Callout
-      tone="warning"
-      text={t('notYetDue', { time: timesOfRun(run).first })}
-    />
-  );
-}
-
 function OpenRun({
   run,
   own,
@@ -134,22 +121,7 @@ function OpenRun({
       <ScrollView tabIndex={0}>
         <Stack gap={space.chip} style={styles.block}>
           <RunCounters run={run} />
-          {ahead ? (
-            <Callout tone="info" text={t('laterDay')} />
-          ) : (
-            <NotYetDue run={run} />
-          )}
-          {run.reopened && <Callout tone="danger" text={t('reopened')} />}
-          {run.overSeats && (
-            <Callout
-              tone="warning"
-              text={t('overSeats', {
-                van: run.vanName,
-                riders: passengersOf(run).length,
-                seats: run.seats,
-              })}
-            />
-          )}
+          <RunCallOuts run={run} />
           <RefusedEvents runId={run.id} own={own} />
           <Unplaced date={run.date} pupils={unplaced} />
         </Stack>
