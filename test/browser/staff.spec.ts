@@ -120,8 +120,11 @@ test.describe('with neither SMS nor e-mail', () => {
       reason: 'Forgot it again',
     });
     const scanned = await open(undefined, { path: body.url });
-    await scanned.fill('Mobile number or e-mail', parent.phone);
+    await scanned.fill('Mobile number or e-mail', 'mistyped@example.com');
     await scanned.fill('New password', 'three point line');
+    await scanned.tap('Save and sign in');
+    await expect(scanned.text('is for another number or e-mail')).toBeVisible();
+    await scanned.fill('Mobile number or e-mail', parent.phone);
     await scanned.tap('Save and sign in');
     await expect(scanned.text('Hello, Parent of Minjun')).toBeVisible();
   });

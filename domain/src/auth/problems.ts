@@ -1,10 +1,5 @@
 import type { ProblemTable } from '../core/problems';
 
-const WRONG_CODE = [
-  'That code is wrong or has expired. Check it, or get a new one.',
-  '인증번호가 틀렸거나 만료되었습니다. 확인하거나 새로 받아 주세요.',
-] as const;
-
 export const authProblems = {
   bad_identifier: [
     422,
@@ -41,9 +36,18 @@ export const authProblems = {
     'That is not your current password.',
     '현재 비밀번호가 일치하지 않습니다.',
   ],
-  wrong_code: [401, ...WRONG_CODE],
+  // A mistyped number gets this answer too, which must not tell whether it has an account.
+  wrong_code: [
+    401,
+    'That code is wrong or has expired, or is for another number or e-mail. Check both, or get a new code.',
+    '인증번호가 틀렸거나 만료되었습니다. 휴대폰 번호나 이메일도 맞는지 확인하고, 안 되면 새로 받아 주세요.',
+  ],
   // For a signed-in caller, a 401 would mean that the sign-in has ended.
-  wrong_confirmation: [422, ...WRONG_CODE],
+  wrong_confirmation: [
+    422,
+    'That code is wrong or has expired. Check it, or get a new one.',
+    '인증번호가 틀렸거나 만료되었습니다. 확인하거나 새로 받아 주세요.',
+  ],
   code_spent: [
     401,
     'This code is spent after five wrong tries. Get a new one. Your password still works.',
