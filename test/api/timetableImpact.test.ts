@@ -1,3 +1,4 @@
+import { childNames } from '@hoopbell/domain';
 import { expect, test } from 'vitest';
 import { managedBranch, NEEDS_A_SLOT } from '../support/classes';
 import { classFields } from '../support/records';
@@ -55,6 +56,18 @@ test.each([
     expect(await guest.makeup()).toMatchObject(NEEDS_A_SLOT);
   },
 );
+
+test('a closure names each rider once, and namesakes as two', async () => {
+  const it = await managedBranch(academy);
+  const namesake = await it.join('Aram', '2027-01', 'once');
+  for (const date of ['2027-01-28', '2027-02-04'])
+    await save(it.coach, await it.on(date), [ride(it.aram), ride(namesake)]);
+  const { body } = await it.coach.get(
+    `/branches/${it.branch.id}/closure-impact?firstDay=2027-01-28&lastDay=2027-02-04`,
+  );
+  expect(body.ridesCleared).toHaveLength(4);
+  expect(childNames(body.ridesCleared)).toBe('Aram, Aram');
+});
 
 test('cancelling a past session names the absences and makeups that go with it', async () => {
   const it = await managedBranch(academy);

@@ -2,7 +2,9 @@ import * as z from 'zod';
 import * as field from '../core/fields';
 
 const child = z.object({ childName: z.string() });
-const childOnDay = child.extend({ date: field.day });
+/** The id keeps namesakes apart where lines are shown as a list of names. */
+export const listedChild = child.extend({ childId: field.id });
+const childOnDay = listedChild.extend({ date: field.day });
 const childAmount = child.extend({ month: field.month, amount: z.int() });
 const session = z.object({ date: field.day, reason: z.string().nullable() });
 
@@ -17,10 +19,10 @@ export const impactSchema = z.object({
   /** Makeups whose absence is no longer recorded. */
   makeupsWithdrawn: z.array(childOnDay),
   /** Children whom the van has picked up for a session that is called off. They keep their ride home. */
-  pickedUp: z.array(child),
+  pickedUp: z.array(listedChild),
   ridesCleared: z.array(childOnDay),
   /** Usual rides that keep their old times until a manager has looked. */
-  ridesOutdated: z.array(child),
+  ridesOutdated: z.array(listedChild),
   marksCleared: z.array(childOnDay),
   /** Sessions that move onto a day without classes. */
   sessionsCancelled: z.array(session),
@@ -29,9 +31,9 @@ export const impactSchema = z.object({
   /** The shares of cancelled lessons. A month not billed yet is reckoned at today's price. */
   creditsGiven: z.array(childAmount),
   creditsTakenBack: z.array(childAmount),
-  enrollmentsEnded: z.array(child),
+  enrollmentsEnded: z.array(listedChild),
   /** Children who were to move in, and stay where they are. */
-  movesCalledOff: z.array(child).default([]),
+  movesCalledOff: z.array(listedChild).default([]),
   /** Those who cannot, each with the class that they are in and their last day there. */
   leftWithoutClass: z
     .array(childOnDay.extend({ title: z.string() }))
@@ -39,7 +41,7 @@ export const impactSchema = z.object({
   /** Waiting children who get a seat. The digest leaves them out, as any line is served in its order. */
   seatsOffered: z.array(child).default([]),
   /** Children on auto-pay whose parents must agree to the fee. */
-  consentsNeeded: z.array(child),
+  consentsNeeded: z.array(listedChild),
   /** Unpaid invoices with their new amount, which is 0 for one that is withdrawn. */
   invoicesChanged: z.array(childAmount.extend({ was: z.int() })),
   /** What the enrollments that end still owe. */
@@ -48,6 +50,10 @@ export const impactSchema = z.object({
 });
 export type Impact = z.infer<typeof impactSchema>;
 
-/** The children of some lines of an impact, each once. */
-export const childNames = (lines: { childName: string }[]) =>
-  [...new Set(lines.map(line => line.childName))].join(', ');
+/** The children of some lines of an impact, each once. Namesakes count as one only where the lines have no ids. */
+export const childNames = (lines: { childName: string; childId?: string }[]) =>
+  [
+    ...new Map(
+      lines.map(line => [line.childId ?? line.childName, line.childName]),
+    ).values(),
+  ].join(', ');

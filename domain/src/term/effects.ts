@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { listedChild } from '../classes/impact';
 import * as field from '../core/fields';
 
 const child = z.object({ childName: z.string() });
@@ -26,7 +27,7 @@ export type Effects = z.infer<typeof effectsSchema>;
 
 export const shownEffects = z.string().max(64).optional();
 
-const moveTermsSchema = child.extend({
+const moveTermsSchema = listedChild.extend({
   firstDay: field.day,
   /** The first month that the new class bills, and what a month costs before and from then. */
   feeFrom: field.month,
@@ -41,7 +42,7 @@ export type MoveTerms = z.infer<typeof moveTermsSchema>;
 export const moveEffectsSchema = effectsSchema.extend({
   moves: z.array(moveTermsSchema),
   /** Of a whole class, those who cannot move, and why. */
-  staying: z.array(child.extend({ reason: z.string() })),
+  staying: z.array(listedChild.extend({ reason: z.string() })),
   /** In the new class, afterwards. */
   seatsLeft: z.int(),
 });

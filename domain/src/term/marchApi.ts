@@ -7,6 +7,7 @@ import { effectsSchema, moveEffectsSchema, shownEffects } from './effects';
 
 const pupilSchema = z.object({
   enrollmentId: field.id,
+  childId: field.id,
   childName: z.string(),
   /** In the month planned for. */
   grade: z.int(),
@@ -25,6 +26,7 @@ const classPlanSchema = classSchema.extend({
   moves: z.array(
     z.object({
       enrollmentId: field.id,
+      childId: field.id,
       childName: z.string(),
       classTitle: z.string(),
       firstDay: field.day,

@@ -18,6 +18,7 @@ export interface Reach {
 
 interface OfChild {
   id: string;
+  childId: string;
   childName: string;
 }
 
@@ -34,18 +35,18 @@ export async function takeSnapshot(
 
   const makeups = (session: RawBuilder<unknown>, where: RawBuilder<unknown>) =>
     read(sql<OnDay>`
-      select m.id, ch.name as child_name, s.date from makeup_requests m
+      select m.id, m.child_id, ch.name as child_name, s.date from makeup_requests m
       join children ch on ch.id = m.child_id
       join sessions s on s.id = ${session}
       where m.status in ('pending', 'approved') and ${where}
-      order by s.date, ch.name`);
+      order by s.date, ch.name, ch.id`);
   const rosterRows = (where: RawBuilder<unknown>) =>
     read(sql<OnDay>`
-      select a.id, ch.name as child_name, s.date from attendance a
+      select a.id, a.child_id, ch.name as child_name, s.date from attendance a
       join children ch on ch.id = a.child_id
       join sessions s on s.id = a.session_id
       where ${reached} and ${where}
-      order by s.date, ch.name`);
+      order by s.date, ch.name, ch.id`);
 
   return {
     sessions: await read(sql<{
@@ -65,15 +66,14 @@ export async function takeSnapshot(
     requests: await makeups(sql`m.missed_session_id`, reached),
     rides: await rosterRows(sql`a.shuttle`),
     pickedUpInVain: await read(sql<OfChild>`
-      select distinct ch.id, ch.name as child_name from sessions s
+      select distinct ch.id, r.child_id, ch.name as child_name from sessions s
       join run_riders r on r.session_id = s.id
       join children ch on ch.id = r.child_id
       where ${reached} and s.status = 'cancelled' and ${cameByVan(sql`ch.id`)}
-      order by ch.name`),
+      order by ch.name, ch.id`),
     marks: await rosterRows(sql`a.status is not null`),
     seats: await read(sql<
       OfChild & {
-        childId: string;
         lastDay: string | null;
         feeToAgree: number | null;
         rideNeedsReview: boolean;
@@ -85,7 +85,7 @@ export async function takeSnapshot(
       from enrollments e
       join children ch on ch.id = e.child_id
       join classes c on c.id = e.class_id
-      where e.id = any(${enrollmentIds}) order by ch.name`),
+      where e.id = any(${enrollmentIds}) order by ch.name, ch.id`),
     invoices: await balances(db)
       .innerJoin('children as ch', 'ch.id', 'e.childId')
       .select(['e.childId', 'ch.name as childName'])

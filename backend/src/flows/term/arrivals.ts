@@ -15,16 +15,16 @@ export async function followArrivals(
     movesCalledOff: [],
     leftWithoutClass: [],
   };
-  for (const { movedFrom, childName, ...seat } of seats) {
+  for (const { movedFrom, childId, childName, ...seat } of seats) {
     if (!movedFrom?.planned) continue;
     const old = await lockedEnrollment(trx, movedFrom.enrollmentId);
     if (old.movedTo?.planned) continue;
     const { lastDay: date, classTitle: title } = old;
     if (date === null || date === seat.lastDay) {
-      lines.movesCalledOff.push({ childName });
+      lines.movesCalledOff.push({ childId, childName });
       continue;
     }
-    lines.leftWithoutClass.push({ childName, title, date });
+    lines.leftWithoutClass.push({ childId, childName, title, date });
     const refundDue = await refundLostLessons(context, trx, old.id);
     await tellGuardians(context, trx, old.familyId, {
       kind: 'left_without_class',

@@ -175,6 +175,7 @@ async function announce(
     after: { classTitle, monthlyFee: fee, firstDay },
   });
   return {
+    childId: mover.childId,
     childName: mover.childName,
     firstDay,
     feeFrom,

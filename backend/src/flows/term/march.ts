@@ -55,8 +55,15 @@ const undoableMoves = async (
     )
   ).filter(move => move.undoable);
 
-const asListed = ({ id, childName, newTitle, firstDay }: MadeMove) => ({
+const asListed = ({
+  id,
+  childId,
+  childName,
+  newTitle,
+  firstDay,
+}: MadeMove) => ({
   enrollmentId: id,
+  childId,
   childName,
   classTitle: newTitle,
   firstDay,
@@ -73,7 +80,7 @@ export async function readSchoolYear(
   const [classes, seats, asked, moves] = await Promise.all([
     activeClassesAt(db, id),
     namedEnrollments(db)
-      .select(['e.id', 'e.classId', 'e.status'])
+      .select(['e.id', 'e.childId', 'e.classId', 'e.status'])
       .select(['ch.grade', 'ch.schoolYear', 'ch.gender', 'ch.district'])
       .where(staying)
       .orderBy(sql`ch.name, e.id`)
@@ -99,6 +106,7 @@ export async function readSchoolYear(
       seatsLeft: seatsIn(own, month),
       pupils: (seatsByClass.get(own.id) ?? []).map(seat => ({
         enrollmentId: seat.id,
+        childId: seat.childId,
         childName: seat.childName,
         grade: gradeIn(seat, month),
         outgrown: hasOutgrown(seat, own, month),
@@ -139,6 +147,7 @@ async function applyClassMove(
     const obstacle = moveObstacle(context, seat, target, firstDay);
     if (obstacle)
       staying.push({
+        childId: seat.childId,
         childName: seat.childName,
         reason: obstacle.body(context.language).message,
       });
