@@ -75,10 +75,12 @@ function readAgain({ queries, call }: Runtime, queryKey: QueryKey) {
     : queries.prefetchQuery(readQuery(call, endpoint, input as object));
 }
 
-/** Fetches the kept views that are out of date. */
+const CLOSED_TO_HER = [403, 404];
+
+/** Fetches the kept views that are out of date, and that the server has not refused. */
 export const refreshKeptViews = (runtime: Runtime) =>
   Promise.all(
-    newestKept(runtime.queries, RECENT_VIEWS).map(({ queryKey }) =>
-      readAgain(runtime, queryKey),
-    ),
+    newestKept(runtime.queries, RECENT_VIEWS)
+      .filter(({ state }) => !CLOSED_TO_HER.includes(state.error?.status ?? 0))
+      .map(({ queryKey }) => readAgain(runtime, queryKey)),
   );
