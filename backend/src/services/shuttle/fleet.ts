@@ -110,8 +110,8 @@ async function usersOf(
   const now = clock.now();
   const today = seoulDay(now);
   const uses = sql`${sql.ref(kind === 'vans' ? 'vanId' : 'stopId')} = ${id}`;
-  const { rows } = await sql<{ childName: string }>`
-    select name as child_name from children where id in (
+  const { rows } = await sql<{ childId: string; childName: string }>`
+    select id as child_id, name as child_name from children where id in (
       select child_id from rides join enrollments e on e.id = enrollment_id where ${uses} and e.status = any(${SEATED})
       union select child_id from sessions s join trips t on t.session_id = s.id
       where ${uses} and ${heldAt(found(scope.branchId), today, scheduleHorizon(today))}
