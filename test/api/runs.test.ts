@@ -382,6 +382,10 @@ test("a van's record holds what was recorded, and shows a run with nothing as mi
     finished('15:59'),
   );
   await send(home, fact('17:05', 'boarded', aram));
+  await academy.setClock('2027-01-28T16:05:00+09:00');
+  await coach.signIn();
+  const onlyLate = await coach.get(`/vans/${it.van.id}/record?quarter=2027-Q1`);
+  expect(onlyLate.body.items).toHaveLength(2);
   await academy.setClock('2027-01-28T16:30:00+09:00');
   await coach.signIn();
   for (const child of [aram, bora])

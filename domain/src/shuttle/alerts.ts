@@ -2,7 +2,7 @@ import { after, MINUTE, seoulInstant } from '../core/dates';
 import { passengersOf, type Rider, type Run, timesOfRun } from './runs';
 import { hasRidden } from './trips';
 
-const GRACE_MINUTES = 15;
+export const RUN_GRACE_MINUTES = 15;
 const OPEN_MINUTES = 30;
 
 export type RunAlert =
@@ -19,7 +19,7 @@ export function alertsOfRun(run: Run, now: Date) {
   if (
     run.status === 'planned' &&
     passengersOf(run).length > 0 &&
-    since(first, GRACE_MINUTES)
+    since(first, RUN_GRACE_MINUTES)
   )
     alerts.push({ kind: 'not_started' });
   if (run.status === 'started' && since(last, OPEN_MINUTES))
@@ -34,13 +34,13 @@ export function alertsOfRun(run: Run, now: Date) {
         state === 'got_off' &&
         !present &&
         startTime &&
-        since(startTime, GRACE_MINUTES)
+        since(startTime, RUN_GRACE_MINUTES)
       )
         alerts.push({ kind: 'not_marked', rider });
     } else if (
       present &&
       (state === 'no_show' ||
-        (state === 'waiting' && since(first, GRACE_MINUTES)))
+        (state === 'waiting' && since(first, RUN_GRACE_MINUTES)))
     ) {
       alerts.push({ kind: 'not_boarded', rider });
     }

@@ -1,12 +1,15 @@
 import {
+  after,
   daysOfQuarter,
   type fleetApi,
   hasRidden,
+  MINUTE,
   type Parsed,
   type RecordedRun,
   replayRun,
   type Rider,
   type Run,
+  RUN_GRACE_MINUTES,
   withNamedChildren,
   seoulDay,
 } from '@hoopbell/domain';
@@ -36,12 +39,13 @@ function lineOf({ riders, events, ...run }: Listed): RecordedRun {
   };
 }
 
-/** Every run of the quarter that has events, and every one whose time has passed with a rider and no event. */
+/** Every run of the quarter that has events, and every overdue one with a rider and no event. */
 export async function readVanRecord(
   { db, clock }: Context,
   { id, quarter }: Parsed<typeof fleetApi.record>,
 ) {
   const now = clock.now();
+  const overdue = after(now, -RUN_GRACE_MINUTES * MINUTE);
   const { firstDay, lastDay } = daysOfQuarter(quarter);
   const { branchName, ...van } = await db
     .selectFrom('vans')
@@ -59,7 +63,7 @@ export async function readVanRecord(
       where reason is null group by date, direction, class_time) planned
     full join (select * from runs where van_id = ${id} and date between ${firstDay} and ${lastDay} and status <> 'planned') r
       using (date, direction, class_time)
-    where r.id is not null or (date + class_time) at time zone 'Asia/Seoul' < ${now}
+    where r.id is not null or (date + class_time) at time zone 'Asia/Seoul' <= ${overdue}
     order by date, class_time, direction desc`.execute(db);
   return { van, branchName, items: rows.map(lineOf) };
 }
