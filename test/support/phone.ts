@@ -5,13 +5,13 @@ import { newProfile } from './profiles';
 /** Matches every call to the API, and none of the app's own files. */
 export const isApi = url => !url.pathname.startsWith('/app/');
 
+/** As CSS, this would be tried on every element of the page, and not only on those found. */
+const IN_FRONT = 'xpath=self::*[not(ancestor-or-self::*[@aria-hidden="true"])]';
+
 /** A page with helpers that look only at the screen in front; covered screens stay in the DOM. */
 function handle(page) {
   const role = (kind, name) =>
     page.getByRole(kind, { name, exact: typeof name === 'string' });
-  const inFront = page.locator(
-    ':not([aria-hidden="true"] *, [aria-hidden="true"])',
-  );
   return {
     page,
     role,
@@ -22,7 +22,7 @@ function handle(page) {
     field: name => role('textbox', name),
     fill: (name, text) => role('textbox', name).fill(text),
     text: text =>
-      page.getByText(text).and(inFront).filter({ visible: true }).first(),
+      page.getByText(text).locator(IN_FRONT).filter({ visible: true }).first(),
   };
 }
 
