@@ -29,7 +29,6 @@ const LASTING = [
   'addInitScript',
   'exposeBinding',
   'exposeFunction',
-  'grantPermissions',
   'newCDPSession',
   'routeWebSocket',
   'setExtraHTTPHeaders',
@@ -67,6 +66,7 @@ async function wipe({ context, page, devTools }, origin) {
   await Promise.all([
     page.unrouteAll({ behavior: 'ignoreErrors' }),
     context.unrouteAll({ behavior: 'ignoreErrors' }),
+    context.clearPermissions(),
     page.evaluate(() => sessionStorage.clear()),
     page.emulateMedia({ media: null }),
     page.mouse.move(-1, -1),
@@ -94,11 +94,15 @@ export function profileLender(browser, origin) {
   }
 
   return async wanted => {
-    if (Object.keys(wanted).some(option => !(option in PHONE)))
-      return newProfile(browser, wanted);
-    const kind = JSON.stringify({ ...PHONE, ...wanted });
-    if (!spares.has(kind)) spares.set(kind, []);
-    const profile = spares.get(kind).pop() ?? (await make(wanted));
+    const { width, height, language, permissions, ...fixed } = {
+      ...PHONE,
+      ...wanted,
+    };
+    if (Object.keys(fixed).length > 0) return newProfile(browser, wanted);
+    if (!spares.has(language)) spares.set(language, []);
+    const profile = spares.get(language).pop() ?? (await make({ language }));
+    await profile.page.setViewportSize({ width, height });
+    if (permissions) await profile.context.grantPermissions(permissions);
     return {
       context: profile.context,
       page: profile.page,
@@ -106,7 +110,7 @@ export function profileLender(browser, origin) {
         if (!profile.reusable || profile.page.isClosed())
           return profile.close();
         await wipe(profile, origin);
-        spares.get(kind).push(profile);
+        spares.get(language).push(profile);
       },
     };
   };
