@@ -3,7 +3,11 @@ import { launchOptions } from './support/chromium';
 
 export default defineConfig({
   testDir: 'browser',
-  globalSetup: ['./support/databaseRun.ts', './support/webBuild.ts'],
+  globalSetup: [
+    './support/batchWork.ts',
+    './support/databaseRun.ts',
+    './support/webBuild.ts',
+  ],
   outputDir: 'test-results',
   fullyParallel: true,
   // A test waits for much of its time, so four keep two cores busy.

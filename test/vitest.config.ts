@@ -4,7 +4,11 @@ export default defineConfig({
   test: {
     root: import.meta.dirname,
     include: ['{rules,api}/**/*.test.ts'],
-    globalSetup: ['support/databaseRun.ts', 'support/programs.ts'],
+    globalSetup: [
+      'support/batchWork.ts',
+      'support/databaseRun.ts',
+      'support/programs.ts',
+    ],
     // Far from Seoul, so that any use of the local zone shows.
     env: { TZ: 'America/Los_Angeles' },
     maxWorkers: 2,
