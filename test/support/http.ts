@@ -1,8 +1,10 @@
 import { once } from 'node:events';
-import { globalAgent, request } from 'node:http';
+import { Agent, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import WebSocket from 'ws';
 
+/** The global agent takes the newest socket, and Node 20 passes over a destroyed one only among the oldest. */
+const agent = new Agent({ keepAlive: true, timeout: 5000, scheduling: 'fifo' });
 const lastAnswers = new WeakMap();
 
 /**
@@ -10,7 +12,7 @@ const lastAnswers = new WeakMap();
  * gives it up sooner, but is late when the thread was busy, and the next call is then reset.
  */
 function dropIdleConnections() {
-  for (const socket of Object.values(globalAgent.freeSockets).flat())
+  for (const socket of Object.values(agent.freeSockets).flat())
     if (performance.now() - lastAnswers.get(socket) > 1000) socket.destroy();
 }
 
@@ -21,6 +23,7 @@ export function clientFor(url, accessToken?) {
     async (path, body?, headers = {}) => {
       dropIdleConnections();
       const call = request(url + path, {
+        agent,
         method,
         headers: {
           'content-type': 'application/json',
