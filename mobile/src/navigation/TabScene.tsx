@@ -4,7 +4,8 @@ import { ScreenReads } from '../api/inView';
 import { AboveTabs } from '../hooks/aboveTabs';
 
 /** Being asked for a hidden screen's size makes a browser lay it out now, and not when it is opened. */
-export const layOut = (view: View | null) => view?.measure(() => undefined);
+export const layOut = (view: View | null) =>
+  view?.measureInWindow(() => undefined);
 
 export function TabScene({ children }: { children: ReactNode }) {
   return (
