@@ -32,7 +32,7 @@ import { releaseDisplacedMakeups } from '../../services/makeups/displaced';
 import { invoiceEntries } from '../../services/tuition/invoices';
 import { priceMonths, quoteFirstMonths } from '../../services/tuition/pricing';
 import { storeInvoices } from '../../services/tuition/storeInvoices';
-import { resumeRide } from '../shuttle/resumeRide';
+import { resumeRide } from '../shuttle/followRides';
 import { claimSeats } from '../term/line';
 import { classesFor, isFamilyBarred, seatsOfFamily } from './catalog';
 import { lockedEnrollment } from './release';

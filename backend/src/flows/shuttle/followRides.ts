@@ -11,9 +11,12 @@ import {
   untickFormerRiders,
 } from '../../services/attendance/usualTicks';
 import { lockSessions } from '../../services/classes/sessions';
+import { announceRides } from '../../services/shuttle/announce';
 import { vansAt } from '../../services/shuttle/expected';
 import {
   rideNeedsReview,
+  takeOverRide,
+  usualRideOf,
   usualRidesWhere,
 } from '../../services/shuttle/usualRides';
 import {
@@ -42,6 +45,14 @@ export async function followUsualRidesAt(
 /** Call it whenever a ride changes, or a rider gains a session that the class already has. */
 export const followUsualRides = (trx: Db, classIds: string[], now: Date) =>
   followUsualRidesAt(trx, sql`c.id = any(${classIds})`, now);
+
+/** A child who is back without having missed a session still expects the van. The caller holds the class's lock. */
+export async function resumeRide(trx: Db, enrollmentId: string, now: Date) {
+  if (!(await takeOverRide(trx, enrollmentId))) return;
+  const { classId, branchId, familyId } = await usualRideOf(trx, enrollmentId);
+  await followUsualRides(trx, [classId], now);
+  await announceRides(trx, branchId, familyId);
+}
 
 export const tickNewSessions: SweepStep = async ({ db, clock }, stopping) => {
   for (const id of await classesWithNewSessions(db)) {

@@ -121,3 +121,20 @@ export async function storeUsualRide(
     from enrollments e join classes c on c.id = e.class_id, ${legRows(legs)}
     where e.id = ${enrollmentId}`.execute(trx);
 }
+
+/** Gives a new enrollment the ride of the child's last one in its class, unless a session lies between them. */
+export async function takeOverRide(trx: Db, enrollmentId: string) {
+  const { rows } = await sql`
+    update rides r set enrollment_id = e.id from enrollments e, lateral (
+      select id, last_day from enrollments
+      where (child_id, class_id) = (e.child_id, e.class_id) and status in ('ended', 'cancelled')
+        and exists (select from rides where enrollment_id = enrollments.id offset 0)
+      order by last_day desc limit 1) earlier
+    where e.id = ${enrollmentId} and r.enrollment_id = earlier.id
+      and not exists (select from sessions
+        where class_id = e.class_id and date > earlier.last_day and date < e.first_day and status <> 'cancelled')
+      and not (select retired from vans where id = r.van_id)
+      and not (select retired from stops where id = r.stop_id)
+    returning r.direction`.execute(trx);
+  return rows.length > 0;
+}
