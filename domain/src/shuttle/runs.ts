@@ -109,6 +109,10 @@ export const ridersAtOldTimes = (run: WithRiders) =>
 export const ridersNotMet = (run: WithRiders) =>
   ridersIn(run, 'aboard').filter(rider => rider.notMetAt);
 
+/** Once a run has finished, nothing can be done about its seats. */
+export const needsMoreSeats = (run: Pick<Run, 'overSeats' | 'status'>) =>
+  run.overSeats && run.status !== 'finished';
+
 /** A run as its riders and events now stand. */
 export function currentRun<
   T extends Pick<Run, 'seats' | 'events'>,

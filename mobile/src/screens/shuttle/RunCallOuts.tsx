@@ -1,5 +1,6 @@
 import {
   isLongBefore,
+  needsMoreSeats,
   passengersOf,
   ridersAtOldTimes,
   type Run,
@@ -26,7 +27,7 @@ export function RunCallOuts({ run }: { run: Run }) {
         />
       )}
       {run.reopened && <Callout tone="danger" text={t('reopened')} />}
-      {run.overSeats && run.status !== 'finished' && (
+      {needsMoreSeats(run) && (
         <Callout
           tone="warning"
           text={t('overSeats', {

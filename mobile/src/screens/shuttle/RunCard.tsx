@@ -1,6 +1,7 @@
 import {
   alertsOfRun,
   classesOfRun,
+  needsMoreSeats,
   passengersOf,
   ridersAtOldTimes,
   ridersNotMet,
@@ -76,8 +77,7 @@ export function RunCard({ run, leading }: { run: Run; leading?: boolean }) {
     ),
   ];
   const warnings = [
-    run.overSeats &&
-      run.status !== 'finished' &&
+    needsMoreSeats(run) &&
       t('overSeats', { van: run.vanName, riders, seats: run.seats }),
     ridersAtOldTimes(run).length > 0 && t('oldTimes'),
   ];

@@ -1,4 +1,9 @@
-import { alertsOfRun, ridersNotMet, seoulDay } from '@hoopbell/domain';
+import {
+  alertsOfRun,
+  needsMoreSeats,
+  ridersNotMet,
+  seoulDay,
+} from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import Bus from 'lucide-react-native/icons/bus';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -40,7 +45,7 @@ export function ShuttleCallOuts({ date }: { date: string }) {
     run =>
       run.reopened ||
       ridersNotMet(run).length > 0 ||
-      (run.overSeats && run.status !== 'finished') ||
+      needsMoreSeats(run) ||
       alertsOfRun(run, now).length > 0,
   );
   return (
