@@ -11,6 +11,7 @@ export const LIGHT = 100;
 export function batched<Item, Result>(
   runAll: (db: Db, items: readonly Item[]) => Promise<Result[]>,
   maxBatchSize = MOST_TOGETHER,
+  gather: (start: () => void) => void = setImmediate,
 ) {
   const loaders = new WeakMap<Db, DataLoader<Item, Result>>();
   return (db: Db, item: Item) => {
@@ -19,7 +20,7 @@ export function batched<Item, Result>(
       new DataLoader((items: readonly Item[]) => runAll(db, items), {
         cache: false,
         // Those in one transaction move in step, so they need not wait for what other sockets bring.
-        batchScheduleFn: db.isTransaction ? undefined : setImmediate,
+        batchScheduleFn: db.isTransaction ? undefined : gather,
         maxBatchSize,
       });
     loaders.set(db, loader);

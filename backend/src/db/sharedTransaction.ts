@@ -10,10 +10,19 @@ interface Part {
 
 const shared = new WeakSet<Db>();
 
+/** With this many open, the next would only queue behind them, so it waits a moment for more company. */
+const CROWD = 3;
+const GATHER_MS = 5;
+let open = 0;
+
+const gather = (start: () => void) =>
+  open < CROWD ? setImmediate(start) : setTimeout(start, GATHER_MS);
+
 /** What each part gave. A part that is left to run alone gets undefined. */
-const tryTogether = batched(async (db: Db, parts: readonly Part[]) => {
+async function runTogether(db: Db, parts: readonly Part[]) {
   const company = new Map(parts.map(part => [part.recordId, part]));
   if (company.size < 2) return parts.map(() => undefined);
+  open++;
   const done = await db
     .transaction()
     .execute(async trx => {
@@ -25,11 +34,14 @@ const tryTogether = batched(async (db: Db, parts: readonly Part[]) => {
       await Promise.allSettled(works);
       return new Map(await Promise.all(works));
     })
+    .finally(() => open--)
     .catch((error: unknown) => {
       if (error instanceof DatabaseBusy) throw error;
     });
   return parts.map(part => done?.get(part));
-});
+}
+
+const tryTogether = batched(runTogether, undefined, gather);
 
 /**
  * Like `transaction`, but work on different records that starts at the same moment shares one, and so
