@@ -36,17 +36,11 @@ export function repeatsOf<T>(context: Context, request: SentRequest) {
         ),
       ),
 
-    async serve(
-      callerId: string | undefined,
-      input: unknown,
-      service: (journal: Journal) => Promise<T>,
-    ) {
-      const journal = await openJournal(
-        context,
-        request,
-        callerId ?? sender(),
-        input,
-      );
+    journalOf: (callerId: string | undefined, input: unknown) =>
+      openJournal(context, request, callerId ?? sender(), input),
+
+    async serve(journal: Journal, service: (journal: Journal) => Promise<T>) {
+      journal.earlier = await journal.read();
       const earlier = answerIn(journal.earlier);
       if (earlier) return earlier.result;
 

@@ -20,9 +20,11 @@ export interface KeyedRequest {
 const hashOf = ({ call, key }: KeyedRequest) =>
   createHash('sha256').update(`${call}\n${key}`).digest('hex');
 
+type Stored = Selectable<Tables['requests']>;
+
 const entriesWith = batched(async (db, keys: readonly string[]) => {
   // With no parameter it is planned each time. A plan kept from when the table was empty would scan all of it.
-  const { rows } = await sql<Selectable<Tables['requests']>>`
+  const { rows } = await sql<Stored>`
     select * from requests where key in (${sql.join(keys.map(sql.lit))})`.execute(
     db,
   );
@@ -57,7 +59,7 @@ const addEntry = sharedStatement(async (db, entries: readonly Entry[]) => {
 });
 
 /** What one caller's request has done, in this try or an earlier one. */
-export async function openJournal(
+export function openJournal(
   context: Context,
   request: KeyedRequest,
   owner: string,
@@ -78,8 +80,8 @@ export async function openJournal(
   }
 
   return {
-    /** As it stood when this try began. */
-    earlier: await read(),
+    /** As it stood when this try began, if that was looked up. */
+    earlier: [] as Stored[],
     read,
     /** Set by `once`: the service knows its own repeats, and answers them afresh. */
     inSteps: false,
@@ -97,7 +99,7 @@ export async function openJournal(
   };
 }
 
-export type Journal = Awaited<ReturnType<typeof openJournal>>;
+export type Journal = ReturnType<typeof openJournal>;
 
 export async function forgetOldRequests({ db, clock }: Context) {
   await db

@@ -30,7 +30,7 @@ export async function once(
       return { id, repeated: false };
     });
   } catch (error) {
-    // Two copies were under way together, and the other came first.
+    // Another copy came first.
     const id = madeIn(await journal.read());
     if (!id) throw error;
     return { id, repeated: true };

@@ -21,7 +21,7 @@ import { route } from './route';
 
 export const attendanceRoutes = [
   route(attendanceApi.roster, readRoster),
-  route(attendanceApi.saveRoster, saveRoster),
+  route(attendanceApi.saveRoster, saveRoster, { findsOwnRepeats: true }),
   route(attendanceApi.saveOutcome, readSaveOutcome),
   route(attendanceApi.calendar, readCalendar),
   route(attendanceApi.sessions, listSessions),

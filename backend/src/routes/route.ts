@@ -27,7 +27,13 @@ type ContextFor<E extends Endpoint> = E['action'] extends 'public'
   ? RequestContext
   : CallerContext;
 
-export const created = 201;
+interface Manner {
+  status?: number;
+  /** All that the service writes is inside one `once`, so no trip is spent on looking for an earlier try first. */
+  findsOwnRepeats?: boolean;
+}
+
+export const created: Manner = { status: 201 };
 
 /** Inside the app's 15 seconds, so that it hears "busy" rather than nothing. */
 const ANSWER_WITHIN_MS = 14_000;
@@ -50,7 +56,7 @@ async function callerOf(
 export function route<E extends Endpoint>(
   endpoint: E,
   service: (context: ContextFor<E>, input: Parsed<E>) => Promise<Output<E>>,
-  status = 200,
+  { status = 200, findsOwnRepeats }: Manner = {},
 ) {
   const method = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
   const write = writerFor(endpoint.output);
@@ -85,7 +91,9 @@ export function route<E extends Endpoint>(
       };
       return service(context as ContextFor<E>, input);
     }
-    return repeats ? repeats.serve(caller?.id, input, call) : call();
+    if (!repeats) return call();
+    const journal = repeats.journalOf(caller?.id, input);
+    return findsOwnRepeats ? call(journal) : repeats.serve(journal, call);
   }
 
   return {
