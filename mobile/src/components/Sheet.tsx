@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../hooks/useEntrance';
+import { useFrameLate } from '../hooks/useFrameLate';
 import { useLaptop } from '../hooks/useLaptop';
 import { useText } from '../i18n';
 import { commonText } from '../i18n/common';
@@ -53,10 +54,13 @@ export function SheetLayer({ title, onClose, children }: SheetProps) {
   );
 }
 
-function Panel({ onClose, children }: Omit<SheetProps, 'title'>) {
+function Panel({ title, onClose, children }: SheetProps) {
+  const t = useText(commonText);
   const insets = useSafeAreaInsets();
   const laptop = useLaptop();
-  const progress = useEntrance();
+  // The scrim answers the tap. The panel is filled a frame later, while it is still below the screen.
+  const filled = useFrameLate(true, Boolean(laptop));
+  const progress = useEntrance(filled);
   const translateY = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [laptop ? space.gutter : 320, 0],
@@ -77,13 +81,24 @@ function Panel({ onClose, children }: Omit<SheetProps, 'title'>) {
         style={laptop ? StyleSheet.absoluteFill : styles.outside}
       />
       <Animated.View
+        aria-busy={!filled}
         style={[
           styles.panel,
           laptop && styles.floating,
           { paddingBottom: insets.bottom, transform: [{ translateY }] },
         ]}
       >
-        {children}
+        <Row spread style={styles.top}>
+          <Text role="heading" variant="header" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton bare icon={X} label={t('close')} onPress={onClose} />
+        </Row>
+        {filled && (
+          <FormScroll contentContainerStyle={styles.content}>
+            {children}
+          </FormScroll>
+        )}
       </Animated.View>
       {/* The second half of a double tap must not confirm or close what the first has opened. */}
       <TapShield ms={UNREAD_MS} />
@@ -92,24 +107,11 @@ function Panel({ onClose, children }: Omit<SheetProps, 'title'>) {
 }
 
 /** A panel that slides up over a scrim, or on a laptop stands near its top. It is open while it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
-  const t = useText(commonText);
-  return (
-    <SheetLayer title={title} onClose={onClose}>
-      <Panel onClose={onClose}>
-        <Row spread style={styles.top}>
-          <Text role="heading" variant="header" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton bare icon={X} label={t('close')} onPress={onClose} />
-        </Row>
-        <FormScroll contentContainerStyle={styles.content}>
-          {children}
-        </FormScroll>
-      </Panel>
-    </SheetLayer>
-  );
-}
+export const Sheet = (sheet: SheetProps) => (
+  <SheetLayer {...sheet}>
+    <Panel {...sheet} />
+  </SheetLayer>
+);
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim, overflow: 'hidden' },

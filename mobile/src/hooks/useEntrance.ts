@@ -2,10 +2,11 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { MOTION_MS } from '../theme';
 
-/** Goes from 0 to 1 on mount; at once for someone who has asked for less motion. */
-export function useEntrance() {
+/** Goes from 0 to 1 as soon as it is `ready`; at once for someone who has asked for less motion. */
+export function useEntrance(ready = true) {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
+    if (!ready) return;
     void AccessibilityInfo.isReduceMotionEnabled().then(reduced =>
       Animated.timing(progress, {
         toValue: 1,
@@ -14,6 +15,6 @@ export function useEntrance() {
       }).start(),
     );
     return () => progress.stopAnimation();
-  }, [progress]);
+  }, [progress, ready]);
   return progress;
 }
