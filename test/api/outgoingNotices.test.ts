@@ -1,9 +1,10 @@
+import { raiseRunAlerts } from '@hoopbell/backend/services/shuttle/alerts';
 import { expect, test } from 'vitest';
 import { managedBranch } from '../support/classes';
 import { addGuardian, noticeTitles } from '../support/guardians';
 import { mark, save } from '../support/roster';
 import { sharedAcademy } from '../support/sharedAcademy';
-import { addShuttleClass, fact, started } from '../support/shuttle';
+import { addShuttleClass, atTime, fact, started } from '../support/shuttle';
 
 const unreachable = new Set();
 const academy = await sharedAcademy({
@@ -195,4 +196,26 @@ test('a child who is not at the stop is a message, and one who boards is not', a
     await firstLines(aram.parent),
     await firstLines(bora.parent),
   ]).toEqual([['Aram was not at the stop'], []]);
+});
+
+test('staff get a message when a van has not set off, and when it has not been emptied', async () => {
+  const { coach, children, giveRide, run, send } = await addShuttleClass(
+    academy,
+    ['Aram'],
+  );
+  await giveRide(children[0], { home: null });
+  async function messagesAt(time) {
+    await academy.setClock(atTime(time));
+    await raiseRunAlerts(academy.context);
+    await coach.signIn();
+    return firstLines(coach);
+  }
+
+  expect(await messagesAt('16:05')).toEqual([
+    'Van 1 · To class has not started',
+  ]);
+  await send(await run('to_class'), fact('16:05', 'boarded', children[0]));
+  expect((await messagesAt('16:40')).slice(1)).toEqual([
+    'Van 1 · To class is still open',
+  ]);
 });

@@ -4,6 +4,7 @@ import {
   type Instant,
   type NoticeContent,
   type OutgoingTopic,
+  type Run,
   seoulDay,
   seoulInstant,
   shiftDay,
@@ -76,6 +77,9 @@ const seatUnpaid = sql`exists (select from ${unpaidInvoice}
 const rideStands = sql`exists (select from run_riders
   where (child_id, date, direction) = (${field('childId', 'uuid')}, ${field('date', 'date')}, ${field('direction')})
     and ${field('news')} = case when state = 'aboard' and not_met_at is not null then 'not_met' else state end)`;
+
+const runIs = (status: Run['status']) =>
+  sql`(select status from runs where id = ${field('runId', 'uuid')}) = ${status}`;
 
 const endOfDay = (day: string) => seoulInstant(shiftDay(day, 1));
 
@@ -175,7 +179,9 @@ export const OUTGOING_KINDS: {
     only: ({ news }) => ['no_show', 'not_met', 'returned'].includes(news),
     holds: rideStands,
   },
-  // To staff: a child is unaccounted for.
+  // To staff: a child may be left at a stop or in a van, or is unaccounted for.
+  run_not_started: { ...onTheVan, holds: runIs('planned') },
+  run_still_open: { ...onTheVan, holds: runIs('started') },
   run_reopened: onTheVan,
   run_not_marked: onTheVan,
   run_not_boarded: onTheVan,
