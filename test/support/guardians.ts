@@ -15,6 +15,13 @@ export const CARE_NOTE = {
   ],
 };
 
+export const MUST_BE_MET = {
+  allergies: '',
+  conditions: '',
+  mustBeMet: true,
+  collectors: [{ name: 'Kim Soonja', relation: 'grandmother' }],
+};
+
 export const invite = async (
   parent,
   access,

@@ -126,6 +126,19 @@ export function currentRun<
   };
 }
 
+/** A day's children with no stop, less those whom `runs` already show as recorded for home. */
+export const stillUnplaced = ({ unplaced }: RunDay, runs: Run[]) =>
+  unplaced.filter(
+    ({ childId, sessionId }) =>
+      !runs.some(
+        run =>
+          run.direction === 'home' &&
+          run.riders.some(
+            rider => rider.childId === childId && rider.sessionId === sessionId,
+          ),
+      ),
+  );
+
 /** When a run is due to set off and to reach its last stop. Stops at which nobody is expected do not count. */
 export function timesOfRun(
   run: Pick<Run, 'riders' | 'direction' | 'classTime'>,

@@ -8,6 +8,7 @@ import {
   runName,
   seoulDay,
   seoulTime,
+  stillUnplaced,
   stopsOfRun,
   timesOfRun,
 } from '@hoopbell/domain';
@@ -94,13 +95,14 @@ export function DayRuns({ day, date }: { day: RunDay; date: string }) {
     date === seoulDay(now)
       ? (leadOf(ownRuns, now) ?? leadOf(runs, now))
       : undefined;
+  const unplaced = stillUnplaced(day, runs);
   const others = runs.filter(run => run !== lead);
 
   return (
     <>
       {lead && <RunCard leading run={lead} />}
-      <Unplaced date={date} pupils={day.unplaced} />
-      {runs.length + day.unplaced.length === 0 && (
+      <Unplaced date={date} pupils={unplaced} />
+      {runs.length + unplaced.length === 0 && (
         <EmptyState
           icon={Bus}
           title={admin('noRiders')}
@@ -114,7 +116,7 @@ export function DayRuns({ day, date }: { day: RunDay; date: string }) {
           ))}
         </Section>
       )}
-      <ShareWithDrivers day={{ ...day, items: runs }} date={date} />
+      <ShareWithDrivers day={{ ...day, items: runs, unplaced }} date={date} />
     </>
   );
 }

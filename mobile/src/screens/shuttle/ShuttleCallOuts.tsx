@@ -3,6 +3,7 @@ import {
   needsMoreSeats,
   ridersNotMet,
   seoulDay,
+  stillUnplaced,
 } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import Bus from 'lucide-react-native/icons/bus';
@@ -53,7 +54,7 @@ export function ShuttleCallOuts({ date }: { date: string }) {
       {troubled.map(run => (
         <RunCard key={run.id} run={run} />
       ))}
-      <Unplaced date={date} pupils={day.unplaced} />
+      <Unplaced date={date} pupils={stillUnplaced(day, runs)} />
       {date === seoulDay(now) && <RidesWaiting count={day.ridesWaiting} />}
     </>
   );
