@@ -225,10 +225,10 @@ describe('the way back', () => {
 
   test('a seat that has gone to the line is not taken back', async () => {
     const family = await familyInTerm(academy, { tigers: { capacity: 1 } });
-    await addWaiter(academy, family.academyClass, 'Next');
+    const next = await addWaiter(academy, family.academyClass, 'Next');
     const path = `/enrollments/${family.enrollment.id}/move-effects?classId=${family.bears.id}&firstDay=${TODAY}`;
     expect((await family.coach.get(path)).body.seatsOffered).toEqual([
-      { childName: 'Next' },
+      { childId: next.id, childName: 'Next' },
     ]);
     expect((await family.parent.get(path)).body.seatsOffered).toEqual([]);
     await family.move(TODAY);

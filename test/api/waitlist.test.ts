@@ -217,7 +217,10 @@ test('a manager reorders the line, takes a child out, puts them back and adds on
   expect(
     (await coach.get(`/classes/${academyClass.id}/edit-impact?${larger}`)).body
       .seatsOffered,
-  ).toEqual([{ childName: 'C' }, { childName: 'A' }]);
+  ).toEqual([
+    { childId: c.id, childName: 'C' },
+    { childId: a.id, childName: 'A' },
+  ]);
   const elsewhere = await fullClass([]);
   expect((await coach.post(elsewhere.path, { childId: child.id })).status).toBe(
     403,

@@ -13,7 +13,7 @@ export const impactSchema = z.object({
   /** Send it as `shownImpact`, and the change is refused if it would now do anything else. */
   digest: z.string(),
   /** Children who would be due in two classes at once. Another branch's class has no title. */
-  clashes: z.array(child.extend({ title: z.string().nullable() })),
+  clashes: z.array(listedChild.extend({ title: z.string().nullable() })),
   /** Makeups whose parents must pick another slot. */
   slotsLost: z.array(childOnDay),
   /** Makeups whose absence is no longer recorded. */
@@ -39,7 +39,7 @@ export const impactSchema = z.object({
     .array(childOnDay.extend({ title: z.string() }))
     .default([]),
   /** Waiting children who get a seat. The digest leaves them out, as any line is served in its order. */
-  seatsOffered: z.array(child).default([]),
+  seatsOffered: z.array(listedChild).default([]),
   /** Children on auto-pay whose parents must agree to the fee. */
   consentsNeeded: z.array(listedChild),
   /** Unpaid invoices with their new amount, which is 0 for one that is withdrawn. */
@@ -50,7 +50,7 @@ export const impactSchema = z.object({
 });
 export type Impact = z.infer<typeof impactSchema>;
 
-/** The children of some lines of an impact, each once. Namesakes count as one only where the lines have no ids. */
+/** The children of some lines of an impact, each once. One family's lines need no ids. */
 export const childNames = (lines: { childName: string; childId?: string }[]) =>
   [
     ...new Map(

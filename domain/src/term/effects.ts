@@ -21,7 +21,7 @@ export const effectsSchema = z.object({
   /** Makeups whose parents must pick another slot. */
   slotsLost: z.array(child.extend({ date: field.day })),
   /** Waiting children who get a seat at once. */
-  seatsOffered: z.array(child),
+  seatsOffered: z.array(listedChild),
 });
 export type Effects = z.infer<typeof effectsSchema>;
 

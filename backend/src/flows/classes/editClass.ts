@@ -98,7 +98,8 @@ async function applyEdit(
     trx,
     await reachOfClass(trx, id, now),
     change,
-    clashes.map(({ childName, branchId, title }) => ({
+    clashes.map(({ childId, childName, branchId, title }) => ({
+      childId,
       childName,
       title: branchId === was.branchId ? title : null,
     })),

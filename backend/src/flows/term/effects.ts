@@ -74,7 +74,7 @@ async function readState(
       select id from sessions where class_id = any(${classIds}) and date >= ${seoulDay(now)})))
     order by s.date, ch.name`.execute(trx);
   const offers = await sql<Named>`
-    select e.id, ch.name as child_name from enrollments e join children ch on ch.id = e.child_id
+    select e.id, e.child_id, ch.name as child_name from enrollments e join children ch on ch.id = e.child_id
     where e.class_id = any(${classIds}) and e.offered order by ch.name`.execute(
     trx,
   );
@@ -121,7 +121,8 @@ export async function withEffects<T extends object>(
       .filter(slot => scope.asStaff || reach.childIds.includes(slot.childId))
       .map(({ childName, date }) => ({ childName, date })),
     seatsOffered: scope.asStaff
-      ? gone(after.offers, before.offers).map(({ childName }) => ({
+      ? gone(after.offers, before.offers).map(({ childId, childName }) => ({
+          childId,
           childName,
         }))
       : [],

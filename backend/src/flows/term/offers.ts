@@ -84,7 +84,7 @@ export async function offerSeats(context: Context, trx: Db, classId: string) {
     const { id, familyId, name } = turn.child;
     if (id === locked) {
       await offerSeat(context, trx, turn);
-      offered.push({ childName: name });
+      offered.push({ childId: id, childName: name });
     } else {
       // Who is next is known only under the class's lock, so these come out of order. A transaction
       // that this holds up runs again. The child is judged once more when locked.
