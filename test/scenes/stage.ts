@@ -4,7 +4,7 @@ import { LOGINS } from '../../dev/logins';
 import { i18n } from '../../mobile/src/i18n';
 import { branchText } from '../../mobile/src/i18n/branch';
 import { sessionsText } from '../../mobile/src/i18n/sessions';
-import { isApi } from '../support/phone';
+import { EMPTY_SHEET, isApi } from '../support/phone';
 
 /*
  * A scene is the way to one view of the seeded academy, in either language:
@@ -122,7 +122,9 @@ function breakReads({ context }, academy, state, language) {
 }
 
 const settled = ({ page }) =>
-  expect(page.getByRole('progressbar')).toHaveCount(0);
+  expect(
+    page.getByRole('progressbar').or(page.locator(EMPTY_SHEET)),
+  ).toHaveCount(0);
 
 /** Plays a scene up to its picture. Returns the phone that shows it, and `goOn` for further steps. */
 export async function play(

@@ -53,6 +53,7 @@ test('shared files leave the phone at sign-out', async () => {
   await launch(parent, { sharing });
   await tap('My page', 'tab');
   await tap('Sign out');
+  await control('button', 'Not now');
   expect(files.paths.has('/cache/shared/receipt.pdf')).toBe(true);
   await fireEventAsync.press(
     screen.getAllByRole('button', { name: 'Sign out' }).at(-1),

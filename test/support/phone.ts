@@ -8,15 +8,21 @@ export const isApi = url => !url.pathname.startsWith('/app/');
 /** As CSS, this would be tried on every element of the page, and not only on those found. */
 const IN_FRONT = 'xpath=self::*[not(ancestor-or-self::*[@aria-hidden="true"])]';
 
+/** In its first frame a sheet has no buttons yet, and one of the same name may lie under it. */
+export const EMPTY_SHEET =
+  '//*[@role="dialog"]//*[@aria-busy="true"]//*[@role="heading"]';
+
 /** A page with helpers that look only at the screen in front; covered screens stay in the DOM. */
 function handle(page) {
   const role = (kind, name) =>
     page.getByRole(kind, { name, exact: typeof name === 'string' });
+  const button = name =>
+    role('button', name).last().locator(`xpath=self::*[not(${EMPTY_SHEET})]`);
   return {
     page,
     role,
-    button: name => role('button', name).last(),
-    tap: name => role('button', name).last().click(),
+    button,
+    tap: name => button(name).click(),
     tab: name => page.getByRole('tab', { name }).click(),
     choose: name => role('radio', name).click(),
     field: name => role('textbox', name),
