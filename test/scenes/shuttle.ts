@@ -139,6 +139,7 @@ const unplaceOne = ({ academy, account }) => academy.sql`
   select session_id, child_id, true from places join sessions s on s.id = session_id join classes c on c.id = class_id
   where s.date = ${TODAY} and c.branch_id = ${account.adminBranchId} and c.type = 'team'
     and not exists (select from trips where child_id = places.child_id)
+    and not exists (select from absence_notices where child_id = places.child_id)
   order by child_id limit 1 on conflict do nothing`;
 
 const pressing =
