@@ -1,6 +1,6 @@
-import { expect, test } from '../support/browser';
-import { payByCard } from '../support/card';
-import { signIn } from '../support/phone';
+import { expect, test } from '../../support/browser';
+import { payByCard } from '../../support/card';
+import { signIn } from '../../support/phone';
 
 test('a family enrolls and pays, a coach saves marks and a rider, and both outlast a restart', async ({
   academy,
