@@ -32,6 +32,10 @@ export const noticeSettingsText = strings('noticeSettings', {
     'Your child was not at the stop',
     '자녀가 승차 장소에 나오지 않았을 때',
   ],
+  staffShuttleHint: [
+    'Safety alerts: a child is unaccounted for, or a run is overdue',
+    '안전 알림: 학생 소재 미확인, 운행 미시작·미종료',
+  ],
   classNotices: ['Class notices', '반 공지'],
   classNoticesHint: [
     "The coach writes to your child's class",

@@ -25,6 +25,7 @@ import {
   Text,
   useToast,
 } from '../../components';
+import { useMay } from '../../hooks/useAccount';
 import { useText } from '../../i18n';
 import { noticeSettingsText } from '../../i18n/noticeSettings';
 import { space } from '../../theme';
@@ -61,6 +62,7 @@ function Switch({ name, on }: { name: keyof NoticeSwitches; on: boolean }) {
   const t = useText(noticeSettingsText);
   const toast = useToast();
   const { queries } = useRuntime();
+  const alertsStaff = useMay('shuttle.run') && name === 'shuttle';
   const change = useWrite(noticeSettingsApi.change, {
     onSuccess(settings) {
       queries.setQueryData(readKey(noticeSettingsApi.read, {}), settings);
@@ -77,7 +79,9 @@ function Switch({ name, on }: { name: keyof NoticeSwitches; on: boolean }) {
       >
         <Stack grow gap={0}>
           <Text bold>{t(name)}</Text>
-          <Text variant="secondary">{t(`${name}Hint`)}</Text>
+          <Text variant="secondary">
+            {t(alertsStaff ? 'staffShuttleHint' : `${name}Hint`)}
+          </Text>
         </Stack>
       </Checkbox>
     </View>
