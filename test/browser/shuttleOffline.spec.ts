@@ -101,7 +101,7 @@ test("with no signal an attendant reads a new rider's care note and shares the l
   await expect.poll(() => onDisk(phone)).not.toMatch(/Chanwoo|Peanuts/);
 });
 
-test('with no signal, a child with no stop is called out only until boarded for home', async ({
+test('with no signal, a child with no stop is called out unless boarded for home', async ({
   academy,
   open,
 }) => {
@@ -123,4 +123,17 @@ test('with no signal, a child with no stop is called out only until boarded for 
   await phone.tap('Back');
   await expect(phone.button('Open the run')).toBeVisible();
   await expect(callOut).toBeHidden();
+
+  await phone.context.setOffline(false);
+  await expect
+    .poll(async () => riderStates(await it.run('home')).Bora)
+    .toBe('aboard');
+  await phone.relaunch();
+  await phone.tap('Open the run');
+  await expect(phone.button('Bora: Got off')).toBeVisible();
+  await phone.context.setOffline(true);
+  await phone.tap(/^Bora(?!:)/);
+  await phone.role('dialog').getByRole('button', { name: /^Undo/ }).click();
+  await phone.tap('Back');
+  await expect(callOut).toBeVisible();
 });

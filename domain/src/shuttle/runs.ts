@@ -80,7 +80,7 @@ export type Run = z.infer<typeof runSchema>;
 
 export const runDaySchema = listOf(runSchema).extend({
   hasVans: z.boolean(),
-  /** Ticked and expected, but with no stop. */
+  /** Ticked and expected, but with no stop. One who is boarded all the same stays here, as that can be undone offline. */
   unplaced: z.array(pupilSchema.extend(contact)),
   /** Who has lately driven and attended each van, the latest first. */
   crews: z.array(

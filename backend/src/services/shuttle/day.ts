@@ -28,8 +28,7 @@ const unplacedAt = (branchId: string, date: string) => sql`
     lateral (select * from family_contacts where id = ch.family_id limit 1) contact
   where ${heldAt(branchId, date)} and s.status <> 'cancelled' and ${whyNotRiding} is null
     and ${vansAt(sql.val(branchId))}
-    and not exists (select from trips where (session_id, child_id) = (s.id, ch.id))
-    and not exists (select from run_riders where (session_id, child_id, direction) = (s.id, ch.id, 'home'))`;
+    and not exists (select from trips where (session_id, child_id) = (s.id, ch.id))`;
 
 export async function readRunDay(
   { db, clock }: Context,

@@ -8,6 +8,7 @@ import {
   type Run,
   type RunDay,
   runName,
+  stillUnplaced,
   timesOfRun,
 } from '@hoopbell/domain';
 import { useRead } from '../../api/useRead';
@@ -93,7 +94,9 @@ export function PrintShuttle({ date }: { date: string }) {
       ridersIn(run, 'not_riding', 'no_show'),
     );
 
-  function byVan({ items, unplaced }: RunDay) {
+  function byVan(runDay: RunDay) {
+    const { items } = runDay;
+    const unplaced = stillUnplaced(runDay, items);
     // Every driver is told of the children whom no van has yet.
     const rest =
       unplaced.length > 0

@@ -5,6 +5,7 @@ import {
   type RunDay,
   runName,
   seoulTime,
+  stillUnplaced,
   timesOfRun,
 } from '@hoopbell/domain';
 import Bus from 'lucide-react-native/icons/bus';
@@ -38,7 +39,7 @@ import type { RunSheet } from './runSheet';
 import { RunSheets } from './RunSheets';
 import { RunStops } from './RunStops';
 import { Unplaced } from './Unplaced';
-import { useRecorder, useRun, useRunDay } from './useRun';
+import { useOwnRuns, useRecorder, useRun, useRunDay } from './useRun';
 
 function useRunHeader(run: Run) {
   const t = useText(runsText);
@@ -98,7 +99,8 @@ function OpenRun({
   const record = useRecorder(run);
   const [sheet, setSheet] = useState<RunSheet>();
   const ahead = run.date > useToday();
-  const unplaced = (day.data?.unplaced ?? []).filter(
+  const runs = useOwnRuns(day.data, run.date);
+  const unplaced = (day.data ? stillUnplaced(day.data, runs) : []).filter(
     child =>
       run.status !== 'finished' &&
       run.classTime ===
