@@ -41,6 +41,10 @@ test('a parent pays two children by one transfer with nothing typed, and the des
   await expect(sheet).toContainText('Enter an amount in won');
   await admin.fill('Amount received', '30만');
   await admin.tap('Paid on: Today');
+  await expect(sheet).toHaveAccessibleName('Choose a day');
+  await admin.page.keyboard.press('Escape');
+  await expect(sheet).toHaveAccessibleName('Record payment');
+  await admin.tap('Paid on: Today');
   await admin.choose('Tue 19 Jan');
   await expect(sheet).toContainText("₩14,000 becomes the family's credit");
   await admin.tap('Record payment');

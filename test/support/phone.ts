@@ -9,8 +9,7 @@ export const isApi = url => !url.pathname.startsWith('/app/');
 const IN_FRONT = 'xpath=self::*[not(ancestor-or-self::*[@aria-hidden="true"])]';
 
 /** In its first frame a sheet has no buttons yet, and one of the same name may lie under it. */
-export const EMPTY_SHEET =
-  '//*[@role="dialog"]//*[@aria-busy="true"]//*[@role="heading"]';
+export const EMPTY_SHEET = '//*[@role="dialog"]//*[@aria-busy="true"]//h1';
 
 /** A page with helpers that look only at the screen in front; covered screens stay in the DOM. */
 function handle(page) {

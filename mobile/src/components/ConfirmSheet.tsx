@@ -10,6 +10,7 @@ import { Text } from './Text';
 interface Props extends SheetProps {
   message: string;
   confirmLabel: string;
+  closeLabel?: string;
   onConfirm(): void;
   kind?: 'danger' | 'primary';
   /** The save that confirming starts; the sheet shows its progress and failure. */
@@ -19,6 +20,7 @@ interface Props extends SheetProps {
 export function ConfirmSheet({
   message,
   confirmLabel,
+  closeLabel,
   onConfirm,
   kind = 'danger',
   action,
@@ -35,7 +37,7 @@ export function ConfirmSheet({
         <Button
           kind="secondary"
           flex={1}
-          label={t('notNow')}
+          label={closeLabel ?? t('notNow')}
           onPress={sheet.onClose}
         />
         <Button

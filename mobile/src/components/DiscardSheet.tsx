@@ -10,6 +10,7 @@ export function DiscardSheet(answers: { onConfirm(): void; onClose(): void }) {
       title={t('leaveTitle')}
       message={t('leaveMessage')}
       confirmLabel={t('leave')}
+      closeLabel={t('stay')}
       {...answers}
     />
   );

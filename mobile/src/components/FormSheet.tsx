@@ -24,7 +24,7 @@ export function FormSheet({ unsaved, instead, onClose, ...sheet }: Props) {
     unsaved && !sheet.action?.pending ? setDiscarding(true) : onClose();
 
   return (
-    <SheetLayer title={sheet.title} onClose={discarding ? stay : close}>
+    <SheetLayer>
       {discarding ? (
         <DiscardSheet onConfirm={onClose} onClose={stay} />
       ) : (

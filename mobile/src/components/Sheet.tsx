@@ -1,6 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, useContext } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+  useContext,
+  useId,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -30,37 +39,51 @@ export interface SheetProps {
 /** No tap this soon is meant for what a sheet says. */
 const UNREAD_MS = 300;
 
-const InLayer = createContext(false);
+interface Layer {
+  /** Its first frame answers the tap with the scrim alone. */
+  opening: boolean;
+  titleId: string;
+  /** The sheet in view says what Esc and Android's Back do. */
+  dismiss: RefObject<(() => void) | null>;
+}
 
-/**
- * The window that a sheet stands in. Sheets that follow one another must share
- * one, because iOS presents no Modal while it is still dismissing another.
- */
-export function SheetLayer({ title, onClose, children }: SheetProps) {
-  const focused = useIsFocused();
-  if (useContext(InLayer)) return children;
-  // A Modal would also cover a screen that a tapped alert has opened above its own.
-  if (!focused) return null;
+const InLayer = createContext<Layer | undefined>(undefined);
+
+function Window({ children }: PropsWithChildren) {
+  const opening = !useFrameLate(true, Boolean(useLaptop()));
+  const titleId = useId();
+  const dismiss = useRef<() => void>(null);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-labelledby={titleId}
+      onRequestClose={() => dismiss.current?.()}
     >
-      <InLayer value>{children}</InLayer>
+      <InLayer value={{ opening, titleId, dismiss }}>{children}</InLayer>
     </Modal>
   );
+}
+
+/**
+ * The window that a sheet stands in. Sheets that follow one another must share
+ * one, because iOS presents no Modal while it is still dismissing another.
+ */
+export function SheetLayer({ children }: PropsWithChildren) {
+  const focused = useIsFocused();
+  if (useContext(InLayer)) return children;
+  // A Modal would also cover a screen that a tapped alert has opened above its own.
+  return focused && <Window>{children}</Window>;
 }
 
 function Panel({ title, onClose, children }: SheetProps) {
   const t = useText(commonText);
   const insets = useSafeAreaInsets();
   const laptop = useLaptop();
-  // The scrim answers the tap. The panel is filled a frame later, while it is still below the screen.
-  const filled = useFrameLate(true, Boolean(laptop));
-  const progress = useEntrance(filled);
+  const { opening, titleId, dismiss } = useContext(InLayer) ?? {};
+  useImperativeHandle(dismiss, () => onClose);
+  const progress = useEntrance();
   const translateY = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [laptop ? space.gutter : 320, 0],
@@ -81,20 +104,26 @@ function Panel({ title, onClose, children }: SheetProps) {
         style={laptop ? StyleSheet.absoluteFill : styles.outside}
       />
       <Animated.View
-        aria-busy={!filled}
+        aria-busy={opening}
         style={[
           styles.panel,
           laptop && styles.floating,
+          opening && styles.unseen,
           { paddingBottom: insets.bottom, transform: [{ translateY }] },
         ]}
       >
         <Row spread style={styles.top}>
-          <Text role="heading" variant="header" style={styles.title}>
+          <Text
+            id={titleId}
+            role="heading"
+            variant="header"
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton bare icon={X} label={t('close')} onPress={onClose} />
         </Row>
-        {filled && (
+        {!opening && (
           <FormScroll contentContainerStyle={styles.content}>
             {children}
           </FormScroll>
@@ -108,7 +137,7 @@ function Panel({ title, onClose, children }: SheetProps) {
 
 /** A panel that slides up over a scrim, or on a laptop stands near its top. It is open while it is mounted. */
 export const Sheet = (sheet: SheetProps) => (
-  <SheetLayer {...sheet}>
+  <SheetLayer>
     <Panel {...sheet} />
   </SheetLayer>
 );
@@ -125,6 +154,7 @@ const styles = StyleSheet.create({
   },
   around: { paddingTop: 72, paddingBottom: space.wideGutter },
   floating: { ...outline, ...hardShadow },
+  unseen: { opacity: 0 },
   top: { paddingLeft: space.gutter, paddingRight: 4, paddingTop: space.chip },
   title: { paddingVertical: space.chip },
   content: {

@@ -2,11 +2,10 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { MOTION_MS } from '../theme';
 
-/** Goes from 0 to 1 as soon as it is `ready`; at once for someone who has asked for less motion. */
-export function useEntrance(ready = true) {
+/** Goes from 0 to 1 on mount; at once for someone who has asked for less motion. */
+export function useEntrance() {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    if (!ready) return;
     void AccessibilityInfo.isReduceMotionEnabled().then(reduced =>
       Animated.timing(progress, {
         toValue: 1,
@@ -15,6 +14,6 @@ export function useEntrance(ready = true) {
       }).start(),
     );
     return () => progress.stopAnimation();
-  }, [progress, ready]);
+  }, [progress]);
   return progress;
 }

@@ -1,6 +1,7 @@
 import { strings } from '.';
 
 export const familyText = strings('family', {
+  stay: ['Not now', '계속 입력'],
   leaveTitle: ['Leave without saving?', '저장하지 않고 나갈까요?'],
   leaveMessage: [
     'What you entered here will be lost.',

@@ -51,7 +51,7 @@ export function BankColumnsSheet({ question, onPicked, onClose }: Props) {
   }
 
   return (
-    <SheetLayer title={t('ownColumns')} onClose={onClose}>
+    <SheetLayer>
       <Sheet key={column} title={t(`ask_${column}`)} onClose={onClose}>
         <Text color="muted">{`${t('step', { at: answers.length + 1, count: BANK_COLUMNS.length })} · ${t(answers.length > 0 ? 'columnsHint' : 'rightFile')}`}</Text>
         <Menu>

@@ -132,7 +132,7 @@ export function GuardianList({
         ))}
       </Menu>
       {opened && (
-        <SheetLayer title={opened.guardian.name} onClose={close}>
+        <SheetLayer>
           {opened.change ? (
             <ChangeSheet
               familyId={familyId}

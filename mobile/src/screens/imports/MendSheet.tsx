@@ -41,7 +41,7 @@ export function MendSheet({
   const title = [placeOf(row), row.name].filter(Boolean).join(' · ');
 
   return (
-    <SheetLayer title={title} onClose={discarding ? stay : close}>
+    <SheetLayer>
       {discarding ? (
         <DiscardSheet onConfirm={onClose} onClose={stay} />
       ) : (

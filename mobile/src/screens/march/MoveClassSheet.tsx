@@ -59,7 +59,7 @@ export function MoveClassSheet({
     .sort((a, b) => Number(b.fits) - Number(a.fits) || b.suited - a.suited);
 
   return (
-    <SheetLayer title={t('move')} onClose={onClose}>
+    <SheetLayer>
       {target ? (
         <ConfirmMove
           move={{ id: plan.id, classId: target.id, firstDay, who }}

@@ -60,7 +60,7 @@ export function DeleteChildSheet({
   }
 
   return (
-    <SheetLayer {...frame}>
+    <SheetLayer>
       {deletion ? (
         <ConfirmSheet
           {...frame}

@@ -32,7 +32,7 @@ interface Props {
 /** Staff's sheet about a parent's message. It ends in what they can do about its author. */
 export function AuthorSheet(props: Props) {
   return (
-    <SheetLayer title={props.title} onClose={props.onClose}>
+    <SheetLayer>
       <Steps {...props} />
     </SheetLayer>
   );

@@ -33,9 +33,8 @@ interface Props {
 
 /** What the reader can do about one message. */
 export function MessageSheet(props: Props) {
-  const t = useText(newsText);
   return (
-    <SheetLayer title={t('message')} onClose={props.onClose}>
+    <SheetLayer>
       <Steps {...props} />
     </SheetLayer>
   );

@@ -48,7 +48,7 @@ export function GiveCodeSheet({ account: { id, name }, onClose }: Props) {
   );
   const sheet = { title: t('codeFor', { name }), onClose };
   return (
-    <SheetLayer {...sheet}>
+    <SheetLayer>
       {given ? (
         <DeskCodeSheet {...sheet} given={given} />
       ) : (

@@ -1,7 +1,5 @@
-import { runName } from '@hoopbell/domain';
 import { createElement } from 'react';
 import { SheetLayer } from '../../components';
-import { useLanguage } from '../../i18n';
 import { BoardSheet } from './BoardSheet';
 import { CallSheet } from './CallSheet';
 import { FinishSheet } from './FinishSheet';
@@ -23,7 +21,6 @@ export function RunSheets({
   ...given
 }: Omit<RunSheetProps, 'onClose' | 'conclude'> & { sheet: RunSheet }) {
   const { run, record, onOpen } = given;
-  const title = runName(run, useLanguage());
   const onClose = () => onOpen(undefined);
   const props: RunSheetProps = {
     ...given,
@@ -42,11 +39,5 @@ export function RunSheets({
   }
 
   const shown = content();
-  return (
-    shown && (
-      <SheetLayer title={title} onClose={onClose}>
-        {shown}
-      </SheetLayer>
-    )
-  );
+  return shown && <SheetLayer>{shown}</SheetLayer>;
 }
