@@ -86,6 +86,18 @@ function RunCounters({ run }: { run: Run }) {
   );
 }
 
+/** The children with no stop whom this run could take. */
+function UnplacedFor({ run, day }: { run: Run; day: RunDay }) {
+  const pupils = stillUnplaced(day, useOwnRuns(day, run.date)).filter(
+    child =>
+      run.status !== 'finished' &&
+      run.classTime ===
+        (run.direction === 'home' ? child.endTime : child.startTime) &&
+      run.riders.every(rider => rider.childId !== child.childId),
+  );
+  return <Unplaced date={run.date} pupils={pupils} />;
+}
+
 function OpenRun({
   run,
   own,
@@ -99,14 +111,6 @@ function OpenRun({
   const record = useRecorder(run);
   const [sheet, setSheet] = useState<RunSheet>();
   const ahead = run.date > useToday();
-  const runs = useOwnRuns(day.data, run.date);
-  const unplaced = (day.data ? stillUnplaced(day.data, runs) : []).filter(
-    child =>
-      run.status !== 'finished' &&
-      run.classTime ===
-        (run.direction === 'home' ? child.endTime : child.startTime) &&
-      run.riders.every(rider => rider.childId !== child.childId),
-  );
   useKeepAwake();
 
   return (
@@ -125,7 +129,7 @@ function OpenRun({
           <RunCounters run={run} />
           <RunCallOuts run={run} />
           <RefusedEvents runId={run.id} own={own} />
-          <Unplaced date={run.date} pupils={unplaced} />
+          {day.data?.unplaced[0] && <UnplacedFor run={run} day={day.data} />}
         </Stack>
         <RunStops
           run={run}
