@@ -206,9 +206,9 @@ describe('a child is in one place at a time', () => {
       409,
       'These children have another class at that time: A, B.',
     ]);
-    expect(body.details.clashes).toMatchObject([
-      { childName: 'A', title: 'Bears' },
-      { childName: 'B', title: null },
+    expect(body.details.clashes).toEqual([
+      { childId: a.id, childName: 'A', title: 'Bears' },
+      { childId: b.id, childName: 'B', title: null },
     ]);
     expect((await academy.sessionOf(academyClass, '2027-01-28')).status).toBe(
       'scheduled',
