@@ -1,5 +1,6 @@
 import {
   attendanceApi,
+  type CalendarEntry,
   MARKS,
   monthOf,
   scheduleHorizon,
@@ -18,7 +19,6 @@ import {
   MonthGrid,
   NoChildren,
   Row,
-  Screen,
   Stepper,
 } from '../../components';
 import { useChosenChild } from '../../hooks/useChosenChild';
@@ -32,10 +32,25 @@ import { childChosen } from '../../store/session';
 import { DayCell } from './DayCell';
 import { EmptyMonth } from './EmptyMonth';
 import { EntryCard } from './EntryCard';
+import { MonthScreen, useMonthView, useShownDay } from './MonthView';
 import { statusLooks } from './statusLooks';
-import { useMonthView, useShownDay } from './useMonthView';
 
 const TOTALS = [...MARKS, 'upcoming'] as const;
+
+function DayCards({
+  entries,
+  ...card
+}: {
+  entries: CalendarEntry[];
+  name: string;
+  childId: string;
+  today: string;
+}) {
+  const { day } = useShownDay();
+  return entries
+    .filter(entry => entry.date === day)
+    .map(entry => <EntryCard key={entry.sessionId} entry={entry} {...card} />);
+}
 
 export function CalendarScreen({
   route: { params },
@@ -53,7 +68,6 @@ export function CalendarScreen({
     child ? { id: child.id, month } : null,
   );
   const entries = calendar.data?.items ?? [];
-  const { shownDay, scroller } = useShownDay(entries, view, today);
 
   useEffect(() => {
     if (!params) return;
@@ -62,10 +76,12 @@ export function CalendarScreen({
   }, [params, dispatch, setView]);
 
   return (
-    <Screen
+    <MonthScreen
       title={common('Attendance')}
       read={child ? calendar : children}
-      scroller={scroller}
+      entries={entries}
+      view={view}
+      today={today}
       actions={
         child && (
           <IconButton
@@ -96,8 +112,6 @@ export function CalendarScreen({
                     day={day}
                     entries={entries.filter(entry => entry.date === day)}
                     isToday={day === today}
-                    selected={day === shownDay}
-                    onPress={() => setView({ month, day })}
                   />
                 )}
               </MonthGrid>
@@ -129,19 +143,14 @@ export function CalendarScreen({
               )
             }
           </Loaded>
-          {entries
-            .filter(entry => entry.date === shownDay)
-            .map(entry => (
-              <EntryCard
-                key={entry.sessionId}
-                entry={entry}
-                name={child.name}
-                childId={child.id}
-                today={today}
-              />
-            ))}
+          <DayCards
+            entries={entries}
+            name={child.name}
+            childId={child.id}
+            today={today}
+          />
         </>
       )}
-    </Screen>
+    </MonthScreen>
   );
 }

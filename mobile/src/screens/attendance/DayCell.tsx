@@ -7,15 +7,11 @@ import { useFormats, useText } from '../../i18n';
 import { absencesText } from '../../i18n/absences';
 import { attendanceText } from '../../i18n/attendance';
 import { colors, cx, size, type Tone, tones } from '../../theme';
+import { useShownDay } from './MonthView';
 import { NOT_COMING, rideText, statusLooks } from './statusLooks';
 
-interface Tappable {
+interface BoxProps {
   day: string;
-  selected: boolean;
-  onPress(): void;
-}
-
-interface BoxProps extends Tappable {
   tone: Tone;
   looks: { icon: Glyph; tone: Tone }[];
   /** What the icons say, for screen readers. */
@@ -25,49 +21,56 @@ interface BoxProps extends Tappable {
   rides?: boolean;
 }
 
-export function DayBox({
-  day,
-  tone,
-  looks,
-  words,
-  ahead,
-  rides,
-  selected,
-  onPress,
-}: BoxProps) {
-  const f = useFormats();
-  const { text, tint } = tones[tone];
-  return (
-    <Touch
-      aria-label={`${f.day(day)}: ${words.join(', ')}`}
-      aria-current={selected}
-      hitSlop={4}
-      onPress={onPress}
-      style={[
-        { backgroundColor: tint, borderColor: colors[text] },
-        cx(styles, 'classDay', { ahead, selected }),
-      ]}
-    >
-      <Text variant="secondary" bold color={ahead ? 'ink' : text}>
-        {Number(day.slice(8))}
-      </Text>
-      <Row gap={0} wrap>
-        {looks.map((look, index) => (
-          <Icon
-            key={index}
-            glyph={look.icon}
-            size={13}
-            color={ahead ? 'ink' : tones[look.tone].text}
-          />
-        ))}
-      </Row>
-      {rides && (
-        <View style={styles.bus}>
-          <Icon glyph={Bus} size={10} />
-        </View>
-      )}
-    </Touch>
-  );
+const Box = memo(
+  ({
+    day,
+    tone,
+    looks,
+    words,
+    ahead,
+    rides,
+    selected,
+    onShow,
+  }: BoxProps & { selected: boolean; onShow(day: string): void }) => {
+    const f = useFormats();
+    const { text, tint } = tones[tone];
+    return (
+      <Touch
+        aria-label={`${f.day(day)}: ${words.join(', ')}`}
+        aria-current={selected}
+        hitSlop={4}
+        onPress={() => onShow(day)}
+        style={[
+          { backgroundColor: tint, borderColor: colors[text] },
+          cx(styles, 'classDay', { ahead, selected }),
+        ]}
+      >
+        <Text variant="secondary" bold color={ahead ? 'ink' : text}>
+          {Number(day.slice(8))}
+        </Text>
+        <Row gap={0} wrap>
+          {looks.map((look, index) => (
+            <Icon
+              key={index}
+              glyph={look.icon}
+              size={13}
+              color={ahead ? 'ink' : tones[look.tone].text}
+            />
+          ))}
+        </Row>
+        {rides && (
+          <View style={styles.bus}>
+            <Icon glyph={Bus} size={10} />
+          </View>
+        )}
+      </Touch>
+    );
+  },
+);
+
+export function DayBox(box: BoxProps) {
+  const { day, show } = useShownDay();
+  return <Box {...box} selected={box.day === day} onShow={show} />;
 }
 
 export const PlainDay = memo(
@@ -86,19 +89,23 @@ const lookOf = (entry: CalendarEntry) =>
   isTold(entry) ? NOT_COMING : statusLooks[entry.status];
 
 export function DayCell({
+  day,
   entries,
   isToday,
-  ...box
-}: Tappable & { entries: CalendarEntry[]; isToday: boolean }) {
+}: {
+  day: string;
+  entries: CalendarEntry[];
+  isToday: boolean;
+}) {
   const t = useText(attendanceText);
   const absences = useText(absencesText);
   // With two classes on one day, an absence is what the parent must not miss.
   const lead = entries.find(entry => entry.status === 'absent') ?? entries[0];
-  if (!lead) return <PlainDay day={box.day} isToday={isToday} />;
+  if (!lead) return <PlainDay day={day} isToday={isToday} />;
   const ride = entries.find(isRider);
   return (
     <DayBox
-      {...box}
+      day={day}
       tone={lookOf(lead).tone}
       looks={entries.map(lookOf)}
       words={[

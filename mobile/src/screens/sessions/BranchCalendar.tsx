@@ -16,7 +16,6 @@ import {
   Loaded,
   MonthGrid,
   Row,
-  Screen,
   Section,
   Stepper,
 } from '../../components';
@@ -27,8 +26,12 @@ import { sessionsText } from '../../i18n/sessions';
 import { attendanceText } from '../../i18n/attendance';
 import { commonText } from '../../i18n/common';
 import { DayBox, PlainDay } from '../attendance/DayCell';
+import {
+  MonthScreen,
+  useMonthView,
+  useShownDay,
+} from '../attendance/MonthView';
 import { statusLooks } from '../attendance/statusLooks';
-import { useMonthView, useShownDay } from '../attendance/useMonthView';
 import { SessionCard } from './SessionCard';
 
 const dayLooks = {
@@ -46,23 +49,39 @@ function stateOf(day: DayTotals, today: string): keyof typeof dayLooks {
   return MARKS.some(mark => day[mark] > 0) ? 'done' : 'empty';
 }
 
+function DaySessions({ now }: { now: Date }) {
+  const f = useFormats();
+  const id = useAdminBranchId();
+  const { day } = useShownDay();
+  const sessions = useRead(
+    attendanceApi.sessions,
+    day ? { id, date: day } : null,
+  );
+  if (!day) return null;
+  return (
+    <Section title={f.longDay(day)}>
+      <Loaded read={sessions} skeleton={[70, 70]}>
+        {({ items }) =>
+          items.map(session => (
+            <SessionCard key={session.id} session={session} now={now} />
+          ))
+        }
+      </Loaded>
+    </Section>
+  );
+}
+
 /** The Attendance tab of a coach with no children: the whole branch's month. */
 export function BranchCalendar() {
   const t = useText(sessionsText);
   const attendance = useText(attendanceText);
   const common = useText(commonText);
-  const f = useFormats();
   const id = useAdminBranchId();
   const now = useNow();
   const today = seoulDay(now);
   const { view, month, setView } = useMonthView(today);
   const totals = useRead(attendanceApi.branchMonth, { id, month });
   const days = totals.data?.items ?? [];
-  const { shownDay, scroller } = useShownDay(days, view, today);
-  const sessions = useRead(
-    attendanceApi.sessions,
-    shownDay ? { id, date: shownDay } : null,
-  );
   const sum = (count: (day: DayTotals) => number) =>
     days.reduce((total, day) => total + count(day), 0);
 
@@ -77,18 +96,18 @@ export function BranchCalendar() {
         looks={[dayLooks[state]]}
         words={[t(state)]}
         ahead={date === today && state === 'later'}
-        selected={date === shownDay}
-        onPress={() => setView({ month, day: date })}
       />
     );
   }
 
   return (
-    <Screen
+    <MonthScreen
       title={common('Attendance')}
       subtitle={t('wholeBranch')}
       read={totals}
-      scroller={scroller}
+      entries={days}
+      view={view}
+      today={today}
     >
       <Card flush>
         <Stepper
@@ -129,17 +148,7 @@ export function BranchCalendar() {
           )
         }
       </Loaded>
-      {shownDay !== undefined && (
-        <Section title={f.longDay(shownDay)}>
-          <Loaded read={sessions} skeleton={[70, 70]}>
-            {({ items }) =>
-              items.map(session => (
-                <SessionCard key={session.id} session={session} now={now} />
-              ))
-            }
-          </Loaded>
-        </Section>
-      )}
-    </Screen>
+      <DaySessions now={now} />
+    </MonthScreen>
   );
 }
