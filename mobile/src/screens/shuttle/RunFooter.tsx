@@ -8,7 +8,7 @@ import {
 } from '@hoopbell/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ComponentProps } from 'react';
+import { type ComponentProps, memo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Badge,
@@ -19,6 +19,7 @@ import {
   Row,
   useToast,
 } from '../../components';
+import { frameLate } from '../../components/frameLate';
 import { TapShield } from '../../components/TapShield';
 import { useText } from '../../i18n';
 import { runsText } from '../../i18n/runs';
@@ -48,12 +49,38 @@ export function useFinishBar(run: Run) {
   return aboard > 0 ? t('stillAboard', { count: aboard }) : null;
 }
 
-export function RunFooter({ run, own, record, onOpen }: Props) {
+const RunStatus = frameLate(({ run, own }: Pick<Props, 'run' | 'own'>) => {
+  const t = useText(runsText);
+  const bar = useFinishBar(run);
+  const unsent = own.filter(isUnsent).length;
+  return (
+    <Row style={styles.status}>
+      <LiveText
+        variant="secondary"
+        center
+        bold={run.status === 'finished'}
+        color={run.finishedAt ? 'success' : 'muted'}
+      >
+        {run.finishedAt
+          ? t('finishedAt', { time: seoulTime(run.finishedAt) })
+          : (bar ?? t('accountedFor'))}
+      </LiveText>
+      {unsent > 0 && (
+        <Badge
+          fill="yellow"
+          icon={CloudOff}
+          label={t('unsentCount', { count: unsent })}
+        />
+      )}
+    </Row>
+  );
+});
+
+export const RunFooter = memo(({ run, own, record, onOpen }: Props) => {
   const t = useText(runsText);
   const toast = useToast();
   const eventName = useEventName(run);
   const bar = useFinishBar(run);
-  const unsent = own.filter(isUnsent).length;
   const lastTap = lastTapOf(run, own);
   const [last] = lastTap;
   const home = run.direction === 'home';
@@ -122,25 +149,7 @@ export function RunFooter({ run, own, record, onOpen }: Props) {
 
   return (
     <Footer>
-      <Row style={styles.status}>
-        <LiveText
-          variant="secondary"
-          center
-          bold={run.status === 'finished'}
-          color={run.finishedAt ? 'success' : 'muted'}
-        >
-          {run.finishedAt
-            ? t('finishedAt', { time: seoulTime(run.finishedAt) })
-            : (bar ?? t('accountedFor'))}
-        </LiveText>
-        {unsent > 0 && (
-          <Badge
-            fill="yellow"
-            icon={CloudOff}
-            label={t('unsentCount', { count: unsent })}
-          />
-        )}
-      </Row>
+      <RunStatus run={run} own={own} />
       <Row gap={10} align="stretch">
         {last && (
           <IconButton
@@ -155,7 +164,7 @@ export function RunFooter({ run, own, record, onOpen }: Props) {
       </Row>
     </Footer>
   );
-}
+});
 
 const styles = StyleSheet.create({
   status: { justifyContent: 'center', minHeight: 23 },

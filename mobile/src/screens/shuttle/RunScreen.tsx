@@ -1,11 +1,9 @@
 import {
   classesOfRun,
-  ridersIn,
   type Run,
   type RunDay,
   runName,
   seoulTime,
-  stillUnplaced,
   timesOfRun,
 } from '@hoopbell/domain';
 import Bus from 'lucide-react-native/icons/bus';
@@ -15,12 +13,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Read } from '../../api/useRead';
 import {
   Button,
-  Counter,
   EmptyState,
   Loaded,
   Menu,
   MenuRow,
-  Row,
   Screen,
   Stack,
 } from '../../components';
@@ -32,14 +28,12 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { OwnEvent } from '../../store/runLog';
 import { space } from '../../theme';
 import { CareNotes } from '../care/CareNotes';
-import { RefusedEvents } from './RefusedEvents';
-import { RunCallOuts } from './RunCallOuts';
 import { RunFooter } from './RunFooter';
 import type { RunSheet } from './runSheet';
 import { RunSheets } from './RunSheets';
 import { RunStops } from './RunStops';
-import { Unplaced } from './Unplaced';
-import { useOwnRuns, useRecorder, useRun, useRunDay } from './useRun';
+import { RunSummary } from './RunSummary';
+import { useRecorder, useRun, useRunDay } from './useRun';
 
 function useRunHeader(run: Run) {
   const t = useText(runsText);
@@ -57,45 +51,6 @@ function useRunHeader(run: Run) {
       .filter(Boolean)
       .join(' · '),
   };
-}
-
-function RunCounters({ run }: { run: Run }) {
-  const t = useText(runsText);
-  const waiting = ridersIn(run, 'waiting').length;
-  return (
-    <Row gap={6} align="stretch">
-      {waiting > 0 && (
-        <Counter tone="info" label={t('waiting')} count={waiting} />
-      )}
-      <Counter
-        tone="warning"
-        label={t('aboard')}
-        count={ridersIn(run, 'aboard').length}
-      />
-      <Counter
-        tone="success"
-        label={t('got_off')}
-        count={ridersIn(run, 'got_off', 'returned').length}
-      />
-      <Counter
-        tone="neutral"
-        label={t('not_riding')}
-        count={ridersIn(run, 'not_riding', 'no_show').length}
-      />
-    </Row>
-  );
-}
-
-/** The children with no stop whom this run could take. */
-function UnplacedFor({ run, day }: { run: Run; day: RunDay }) {
-  const pupils = stillUnplaced(day, useOwnRuns(day, run.date)).filter(
-    child =>
-      run.status !== 'finished' &&
-      run.classTime ===
-        (run.direction === 'home' ? child.endTime : child.startTime) &&
-      run.riders.every(rider => rider.childId !== child.childId),
-  );
-  return <Unplaced date={run.date} pupils={pupils} />;
 }
 
 function OpenRun({
@@ -125,12 +80,7 @@ function OpenRun({
       }
     >
       <ScrollView tabIndex={0}>
-        <Stack gap={space.chip} style={styles.block}>
-          <RunCounters run={run} />
-          <RunCallOuts run={run} />
-          <RefusedEvents runId={run.id} own={own} />
-          {day.data?.unplaced[0] && <UnplacedFor run={run} day={day.data} />}
-        </Stack>
+        <RunSummary run={run} own={own} day={day.data} />
         <RunStops
           run={run}
           own={own}

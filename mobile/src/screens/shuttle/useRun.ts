@@ -18,7 +18,12 @@ import { useRuntime } from '../../api/runtime';
 import { useRead } from '../../api/useRead';
 import { useAdminBranchId } from '../../hooks/useAccount';
 import { useAppSelector } from '../../store';
-import { isUnsent, type OwnLog, runTapped } from '../../store/runLog';
+import {
+  isUnsent,
+  type OwnEvent,
+  type OwnLog,
+  runTapped,
+} from '../../store/runLog';
 
 /** A day's runs. The day's pupils and care notes are fetched with them, for when the signal goes. */
 export function useRunDay(date: string, wanted = true) {
@@ -46,11 +51,13 @@ function withOwnLog(
   );
 }
 
+const NO_EVENTS: OwnEvent[] = [];
+
 /** A run as the server last gave it, with all that this phone has recorded. */
 export function useRun(runId: string, listed: Run | undefined) {
   const log = useAppSelector(state => state.runLog[runId]);
   const run = useMemo(() => withOwnLog(listed, log), [listed, log]);
-  return { run, own: log?.events ?? [] };
+  return { run, own: log?.events ?? NO_EVENTS };
 }
 
 /** A screen that lies under a run does not follow its taps, which keeps them quick. */
