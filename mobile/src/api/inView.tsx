@@ -1,5 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type QueryKey, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryKey,
+  skipToken,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {
   createContext,
   type ReactNode,
@@ -9,6 +13,7 @@ import {
   useSyncExternalStore,
 } from 'react';
 import { useStore } from 'react-redux';
+import { afterNextFrame } from '../hooks/useFrameLate';
 import type { AppState } from '../store';
 
 const InView = createContext(true);
@@ -22,13 +27,24 @@ export function ScreenReads({ children }: { children: ReactNode }) {
 }
 
 /** Makes a query fetch, and follow changes, only while its screen is in view. */
-export function useWhileInView<O extends { queryKey: QueryKey }>(options: O) {
+export function useWhileInView<
+  O extends { queryKey: QueryKey; queryFn?: unknown },
+>(options: O) {
   const queries = useQueryClient();
   const navigation = useNavigation();
   // What has changed under cover is in the first frame all the same.
-  useSyncExternalStore(
+  const data = useSyncExternalStore(
     useCallback(check => navigation.addListener('focus', check), [navigation]),
     () => queries.getQueryData(options.queryKey),
+  );
+  // A read with nothing to show starts right after that frame, since hearing waits behind all that is being drawn ahead.
+  const wanted = data === undefined && options.queryFn !== skipToken;
+  useSyncExternalStore(
+    useCallback(
+      check => navigation.addListener('focus', () => afterNextFrame(check)),
+      [navigation],
+    ),
+    () => wanted && navigation.isFocused(),
   );
   // A sheet that is opened before its screen has heard does not wait to read.
   const subscribed = useContext(InView) || navigation.isFocused();
