@@ -124,7 +124,7 @@ export function MessageList({
         keyExtractor={keyOf}
         renderItem={renderItem}
         initialNumToRender={14}
-        windowSize={7}
+        windowSize={5}
         maxToRenderPerBatch={4}
         updateCellsBatchingPeriod={16}
         keyboardShouldPersistTaps="handled"
