@@ -108,12 +108,21 @@ export const depositFamilySchema = z.object({
     }),
   ),
   matchedBefore: z.boolean(),
-  /** Money can be booked only to a family that has had an invoice. */
+  /** It has had an invoice. */
   billed: z.boolean(),
+  /** If not, the month that booking money to it would bill early. */
+  firstBillMonth: field.month.nullable(),
   /** More speaks for it than for any other. */
   likeliest: z.boolean(),
 });
 export type DepositFamily = z.infer<typeof depositFamilySchema>;
+
+/** Money needs an invoice to be kept on. */
+export const takesMoney = ({
+  billed,
+  firstBillMonth,
+}: Pick<DepositFamily, 'billed' | 'firstBillMonth'>) =>
+  billed || firstBillMonth !== null;
 
 /** The `details` of the refusal `bank_columns_needed`: the file's columns, and our guess at them. */
 export const columnQuestionSchema = z.object({

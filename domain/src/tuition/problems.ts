@@ -128,8 +128,8 @@ export const tuitionProblems = {
   ],
   never_billed: [
     409,
-    'This family has no invoice at this branch yet. Record the money once it has one.',
-    '아직 이 지점의 청구서가 없는 가족입니다. 청구서가 나온 뒤에 수납해 주세요.',
+    'This family has no invoice at this branch, and none can be issued now. Record the money once it has one.',
+    '이 지점의 청구서가 없고, 지금 청구할 수강료도 없는 가족입니다. 청구서가 나온 뒤에 수납해 주세요.',
   ],
   too_many_standing_lines: [
     409,

@@ -184,6 +184,7 @@ export const depositsText = strings('deposits', {
     'Has no invoice yet. Match it once they do',
     '아직 청구서가 없어 청구 후에 연결할 수 있습니다',
   ],
+  billedFrom: ['Not billed until {{month}}', '{{month}}분부터 청구'],
   anotherFamily: ['Another family', '다른 가족 찾기'],
   findFamily: ['Find the family', '가족 찾기'],
   search: ['Child, guardian or number', '학생, 보호자 또는 전화번호'],

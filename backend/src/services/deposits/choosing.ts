@@ -29,6 +29,7 @@ import { shortlist } from '../../db/shortlist';
 import { assertAsShown } from '../tuition/invoices';
 import { once } from '../../repeats/once';
 import { familiesExpected } from './families';
+import { assertTakesMoney, particularsOf } from './particulars';
 import { lockBankAccount, storeLinks } from './records';
 import {
   type Judged,
@@ -42,23 +43,6 @@ const FOUND = 20;
 
 const verdictOn = ({ verdicts }: Judged, depositId: string) =>
   found(verdicts.find(({ deposit }) => deposit.id === depositId));
-
-/** What tells one family from its namesake. */
-async function particularsOf(db: Db, branchId: string, familyIds: string[]) {
-  const seats = sql`children ch join enrollments e on e.child_id = ch.id join classes c on c.id = e.class_id where ch.family_id = f.id and c.branch_id = ${branchId}`;
-  const { rows } = await sql<
-    Pick<
-      DepositFamily,
-      'id' | 'name' | 'phoneEnd' | 'classTitles' | 'billed'
-    > & { children: { name: string; grade: number; schoolYear: number }[] }
-  >`
-    select f.id, f.name, right(coalesce(f.phone, f.debt_phone, ''), 4) as phone_end,
-      (select json_agg(json_build_object('name', name, 'grade', grade, 'schoolYear', school_year) order by name) from children where family_id = f.id) as children,
-      array(select distinct c.title from ${seats} and e.status in ('pending', 'active')) as class_titles,
-      exists (select from ${seats} and exists (select from invoices where enrollment_id = e.id)) as billed
-    from family_contacts f where f.id = any(${familyIds})`.execute(db);
-  return rows;
-}
 
 const isFoundBy = (
   q: string,
@@ -152,6 +136,7 @@ export async function listLikelyFamilies(
       })),
       matchedBefore: verdict.earlier.includes(family),
       likeliest:
+        own.billed &&
         !q &&
         !undone &&
         !reversed &&
@@ -186,8 +171,7 @@ async function chooseFamily(
     throw new Problem('deposit_day_unbookable');
   if (deposit.paid.length > 0 && deposit.familyId !== familyId)
     throw new Problem('deposit_booked');
-  if (!(await particularsOf(trx, judged.branchId, [familyId]))[0]?.billed)
-    throw new Problem('never_billed');
+  await assertTakesMoney(trx, judged.branchId, family);
   assertAsShown(shownOwed, balanceOf(family.invoices));
   const recorded = family.recorded.filter(record =>
     recordedIds.includes(record.id),

@@ -29,9 +29,11 @@ import {
   owedOrReported,
   updateInvoice,
 } from './invoices';
+import { announceIssued } from './issue';
 import { ledgerRows, readLedgerRow } from './ledger';
 import { lockBooks } from './locked';
 import { bookPayments, storePayment } from './outcomes';
+import { issueFirstBill } from './payingAhead';
 import { readReceipt } from './receipts';
 
 // Money that staff record by hand.
@@ -137,11 +139,15 @@ export async function bookAmount(
   trx: Db,
   booking: Booking,
 ) {
-  const today = seoulDay(context.clock.now());
+  const now = context.clock.now();
+  const today = seoulDay(now);
   const { method, paidOn = today, unwanted } = booking;
   if (!isBookableDay(paidOn, today)) throw Problem.at('paidOn', 'bad_paid_on');
 
   await lockBooks(trx, booking);
+  const early = booking.invoiceIds
+    ? []
+    : await issueFirstBill(trx, booking, now);
   const invoices = await invoicesToPay(trx, booking);
   const { parts, left } = spread(booking.amount, invoices, roomFor(method));
   const last =
@@ -161,6 +167,13 @@ export async function bookAmount(
   const [id] = await bookSums(context, trx, { method, paidOn, unwanted }, [
     parts,
   ]);
+  // Of an invoice that it has just paid, the family needs only the receipt.
+  if (early.length > 0)
+    await announceIssued(
+      context,
+      trx,
+      idsOf(await invoicesToPay(trx, booking)),
+    );
   return found(id);
 }
 

@@ -6,6 +6,7 @@ import {
   isOwed,
   type Parsed,
   Problem,
+  seoulMonth,
   shiftMonth,
   totalOf,
   type tuitionApi,
@@ -52,7 +53,7 @@ export const quoteAutopay = (
     const over = status === 'ended' || status === 'cancelled';
     const unbilled = over
       ? []
-      : await unbilledMonths(trx, sql`e.id = ${id}`, clock.now());
+      : await unbilledMonths(trx, sql`e.id = ${id}`, seoulMonth(clock.now()));
 
     const months = [
       ...billed.map(({ month, balance }) => ({ month, amount: balance })),

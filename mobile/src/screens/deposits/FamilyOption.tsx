@@ -1,4 +1,4 @@
-import { balanceOf, type DepositFamily } from '@hoopbell/domain';
+import { balanceOf, type DepositFamily, takesMoney } from '@hoopbell/domain';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
@@ -16,7 +16,15 @@ interface Props {
 export function FamilyOption({ family, selected, onPress }: Props) {
   const t = useText(depositsText);
   const f = useFormats();
-  const { children, invoices, reportedOn, otherDeposits, billed } = family;
+  const {
+    children,
+    invoices,
+    reportedOn,
+    otherDeposits,
+    billed,
+    firstBillMonth,
+  } = family;
+  const open = takesMoney(family);
   const months = [...new Set(invoices.map(invoice => f.month(invoice.month)))];
   const signs = [
     reportedOn && t('reportedOn', { date: f.shortDate(reportedOn) }),
@@ -25,7 +33,8 @@ export function FamilyOption({ family, selected, onPress }: Props) {
     ),
     otherDeposits > 0 && t('otherDeposits', { amount: f.won(otherDeposits) }),
     family.matchedBefore && t('matchedBefore'),
-    !billed && t('neverBilled'),
+    firstBillMonth && t('billedFrom', { month: f.month(firstBillMonth) }),
+    !open && t('neverBilled'),
   ].filter(Boolean);
   const tone = selected ? 'info' : undefined;
 
@@ -34,9 +43,9 @@ export function FamilyOption({ family, selected, onPress }: Props) {
       accessible
       role="radio"
       aria-checked={selected}
-      aria-disabled={!billed}
-      tone={billed ? tone : 'neutral'}
-      onPress={billed ? onPress : undefined}
+      aria-disabled={!open}
+      tone={open ? tone : 'neutral'}
+      onPress={open ? onPress : undefined}
       style={selected && styles.selected}
     >
       <Stack gap={2}>
