@@ -57,6 +57,14 @@ export const shuttleAccess = {
     startTime: '06:00',
     ...legs,
   })),
+  'POST /classes/:id/rides/move': withRide(
+    'manager',
+    async ({ academy, coach, enrollment }) => {
+      await academy.sql`update rides set class_time = '05:50' where enrollment_id = ${enrollment.id}`;
+      const { body } = await coach.get(`/enrollments/${enrollment.id}/ride`);
+      return { id: body.classId, revisions: [body.revision] };
+    },
+  ),
   'POST /enrollments/:id/ride-request/decline': withRide(
     'manager',
     async world => {

@@ -5,6 +5,7 @@ import { ridesText } from '../../mobile/src/i18n/rides';
 import { runsText } from '../../mobile/src/i18n/runs';
 import { sessionsText } from '../../mobile/src/i18n/sessions';
 import { TODAY } from '../support/academy';
+import { classFields } from '../support/records';
 import { atTime, fact, finished, leg } from '../support/shuttle';
 import { confirm, enter, press, tab, tap, underMore } from './stage';
 
@@ -134,6 +135,38 @@ async function onTheWayHome({ academy, account, language }) {
   );
 }
 
+/** A class with three usual riders, which now starts an hour later. */
+async function movedClass({ academy, account, language }) {
+  const {
+    words: [vanName, title],
+    stops,
+    names,
+  } = CASTS[language];
+  const branchId = account.adminBranchId;
+  const van = await academy.insert('vans', {
+    branchId,
+    name: vanName,
+    seats: 12,
+  });
+  const { id } = await academy.addClass({ id: branchId }, { title });
+  for (const [index, name] of names.slice(0, 3).entries()) {
+    const stop = await academy.insert('stops', {
+      branchId,
+      name: stops[index],
+    });
+    const child = await academy.addChild(account, { name });
+    const enrollment = await academy.addEnrollment(child, { id });
+    await account.put(`/enrollments/${enrollment.id}/ride`, {
+      toClass: leg(van, stop, `15:${30 + 7 * index}`),
+      home: leg(van, stop, `17:${15 + 7 * index}`),
+    });
+  }
+  await account.put(
+    `/classes/${id}`,
+    classFields({ title, startTime: '17:00' }),
+  );
+}
+
 const unplaceOne = ({ academy, account }) => academy.sql`
   insert into attendance (session_id, child_id, shuttle)
   select session_id, child_id, true from places join sessions s on s.id = session_id join classes c on c.id = class_id
@@ -223,6 +256,17 @@ export const shuttleScenes = [
     reads: true,
     commit: [enter('Pick-up time', '15:35'), press('Save')],
     success: 'ride is saved',
+  },
+  {
+    name: 'rides-moved',
+    as: 'newAdmin',
+    arrange: movedClass,
+    steps: [
+      tap(fleetText, 'ridesWaiting', { count: 3 }),
+      tap(fleetText, 'moveRides', { count: 3 }),
+    ],
+    commit: [confirm('Move and tell')],
+    success: 'The rides are moved',
   },
   { name: 'fleet', as: 'admin', steps: toFleet, reads: true },
   { name: 'fleet-empty', as: 'newAdmin', steps: toFleet },

@@ -1,5 +1,8 @@
 import { fleetApi, ridesApi, runsApi } from '@hoopbell/domain';
-import { setUsualRide } from '../flows/shuttle/setUsualRide';
+import {
+  moveRidesWithClass,
+  setUsualRide,
+} from '../flows/shuttle/setUsualRide';
 import { listPupils, logSharedList, readRunDay } from '../services/shuttle/day';
 import { readDayPlan } from '../services/shuttle/dayPlans';
 import { addRunEvents } from '../services/shuttle/events';
@@ -36,6 +39,7 @@ export const shuttleRoutes = [
   route(ridesApi.ofBranch, listUsualRides),
   route(ridesApi.usual, readUsualRide),
   route(ridesApi.setUsual, setUsualRide),
+  route(ridesApi.moveWithClass, moveRidesWithClass),
   route(ridesApi.decline, declineRideRequest),
   route(ridesApi.ofFamily, listFamilyRides),
   route(ridesApi.ask, askForRide),

@@ -62,6 +62,11 @@ export const usualRideSchema = planSchema.extend({
   namesakeHint: z.string().nullable().default(null),
   /** Its times no longer fit the class, or were set before the class moved. */
   needsReview: z.boolean(),
+  /** For one to review, the times that keep its stops as far from the class as they were. */
+  movedTimes: z
+    .object({ toClass: field.time.nullable(), home: field.time.nullable() })
+    .nullable()
+    .default(null),
   /** Asking for neither direction is asking to end the ride. */
   request: z
     .object({
@@ -76,6 +81,18 @@ export type UsualRide = z.infer<typeof usualRideSchema>;
 
 export const isAskedAbout = ({ request }: UsualRide) =>
   request?.declineReason === null;
+
+/** The legs that a ride has once it is moved with its class. Null if it needs no moving, or its family an answer first. */
+export function movedLegs(ride: UsualRide) {
+  const { movedTimes } = ride;
+  if (!movedTimes || isAskedAbout(ride)) return null;
+  const moved = (leg: Leg | null, time: string | null) =>
+    leg && time ? { ...leg, time } : null;
+  return {
+    toClass: moved(ride.toClass, movedTimes.toClass),
+    home: moved(ride.home, movedTimes.home),
+  };
+}
 
 /** What a planner chooses from, and who else rides for the classes that start or end with this one. */
 export const planChoicesSchema = z.object({

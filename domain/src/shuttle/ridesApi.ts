@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MAX_CAPACITY } from '../attendance/api';
 import { revision } from '../classes/inputs';
 import { byId, endpoint, listOf, noInput, noOutput } from '../core/endpoint';
 import * as field from '../core/fields';
@@ -45,6 +46,18 @@ export const ridesApi = {
       'Set a usual ride, which ticks the coming sessions; neither direction ends it',
     input: planInput,
     output: usualRidePlan,
+  }),
+  moveWithClass: endpoint({
+    method: 'POST',
+    path: '/classes/:id/rides/move',
+    action: 'shuttle.plan',
+    summary:
+      "Give a moved class's usual rides their `movedTimes`, except where a family's request waits",
+    input: byId.extend({
+      /** Those of the rides that were shown. */
+      revisions: z.array(revision.unwrap()).max(MAX_CAPACITY).optional(),
+    }),
+    output: z.object({ moved: z.int() }),
   }),
   decline: endpoint({
     method: 'POST',

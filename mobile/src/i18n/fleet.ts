@@ -66,6 +66,20 @@ export const fleetText = strings('fleet', {
     '확인이 필요한 정기 차량 {{count}}건',
   ],
   checkTimes: ['Check times', '시간 확인'],
+  moveRides: [
+    {
+      one: 'Move 1 ride with the class',
+      other: 'Move {{count}} rides with the class',
+    },
+    '차량 배정 {{count}}건 수업에 맞춰 옮기기',
+  ],
+  moveRidesTitle: ['Move rides with the class', '차량 시간 함께 옮기기'],
+  moveRidesMessage: [
+    'Vans and stops stay, and each time moves as far as the class did. The families are told, so check that the vans are free then.',
+    '차량과 정류장은 그대로 두고, 수업이 옮겨진 만큼 시간을 옮깁니다. 가족에게 알림이 가니 그 시간에 운행할 수 있는지 확인해 주세요.',
+  ],
+  moveAndTell: ['Move and tell', '옮기고 알리기'],
+  ridesMoved: ['The rides are moved', '차량 시간을 옮겼습니다'],
   checkTimesHint: [
     'The class has moved, or these times do not fit it. Check them and save.',
     '수업 시간이 바뀌었거나 차량 시간이 수업과 맞지 않습니다. 확인 후 저장해 주세요.',

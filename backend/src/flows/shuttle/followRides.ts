@@ -1,4 +1,4 @@
-import { SEATED, seoulDay } from '@hoopbell/domain';
+import { seoulDay } from '@hoopbell/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context, SweepStep } from '../../context';
 import type { Db } from '../../db/connect';
@@ -14,10 +14,9 @@ import { lockSessions } from '../../services/classes/sessions';
 import { announceRides } from '../../services/shuttle/announce';
 import { vansAt } from '../../services/shuttle/expected';
 import {
-  rideNeedsReview,
+  ridesToReview,
   takeOverRide,
   usualRideOf,
-  usualRidesWhere,
 } from '../../services/shuttle/usualRides';
 import {
   classesWithNewSessions,
@@ -71,10 +70,7 @@ export async function askForRideReview(
   trx: Db,
   classId: string,
 ) {
-  const rides = await usualRidesWhere(
-    trx,
-    sql`c.id = ${classId} and e.status = any(${SEATED}) and ${rideNeedsReview}`,
-  );
+  const rides = await ridesToReview(trx, classId);
   const [first] = rides;
   if (first)
     await notify(context, trx, [

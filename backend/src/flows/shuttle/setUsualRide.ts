@@ -1,5 +1,7 @@
 import {
+  found,
   isAskedAbout,
+  movedLegs,
   type Parsed,
   Problem,
   type ridesApi,
@@ -11,7 +13,7 @@ import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
-import { guardiansOf, notify } from '../../notices/notify';
+import { guardiansOf, type NewNotice, notify } from '../../notices/notify';
 import { untouchedTick } from '../../services/shuttle/expected';
 import { announceRides } from '../../services/shuttle/announce';
 import {
@@ -22,6 +24,7 @@ import {
 import { aboutRide } from '../../services/shuttle/requests';
 import {
   readUsualRide,
+  ridesToReview,
   storeUsualRide,
   usualRideOf,
 } from '../../services/shuttle/usualRides';
@@ -36,6 +39,12 @@ const dropChangedDays = (trx: Db, { classId, childId }: UsualRide, now: Date) =>
       select s.id, a.child_id from sessions s join attendance a on a.session_id = s.id
       where s.class_id = ${classId} and s.date >= ${seoulDay(now)} and a.child_id = ${childId} and ${untouchedTick})`,
   );
+
+const rideIsSet = (ride: UsualRide & { familyId: string }): NewNotice => ({
+  to: guardiansOf(ride.familyId),
+  kind: 'ride_set',
+  data: { ...aboutRide(ride), toClass: ride.toClass, home: ride.home },
+});
 
 export async function setUsualRide(
   context: CallerContext,
@@ -57,16 +66,31 @@ export async function setUsualRide(
     await followUsualRides(trx, [classId], now);
 
     const after = await readUsualRide({ db: trx }, { id });
-    const { familyId, toClass, home } = after;
     if (!sameLegs(before, after) || isAskedAbout(before) || before.needsReview)
-      await notify(context, trx, [
-        {
-          to: guardiansOf(familyId),
-          kind: 'ride_set',
-          data: { ...aboutRide(after), toClass, home },
-        },
-      ]);
-    await announceRides(trx, branchId, familyId);
+      await notify(context, trx, [rideIsSet(after)]);
+    await announceRides(trx, branchId, after.familyId);
     return after;
   });
 }
+
+export const moveRidesWithClass = (
+  context: CallerContext,
+  { id, revisions }: Parsed<typeof ridesApi.moveWithClass>,
+) =>
+  transaction(context.db, async trx => {
+    const branchId = found(context.scope.branchId);
+    await lock(trx, { branches: branchId, classes: id });
+    const moved = (await ridesToReview(trx, id)).flatMap(ride => {
+      const legs = movedLegs(ride);
+      return legs ? { ...ride, ...legs } : [];
+    });
+    if (revisions && moved.some(ride => !revisions.includes(ride.revision)))
+      throw new Problem('ride_changed');
+
+    for (const ride of moved)
+      await storeUsualRide(trx, ride.enrollmentId, ride);
+    await followUsualRides(trx, [id], context.clock.now());
+    await notify(context, trx, moved.map(rideIsSet));
+    await announceRides(trx, branchId, ...moved.map(ride => ride.familyId));
+    return { moved: moved.length };
+  });

@@ -13,17 +13,17 @@ import { publish, toAccounts, topic } from '../../db/publish';
 import { guardiansOf, type NewNotice, staffOf } from '../../notices/notify';
 import type { LoadedRun } from './runs';
 
-/** Has the open screens of a branch's staff, and of a family's guardians, read again. */
+/** Has the open screens of a branch's staff, and of these families' guardians, read again. */
 export async function announceRides(
   trx: Db,
   branchId: string,
-  familyId?: string,
+  ...familyIds: string[]
 ) {
   const event = { type: 'shuttle' } as const;
   await publish(trx, [topic.staff(branchId)], event);
-  if (familyId)
+  if (familyIds.length > 0)
     await toAccounts(
-      sql`select parent_id from guardians where family_id = ${familyId}`,
+      sql`select parent_id from guardians where family_id = any(${familyIds})`,
       event,
     ).execute(trx);
 }

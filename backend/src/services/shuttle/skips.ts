@@ -1,4 +1,5 @@
 import {
+  found,
   type NotRiding,
   type Parsed,
   Problem,
@@ -56,5 +57,5 @@ export const sayNotRiding = (
         ? sql`insert into ride_skips select ${sessionId}, ${id}, unnest(${directions}::text[]) on conflict do nothing`
         : sql`delete from ride_skips where session_id = ${sessionId} and child_id = ${id} and direction = any(${directions})`
     ).execute(trx);
-    await announceRides(trx, first.branchId, scope.familyId);
+    await announceRides(trx, first.branchId, found(scope.familyId));
   });

@@ -1,6 +1,7 @@
 import {
   DIRECTIONS,
   found,
+  LEG_OF,
   type Parsed,
   type PlanChoices,
   type ridesApi,
@@ -12,7 +13,7 @@ import { familiesFor } from '../../access/authorize';
 import type { CallerContext, Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { namesakeInClass } from '../../seats/namesakes';
-import { classEnd, classTime, vansAt } from './expected';
+import { classEnd, classTime, clockTime, vansAt } from './expected';
 import { fleetInUse } from './fleet';
 import { legColumns, legRows, type Legs, withChoices } from './planning';
 
@@ -21,6 +22,19 @@ export const rideNeedsReview = sql`exists (
   select from rides r where r.enrollment_id = e.id and (
     (r.weekday, r.class_time) <> (c.weekday, ${classTime('r.direction', 'c')})
     or case r.direction when 'home' then r.time < r.class_time else r.time > r.class_time end))`;
+
+/** Null unless every stop then falls on the class's day, and on the right side of it. */
+const movedTimes = sql`(
+  select jsonb_build_object(${sql.join(
+    DIRECTIONS.map(
+      way =>
+        sql`${sql.lit(LEG_OF[way])}, ${clockTime(sql`min(stop.time) filter (where r.direction = ${sql.lit(way)})`)}`,
+    ),
+  )})
+  from rides r, classes c, lateral (select ${classTime('r.direction', 'c')} as time) class,
+    lateral (select class.time + (r.time - r.class_time) as time) stop
+  where r.enrollment_id = ride.enrollment_id and c.id = ride.class_id
+  having bool_and(case r.direction when 'home' then stop.time >= class.time else stop.time <= class.time end))`;
 
 const waits = sql`(${rideNeedsReview}
   or exists (select from ride_requests where enrollment_id = e.id and decline_reason is null))`;
@@ -44,7 +58,8 @@ type Stored = UsualRide & {
 /** The usual rides, or the lack of one, of those `enrollments e` in `classes c` of `children ch` that meet a condition. */
 export async function usualRidesWhere(db: Db, condition: RawBuilder<unknown>) {
   const { rows } = await sql<Stored>`
-    select ride.*, md5(row(to_class, home, request, weekday, start_time, end_time)::text) as revision from (
+    select ride.*, md5(row(to_class, home, request, weekday, start_time, end_time)::text) as revision,
+      case when needs_review then ${movedTimes} end as moved_times from (
       select e.id as enrollment_id, e.child_id, e.class_id, ${hasSeat} as seated, ch.name as child_name, ch.family_id,
         ${namesakeInClass} as namesake_hint,
         c.branch_id, c.title, c.weekday, c.start_time, ${classEnd('c')} as end_time,
@@ -62,6 +77,12 @@ export async function usualRidesWhere(db: Db, condition: RawBuilder<unknown>) {
 
 export const usualRideOf = async (db: Db, enrollmentId: string) =>
   found((await usualRidesWhere(db, sql`e.id = ${enrollmentId}`))[0]);
+
+export const ridesToReview = (db: Db, classId: string) =>
+  usualRidesWhere(
+    db,
+    sql`c.id = ${classId} and ${hasSeat} and ${rideNeedsReview}`,
+  );
 
 export const listUsualRides = async (
   { db }: Context,

@@ -1,6 +1,7 @@
 import {
   classesApi,
   distinctChildName,
+  groupsOf,
   isAskedAbout,
   ridesApi,
   type UsualRide,
@@ -27,6 +28,7 @@ import { useFormats, useText } from '../../i18n';
 import { fleetText } from '../../i18n/fleet';
 import { ridesText } from '../../i18n/rides';
 import { useRideLines } from '../rides/useRideLines';
+import { MoveRidesButton } from './MoveRidesButton';
 
 const WEEK = ['1', '2', '3', '4', '5', '6', '0'] as const;
 
@@ -45,6 +47,27 @@ function RideRow({ ride, hint }: { ride: UsualRide; hint: string }) {
         navigation.navigate('UsualRide', { enrollmentId: ride.enrollmentId })
       }
     />
+  );
+}
+
+function WaitingClass({ rides }: { rides: [UsualRide, ...UsualRide[]] }) {
+  const t = useText(fleetText);
+  const f = useFormats();
+  const [{ classId, weekday, startTime, title }] = rides;
+  const name = `${f.weekday(weekday)} ${startTime} ${title}`;
+  return (
+    <>
+      <Menu>
+        {rides.map(ride => (
+          <RideRow
+            key={ride.enrollmentId}
+            ride={ride}
+            hint={`${t(isAskedAbout(ride) ? 'familyAsks' : 'checkTimes')} · ${name}`}
+          />
+        ))}
+      </Menu>
+      <MoveRidesButton classId={classId} classLabel={name} rides={rides} />
+    </>
   );
 }
 
@@ -77,15 +100,9 @@ export function UsualRidesScreen() {
     <Screen title={family('usual')} read={rides}>
       {waiting.length > 0 && (
         <Section title={t('waiting')}>
-          <Menu>
-            {waiting.map(ride => (
-              <RideRow
-                key={ride.enrollmentId}
-                ride={ride}
-                hint={`${t(isAskedAbout(ride) ? 'familyAsks' : 'checkTimes')} · ${f.weekday(ride.weekday)} ${ride.startTime} ${ride.title}`}
-              />
-            ))}
-          </Menu>
+          {groupsOf(waiting, ride => ride.classId).map(ofClass => (
+            <WaitingClass key={ofClass[0].classId} rides={ofClass} />
+          ))}
         </Section>
       )}
       <Section title={t('byWeekday')}>

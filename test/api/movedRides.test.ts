@@ -1,0 +1,94 @@
+import { ridersAtOldTimes } from '@hoopbell/domain';
+import { expect, test } from 'vitest';
+import { classFields } from '../support/records';
+import { sharedAcademy } from '../support/sharedAcademy';
+import { addShuttleClass, leg } from '../support/shuttle';
+
+const academy = await sharedAcademy();
+
+/** Around a class from 16:00 to 17:00, Aram rides at 15:50 and 17:20, and Bora home at 17:35. */
+async function ridingClass() {
+  const it = await addShuttleClass(academy, ['Aram', 'Bora', 'Walker']);
+  const [aram, bora] = it.children;
+  await it.giveRide(aram);
+  await it.giveRide(bora, {
+    toClass: null,
+    home: leg(it.otherVan, it.gate, '17:35'),
+  });
+  const path = `/classes/${it.academyClass.id}`;
+  const rideOf = async ({ enrollment }) =>
+    (await it.coach.get(`/enrollments/${enrollment.id}/ride`)).body;
+  const rides = () => Promise.all([aram, bora].map(rideOf));
+  return {
+    ...it,
+    aram,
+    bora,
+    rides,
+    moveClass: change => it.coach.put(path, classFields(change)),
+    moveRides: async (input = {}) =>
+      (await it.coach.post(`${path}/rides/move`, input)).body,
+    times: async () =>
+      (await rides())
+        .flatMap(ride => [ride.toClass?.time ?? [], ride.home.time].flat())
+        .join(' '),
+  };
+}
+
+test.each([
+  [{ startTime: '18:30' }, '2027-01-28', '18:20 19:50 20:05'],
+  [{ durationMin: 90 }, '2027-01-28', '15:50 17:50 18:05'],
+  [{ weekday: 5 }, '2027-01-29', '15:50 17:20 17:35'],
+])(
+  'rides keep their distance from a class that changes to %o, and families hear once',
+  async (change, date, times) => {
+    const it = await ridingClass();
+    await it.moveClass(change);
+    const told = () =>
+      academy.sql`select from notices where parent_id = ${it.bora.parent.id} and kind = 'ride_set'`;
+    const before = await told();
+
+    expect(await it.moveRides()).toEqual({ moved: 2 });
+    expect(await it.moveRides()).toEqual({ moved: 0 });
+    expect(await it.times()).toBe(times);
+    expect(await told()).toHaveLength(before.length + 1);
+
+    const day = await it.day(date);
+    expect(day.ridesWaiting).toBe(0);
+    expect(day.items.flatMap(ridersAtOldTimes)).toEqual([]);
+    expect(
+      day.items.flatMap(run => run.riders.map(rider => rider.time)).sort(),
+    ).toEqual(times.split(' '));
+  },
+);
+
+test('nothing moves to times that she has not seen', async () => {
+  const it = await ridingClass();
+  await it.moveClass({ startTime: '17:00' });
+  const revisions = (await it.rides()).map(ride => ride.revision);
+  await it.moveClass({ startTime: '14:00' });
+  expect((await it.moveRides({ revisions })).code).toBe('ride_changed');
+  expect(await it.times()).toBe('15:50 17:20 17:35');
+  await it.moveRides();
+  expect(await it.times()).toBe('13:50 15:20 15:35');
+});
+
+test("a family's request is left for its own answer", async () => {
+  const it = await ridingClass();
+  await it.bora.parent.put(
+    `/enrollments/${it.bora.enrollment.id}/ride-request`,
+    { toClass: null, home: { stopId: it.park.id } },
+  );
+  await it.moveClass({ startTime: '17:00' });
+  expect(await it.moveRides()).toEqual({ moved: 1 });
+  expect((await it.rides())[1]).toMatchObject({
+    needsReview: true,
+    request: { home: { stopName: 'Central Park' } },
+  });
+});
+
+test('a ride that would cross midnight is left', async () => {
+  const it = await ridingClass();
+  await it.moveClass({ startTime: '22:30' });
+  expect(await it.moveRides()).toEqual({ moved: 1 });
+  expect(await it.times()).toBe('22:20 23:50 17:35');
+});
