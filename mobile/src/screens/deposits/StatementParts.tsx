@@ -12,12 +12,12 @@ import {
   Text,
 } from '../../components';
 import { useOnward } from '../../hooks/useOnward';
+import { useSheetWrite } from '../../hooks/useSheetWrite';
+import { useShown } from '../../hooks/useShown';
 import { useFormats, useText } from '../../i18n';
 import { depositsText } from '../../i18n/deposits';
 import { ledgerText } from '../../i18n/ledger';
 import { ReasonSheet } from '../tuition/ReasonSheet';
-import { useSheetWrite } from '../tuition/useSheetWrite';
-import { useShown } from '../tuition/useShown';
 import type { StatementView } from './useStatement';
 
 /** How many children the undo sheet names. */

@@ -15,9 +15,9 @@ import {
   Text,
 } from '../../components';
 import { useToday } from '../../hooks/useNow';
+import { useShown } from '../../hooks/useShown';
 import { useFormats, useText } from '../../i18n';
 import { importsText } from '../../i18n/imports';
-import { useShown } from '../tuition/useShown';
 import { type Committed, MadeCounters } from './parts';
 
 interface Props {

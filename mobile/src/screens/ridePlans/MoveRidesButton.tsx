@@ -6,11 +6,11 @@ import {
 } from '@hoopbell/domain';
 import { useState } from 'react';
 import { Button, ConfirmSheet, Stack, Text } from '../../components';
+import { useSheetWrite } from '../../hooks/useSheetWrite';
+import { useShown } from '../../hooks/useShown';
 import { useText } from '../../i18n';
 import { fleetText } from '../../i18n/fleet';
 import { useRideLines } from '../rides/useRideLines';
-import { useSheetWrite } from '../tuition/useSheetWrite';
-import { useShown } from '../tuition/useShown';
 
 interface Props {
   classId: string;

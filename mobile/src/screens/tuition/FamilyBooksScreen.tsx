@@ -19,6 +19,8 @@ import {
   Section,
 } from '../../components';
 import { useAdminBranchId } from '../../hooks/useAccount';
+import { useSheetWrite } from '../../hooks/useSheetWrite';
+import { useShown } from '../../hooks/useShown';
 import { useFormats, useText } from '../../i18n';
 import { booksText } from '../../i18n/books';
 import { ledgerText } from '../../i18n/ledger';
@@ -29,8 +31,6 @@ import { ErasureWarning } from './ErasureWarning';
 import { LedgerEntry } from './LedgerEntry';
 import { PaymentCard } from './PaymentCard';
 import { PaymentSheet } from './PaymentSheet';
-import { useSheetWrite } from './useSheetWrite';
-import { useShown } from './useShown';
 
 interface SheetProps {
   whose: Input<typeof tuitionApi.familyBooks>;

@@ -6,6 +6,8 @@ import {
 } from '@hoopbell/domain';
 import { useState } from 'react';
 import { Chips, ConfirmSheet, Text } from '../../components';
+import { useSheetWrite } from '../../hooks/useSheetWrite';
+import { useShown } from '../../hooks/useShown';
 import { useFormats, useText } from '../../i18n';
 import { booksText } from '../../i18n/books';
 import { commonText } from '../../i18n/common';
@@ -16,8 +18,6 @@ import { ErasureWarning } from './ErasureWarning';
 import { namesOfAll, sentences } from './names';
 import { ReasonSheet } from './ReasonSheet';
 import { useTakesCards } from './useCheckout';
-import { useSheetWrite } from './useSheetWrite';
-import { useShown } from './useShown';
 
 export interface InvoiceSheetProps {
   row: Output<typeof tuitionApi.invoiceLedger>;

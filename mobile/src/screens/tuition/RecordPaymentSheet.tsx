@@ -7,12 +7,12 @@ import {
 import { useState } from 'react';
 import { useWrite } from '../../api/useWrite';
 import { useToast } from '../../components';
+import { useShown } from '../../hooks/useShown';
 import { useFormats, useText } from '../../i18n';
 import { ledgerText } from '../../i18n/ledger';
 import { ErasureWarning } from './ErasureWarning';
 import { namesOfAll } from './names';
 import { PaymentSheet } from './PaymentSheet';
-import { useShown } from './useShown';
 
 export function RecordPaymentSheet({
   row: current,

@@ -10,11 +10,11 @@ import {
   useToast,
 } from '../../components';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useShown } from '../../hooks/useShown';
 import { useFormats, useText } from '../../i18n';
 import { ledgerText } from '../../i18n/ledger';
 import type { ScreenProps } from '../../navigation/routes';
 import { ErasureWarning } from './ErasureWarning';
-import { useShown } from './useShown';
 
 export function RefundScreen({ route }: ScreenProps<'Refund'>) {
   const t = useText(ledgerText);

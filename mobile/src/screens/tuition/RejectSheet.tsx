@@ -1,13 +1,13 @@
 import { isOwed, type LedgerRow, totalOf, tuitionApi } from '@hoopbell/domain';
 import { useWrite } from '../../api/useWrite';
 import { ConfirmSheet, Detail, useToast } from '../../components';
+import { useShown } from '../../hooks/useShown';
 import { useFormats, useText } from '../../i18n';
 import { ledgerText } from '../../i18n/ledger';
 import { useTuitionWords } from '../../i18n/tuition';
 import { ErasureWarning } from './ErasureWarning';
 import { namesOfAll, sentences } from './names';
 import { useTakesCards } from './useCheckout';
-import { useShown } from './useShown';
 
 interface Props {
   row: LedgerRow;

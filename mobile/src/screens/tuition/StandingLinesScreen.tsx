@@ -25,6 +25,8 @@ import {
   Stack,
   Text,
 } from '../../components';
+import { useSheetWrite } from '../../hooks/useSheetWrite';
+import { useShown } from '../../hooks/useShown';
 import { useFormats, useLanguage, useText } from '../../i18n';
 import { booksText } from '../../i18n/books';
 import { commonText } from '../../i18n/common';
@@ -33,8 +35,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { AmountSheet } from './AmountSheet';
 import { LineRows } from './InvoiceLines';
 import { namesOf, sentences } from './names';
-import { useSheetWrite } from './useSheetWrite';
-import { useShown } from './useShown';
 
 type Seat = Output<typeof tuitionApi.standingLines>;
 type Line = Seat['items'][number];

@@ -1,13 +1,13 @@
 import { type DeskRecord, type LedgerRow, tuitionApi } from '@hoopbell/domain';
 import { useWrite } from '../../api/useWrite';
 import { Callout, useToast } from '../../components';
+import { useShown } from '../../hooks/useShown';
 import { useFormats, useText } from '../../i18n';
 import { correctionsText } from '../../i18n/corrections';
 import { ErasureWarning } from './ErasureWarning';
 import { namesOf } from './names';
 import { ReasonSheet } from './ReasonSheet';
 import { useTakesCards } from './useCheckout';
-import { useShown } from './useShown';
 
 interface Props {
   row: LedgerRow;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ApiError } from '../../api/ApiError';
+import type { ApiError } from '../api/ApiError';
 
 /**
  * What a sheet opened with. It follows the record only once a save has been refused as out

@@ -1,6 +1,6 @@
 import type { Endpoint } from '@hoopbell/domain';
-import { useWrite } from '../../api/useWrite';
-import { useToast } from '../../components';
+import { useWrite } from '../api/useWrite';
+import { useToast } from '../components';
 
 /** A sheet's save, which is acknowledged and closes it. */
 export function useSheetWrite<E extends Endpoint>(
