@@ -1,4 +1,3 @@
-import { ridersAtOldTimes } from '@hoopbell/domain';
 import { expect, test } from 'vitest';
 import { classFields } from '../support/records';
 import { sharedAcademy } from '../support/sharedAcademy';
@@ -27,6 +26,14 @@ async function ridingClass() {
     moveClass: change => it.coach.put(path, classFields(change)),
     moveRides: async (input = {}) =>
       (await it.coach.post(`${path}/rides/move`, input)).body,
+    /** Those of a day's runs. One that is called out as old ends in '?'. */
+    stopTimes: async date =>
+      (await it.day(date)).items
+        .flatMap(run =>
+          run.riders.map(rider => rider.time + (rider.outdated ? '?' : '')),
+        )
+        .sort()
+        .join(' '),
     times: async () =>
       (await rides())
         .flatMap(ride => [ride.toClass?.time ?? [], ride.home.time].flat())
@@ -52,12 +59,8 @@ test.each([
     expect(await it.times()).toBe(times);
     expect(await told()).toHaveLength(before.length + 1);
 
-    const day = await it.day(date);
-    expect(day.ridesWaiting).toBe(0);
-    expect(day.items.flatMap(ridersAtOldTimes)).toEqual([]);
-    expect(
-      day.items.flatMap(run => run.riders.map(rider => rider.time)).sort(),
-    ).toEqual(times.split(' '));
+    expect((await it.day(date)).ridesWaiting).toBe(0);
+    expect(await it.stopTimes(date)).toBe(times);
   },
 );
 
@@ -91,4 +94,30 @@ test('a ride that would cross midnight is left', async () => {
   await it.moveClass({ startTime: '22:30' });
   expect(await it.moveRides()).toEqual({ moved: 1 });
   expect(await it.times()).toBe('22:20 23:50 17:35');
+});
+
+test('a session that stays behind keeps the times of its stops, however the rides are saved', async () => {
+  const it = await ridingClass();
+  await it.moveClass({ weekday: 2, startTime: '18:00' });
+  await it.moveRides();
+  expect(await it.stopTimes('2027-01-21')).toBe('15:50 17:20 17:35');
+  await it.giveRide(it.bora, {
+    toClass: null,
+    home: leg(it.van, it.park, '19:30'),
+  });
+  expect(await it.stopTimes('2027-01-21')).toBe('15:50 17:20 17:30');
+  expect(await it.stopTimes('2027-01-26')).toBe('17:50 19:20 19:30');
+});
+
+test('a day that was changed by hand moves too', async () => {
+  const it = await ridingClass();
+  const { id } = await academy.sessionOf(it.academyClass, '2027-01-28');
+  await it.coach.put(`/sessions/${id}/trips/${it.bora.id}`, {
+    toClass: leg(it.van, it.park, '15:40'),
+    home: null,
+  });
+  await it.moveClass({ startTime: '18:00' });
+  expect(await it.stopTimes('2027-01-28')).toBe('15:40? 15:50? 17:20?');
+  await it.moveRides();
+  expect(await it.stopTimes('2027-01-28')).toBe('17:40 17:50 19:20');
 });

@@ -75,8 +75,8 @@ export const fleetText = strings('fleet', {
   ],
   moveRidesTitle: ['Move rides with the class', '차량 시간 함께 옮기기'],
   moveRidesMessage: [
-    'Vans and stops stay, and each time moves as far as the class did. The families are told, so check that the vans are free then.',
-    '차량과 정류장은 그대로 두고, 수업이 옮겨진 만큼 시간을 옮깁니다. 가족에게 알림이 가니 그 시간에 운행할 수 있는지 확인해 주세요.',
+    'Vans and stops stay, and each time moves as far as the class did, on days changed by hand too. The families are told, so check that the vans are free then.',
+    '차량과 정류장은 그대로 두고, 따로 바꾼 날을 포함해 수업이 옮겨진 만큼 시간을 옮깁니다. 가족에게 알림이 가니 그 시간에 운행할 수 있는지 확인해 주세요.',
   ],
   moveAndTell: ['Move and tell', '옮기고 알리기'],
   ridesMoved: ['The rides are moved', '차량 시간을 옮겼습니다'],

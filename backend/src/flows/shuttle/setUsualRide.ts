@@ -28,7 +28,10 @@ import {
   storeUsualRide,
   usualRideOf,
 } from '../../services/shuttle/usualRides';
-import { dropHandPlans } from '../../services/shuttle/usualTrips';
+import {
+  dropHandPlans,
+  moveHandPlans,
+} from '../../services/shuttle/usualTrips';
 import { followUsualRides } from './followRides';
 
 /** Ending a ride also ends the days on which only its stop was changed. A day that a coach ticked stays. */
@@ -84,12 +87,26 @@ export const moveRidesWithClass = (
       const legs = movedLegs(ride);
       return legs ? { ...ride, ...legs } : [];
     });
-    if (revisions && moved.some(ride => !revisions.includes(ride.revision)))
+    if (
+      revisions &&
+      revisions.sort().join() !==
+        moved
+          .map(ride => ride.revision)
+          .sort()
+          .join()
+    )
       throw new Problem('ride_changed');
 
     for (const ride of moved)
       await storeUsualRide(trx, ride.enrollmentId, ride);
-    await followUsualRides(trx, [id], context.clock.now());
+    const now = context.clock.now();
+    await followUsualRides(trx, [id], now);
+    await moveHandPlans(
+      trx,
+      id,
+      moved.map(ride => ride.childId),
+      now,
+    );
     await notify(context, trx, moved.map(rideIsSet));
     await announceRides(trx, branchId, ...moved.map(ride => ride.familyId));
     return { moved: moved.length };

@@ -1,17 +1,21 @@
-import { SEATED } from '@hoopbell/domain';
+import { SEATED, seoulDay } from '@hoopbell/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
-import { stillAhead } from './expected';
+import { classTime, stillAhead } from './expected';
 
 // The caller holds the sessions' locks.
 
+/** The session `s` kept its time when its class moved. Its stops do too, whatever time the ride was set for. */
+const stayedBehind = sql`(s.start_time, s.duration_min) <> (select start_time, duration_min from classes where id = s.class_id)`;
+
 /** The trips that usual rides call for at these sessions, from now on. A day planned by hand is left out. */
 export const usualTripsAt = (sessionIds: string[], now: Date) => sql`
-  select s.id as session_id, r.child_id, r.direction, r.van_id, r.stop_id, r.time, r.class_time
+  select s.id as session_id, r.child_id, r.direction, r.van_id, r.stop_id, r.time + shift as time, r.class_time + shift as class_time
   from sessions s, lateral (
     select e.child_id, ride.* from enrollments e, lateral (select * from rides where enrollment_id = e.id offset 0) ride
-    where e.class_id = s.class_id and s.date between e.first_day and coalesce(e.last_day, 'infinity') offset 0) r
+    where e.class_id = s.class_id and s.date between e.first_day and coalesce(e.last_day, 'infinity') offset 0) r,
+    lateral (select case when ${stayedBehind} then ${classTime('r.direction', 's')} - r.class_time else '0' end) kept (shift)
   where s.id = any(${sessionIds}) and ${stillAhead('r.direction', now)}
     and exists (select from places p where p.session_id = s.id and p.child_id = r.child_id offset 0)
     and not exists (select from trips where (session_id, child_id) = (s.id, r.child_id) and not usual)`;
@@ -41,6 +45,19 @@ export const dropHandPlans = (trx: Db, condition: RawBuilder<unknown>) =>
   sql`update trips t set usual = true where not usual and ${condition}`.execute(
     trx,
   );
+
+/** Brings these children's coming days that were planned by hand as far as their sessions have moved. */
+export const moveHandPlans = (
+  trx: Db,
+  classId: string,
+  childIds: string[],
+  now: Date,
+) =>
+  sql`
+    update trips t set class_time = ${classTime('t.direction', 's')}, time = t.time + (${classTime('t.direction', 's')} - t.class_time)
+    from sessions s
+    where s.id = t.session_id and s.class_id = ${classId} and s.date >= ${seoulDay(now)} and ${stillAhead('t.direction', now)}
+      and t.child_id = any(${childIds}) and not t.usual`.execute(trx);
 
 /** For sessions that move to another day: what was planned or said for the old one does not move with them. */
 export const forgetDayPlans = (trx: Db, sessionIds: string[]) =>

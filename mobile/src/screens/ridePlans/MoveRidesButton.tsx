@@ -54,27 +54,19 @@ function MoveRidesSheet({
 }
 
 /** Gives all the rides of a class that has moved their new times at once. */
-export function MoveRidesButton({ rides, ...ofClass }: Props) {
+export function MoveRidesButton(props: Props) {
   const t = useText(fleetText);
   const [asking, setAsking] = useState(false);
-  const movable = rides.filter(movedLegs);
-  if (movable.length === 0) return null;
-  const label = t('moveRides', { count: movable.length });
+  const label = t('moveRides', { count: props.rides.length });
   return (
     <>
       <Button
         small
         label={label}
-        name={`${label}: ${ofClass.classLabel}`}
+        name={`${label}: ${props.classLabel}`}
         onPress={() => setAsking(true)}
       />
-      {asking && (
-        <MoveRidesSheet
-          {...ofClass}
-          rides={movable}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {asking && <MoveRidesSheet {...props} onClose={() => setAsking(false)} />}
     </>
   );
 }

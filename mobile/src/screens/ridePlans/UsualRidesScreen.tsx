@@ -3,6 +3,7 @@ import {
   distinctChildName,
   groupsOf,
   isAskedAbout,
+  movedLegs,
   ridesApi,
   type UsualRide,
   weekdayOf,
@@ -55,6 +56,7 @@ function WaitingClass({ rides }: { rides: [UsualRide, ...UsualRide[]] }) {
   const f = useFormats();
   const [{ classId, weekday, startTime, title }] = rides;
   const name = `${f.weekday(weekday)} ${startTime} ${title}`;
+  const movable = rides.filter(movedLegs);
   return (
     <>
       <Menu>
@@ -66,7 +68,9 @@ function WaitingClass({ rides }: { rides: [UsualRide, ...UsualRide[]] }) {
           />
         ))}
       </Menu>
-      <MoveRidesButton classId={classId} classLabel={name} rides={rides} />
+      {movable.length > 0 && (
+        <MoveRidesButton classId={classId} classLabel={name} rides={movable} />
+      )}
     </>
   );
 }
