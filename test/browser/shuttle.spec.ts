@@ -52,7 +52,8 @@ test('an afternoon with two vans and twelve children, watched from Home', async 
     await start(one, 'Park Youngsik');
     await one.tap('Child 01: Boarded');
     await sees('Boarded at School gate');
-    await one.tap('Undo');
+    // A second undoing would take back the start.
+    await one.button('Undo').dblclick();
     await sees('Pick-up planned');
     await tapEach(one, [watched, unmet, ...others], 'Boarded');
     await sees('On the way to class');

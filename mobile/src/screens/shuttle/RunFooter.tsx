@@ -83,6 +83,7 @@ export const RunFooter = memo(({ run, own, record, onOpen }: Props) => {
   const bar = useFinishBar(run);
   const lastTap = lastTapOf(run, own);
   const [last] = lastTap;
+  const undos = own.filter(({ event }) => event.type === 'undone').length;
   const home = run.direction === 'home';
 
   function mainAction(): ComponentProps<typeof Button> {
@@ -159,8 +160,8 @@ export const RunFooter = memo(({ run, own, record, onOpen }: Props) => {
           />
         )}
         <Button flex={1} {...mainAction()} />
-        {/* The sheets that start and finish a run have their button just here. */}
-        <TapShield key={`${run.startedAt} ${run.finishedAt}`} />
+        {/* The sheets that start and finish a run have their button just here, and a second Undo would take back another child. */}
+        <TapShield key={`${run.startedAt} ${run.finishedAt} ${undos}`} />
       </Row>
     </Footer>
   );
