@@ -42,6 +42,7 @@ test('a parent pays two children by one transfer with nothing typed, and the des
   await admin.fill('Amount received', '30만');
   await admin.tap('Paid on: Today');
   await expect(sheet).toHaveAccessibleName('Choose a day');
+  await expect(sheet.locator(':focus')).toHaveCount(1);
   await admin.page.keyboard.press('Escape');
   await expect(sheet).toHaveAccessibleName('Record payment');
   await admin.tap('Paid on: Today');

@@ -8,6 +8,7 @@ import {
   useContext,
   useId,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
 } from 'react';
 import {
@@ -16,6 +17,7 @@ import {
   Modal,
   Pressable,
   StyleSheet,
+  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../hooks/useEntrance';
@@ -45,6 +47,8 @@ interface Layer {
   titleId: string;
   /** The sheet in view says what Esc and Android's Back do. */
   dismiss: RefObject<(() => void) | null>;
+  /** It holds the keyboard's focus when a sheet gives way to another. */
+  holder: RefObject<View | null>;
 }
 
 const InLayer = createContext<Layer | undefined>(undefined);
@@ -53,6 +57,7 @@ function Window({ children }: PropsWithChildren) {
   const opening = !useFrameLate(true, Boolean(useLaptop()));
   const titleId = useId();
   const dismiss = useRef<() => void>(null);
+  const holder = useRef<View>(null);
   return (
     <Modal
       transparent
@@ -61,7 +66,11 @@ function Window({ children }: PropsWithChildren) {
       aria-labelledby={titleId}
       onRequestClose={() => dismiss.current?.()}
     >
-      <InLayer value={{ opening, titleId, dismiss }}>{children}</InLayer>
+      <View ref={holder} tabIndex={-1} style={styles.holder}>
+        <InLayer value={{ opening, titleId, dismiss, holder }}>
+          {children}
+        </InLayer>
+      </View>
     </Modal>
   );
 }
@@ -81,8 +90,9 @@ function Panel({ title, onClose, children }: SheetProps) {
   const t = useText(commonText);
   const insets = useSafeAreaInsets();
   const laptop = useLaptop();
-  const { opening, titleId, dismiss } = useContext(InLayer) ?? {};
+  const { opening, titleId, dismiss, holder } = useContext(InLayer) ?? {};
   useImperativeHandle(dismiss, () => onClose);
+  useLayoutEffect(() => () => holder?.current?.focus(), [holder]);
   const progress = useEntrance();
   const translateY = progress.interpolate({
     inputRange: [0, 1],
@@ -143,6 +153,7 @@ export const Sheet = (sheet: SheetProps) => (
 );
 
 const styles = StyleSheet.create({
+  holder: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   scrim: { flex: 1, backgroundColor: colors.scrim, overflow: 'hidden' },
   outside: { flexGrow: 1, minHeight: space.wideGutter },
   panel: {
