@@ -37,7 +37,7 @@ const readCard = (card: CardSource) =>
     ? { token: card.cardToken, saved: null }
     : { token: card.providerRef.split(':')[0], saved: card.providerRef };
 
-/** Every charge that reaches it is made and kept, a repeated one too, so that a double shows. */
+/** Every charge that reaches it is kept, so that a double shows. A repeated order is kept as refused. */
 export const localBilling = (db: Db): LocalBilling => ({
   async payOnce(invoiceId, { attemptId, amount, card, signal }) {
     signal.throwIfAborted();
@@ -45,12 +45,15 @@ export const localBilling = (db: Db): LocalBilling => ({
     const { rows } = await sql<Entry>`
       insert into dev.charges (attempt_id, invoice_id, amount, card, reason)
       values (${attemptId}, ${invoiceId}, ${amount}, ${saved}, case
+        when exists (select from dev.charges where attempt_id = ${attemptId}) then 'refused'
         when exists (select from dev.dropped_cards where card = ${saved}) then 'invalid_card'
         when ${token} = 'test_decline' or ${token} = 'test_decline_renewal'
           and exists (select from dev.charges where card = ${saved}) then 'insufficient_funds' end)
       returning id, reason`.execute(db);
     if (!rows[0] || token === 'test_lost_reply')
       throw new Error('The reply was lost');
+    if (rows[0].reason === 'refused')
+      throw new Error('The order number is in use');
     return resultOf(rows[0]);
   },
 
@@ -71,7 +74,7 @@ export const localBilling = (db: Db): LocalBilling => ({
 
   async status(_invoiceId, attemptId) {
     const { rows } =
-      await sql<Entry>`select id, reason from dev.charges where attempt_id = ${attemptId}`.execute(
+      await sql<Entry>`select id, reason from dev.charges where attempt_id = ${attemptId} order by id`.execute(
         db,
       );
     return rows[0] ? resultOf(rows[0]) : { status: 'unseen' };

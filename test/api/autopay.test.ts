@@ -331,3 +331,24 @@ test('a seat that is unpaid again takes its auto-pay with it when it expires', a
     'cancelled',
   ]);
 });
+
+test('a month that was charged after the last backup is booked, and not charged again', async () => {
+  await family.startAutopay();
+  await family.liveTo('2027-02-01');
+  const lost = await family.latestInvoice();
+  // The provider keeps its records, and ours go back to January.
+  await academy.sql`with charge as (delete from payments where invoice_id = ${lost.id})
+    delete from invoices where id = ${lost.id}`;
+  await academy.sql`update subscriptions set next_charge_date = '2027-02-01' where enrollment_id = ${family.enrollment.id}`;
+  const taken = async () =>
+    (await academy.charges()).filter(({ status }) => status === 'succeeded');
+  const before = await taken();
+
+  await family.liveTo('2027-02-02');
+  expect(await family.latestInvoice()).toMatchObject({
+    month: '2027-02',
+    status: 'paid',
+    paymentId: lost.paymentId,
+  });
+  expect(await taken()).toEqual(before);
+});

@@ -21,7 +21,12 @@ test('local billing hides no double charge', async () => {
     signal: new AbortController().signal,
   };
   await billing.payOnce(invoiceId, charge);
-  await billing.payOnce(invoiceId, charge);
+  await billing.payOnce(invoiceId, { ...charge, attemptId: randomUUID() });
+  await expect(billing.payOnce(invoiceId, charge)).rejects.toThrow('in use');
   const made = { invoiceId, amount: 1000, status: 'succeeded' };
-  expect((await academy.charges()).slice(-2)).toEqual([made, made]);
+  expect((await academy.charges()).slice(-3)).toEqual([
+    made,
+    made,
+    { ...made, status: 'failed' },
+  ]);
 });

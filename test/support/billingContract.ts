@@ -6,8 +6,12 @@ import { expect, test } from 'vitest';
  * a fresh token, as the provider's card sheet would.
  */
 export function billingContract({ billing, goodCard, declinedCard }) {
-  async function charge(card, signal = AbortSignal.timeout(12_000)) {
-    const [invoiceId, attemptId] = [randomUUID(), randomUUID()];
+  async function charge(
+    card,
+    signal = AbortSignal.timeout(12_000),
+    attemptId = randomUUID(),
+  ) {
+    const invoiceId = randomUUID();
     const answer = await billing
       .payOnce(invoiceId, { attemptId, amount: 1000, card, signal })
       .catch(() => ({ status: 'thrown' }));
@@ -42,6 +46,15 @@ export function billingContract({ billing, goodCard, declinedCard }) {
       'invalid_card',
     ]).toContain(answer.reason);
     expect(later).toEqual(answer);
+  });
+
+  test('an order that comes again is not charged again, nor called failed', async () => {
+    const { providerRef } = await save(await goodCard());
+    const attemptId = randomUUID();
+    const first = await charge({ providerRef }, undefined, attemptId);
+    const again = await charge({ providerRef }, undefined, attemptId);
+    expect([first.answer, { status: 'thrown' }]).toContainEqual(again.answer);
+    expect(again.later).toEqual(first.answer);
   });
 
   test('an attempt that it never got is unseen, not failed', async () => {

@@ -13,7 +13,7 @@ export type ChargeResult =
 export type CardSource = { cardToken: string } | { providerRef: string };
 
 export interface Charge {
-  /** Unique to this attempt: the provider's order number. */
+  /** The provider's order number. It comes twice only after a restore, and must then charge nothing: answer as before, or throw. */
   attemptId: string;
   /** In won. */
   amount: number;

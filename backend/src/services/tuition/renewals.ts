@@ -16,6 +16,15 @@ const dueBy = (now: Date) =>
   sql<boolean>`s.status <> 'cancelled' and s.next_charge_date <= ${seoulDay(now)}`;
 
 /**
+ * The first unused of a fixed series of version 3 UUIDs. A database restored from before a charge
+ * comes to the same one again, so the provider knows the order and takes no more money.
+ */
+const attemptId = sql`(
+  select next.id from (select md5(concat_ws(' ', s.id, oldest.month, oldest.amount, generate_series(1, 10000)))) series (hash),
+    lateral (select overlay(overlay(hash placing '3' from 13) placing '8' from 17)::uuid) next (id)
+  where not exists (select from payments where id = next.id offset 0) limit 1)`;
+
+/**
  * Gives each subscription its turn: its oldest invoice is charged if the subscription is still due once
  * locked. All of them go out at once, so no stored attempt waits behind another.
  */
@@ -27,9 +36,9 @@ async function chargeDue(context: Context, enrollmentIds: string[]) {
     const now = context.clock.now();
     return sql<Attempt & { amount: number; providerRef: string }>`
       with turn as (
-        select gen_random_uuid() as id, s.id as subscription_id, s.enrollment_id, s.provider_ref, s.parent_id, oldest.*
+        select ${attemptId} as id, s.id as subscription_id, s.enrollment_id, s.provider_ref, s.parent_id, oldest.*
         from subscriptions s, lateral (
-          select i.id as invoice_id, ${amountOwed} as amount from ${chargeableInvoices} order by i.month limit 1) oldest
+          select i.id as invoice_id, i.month, ${amountOwed} as amount from ${chargeableInvoices} order by i.month limit 1) oldest
         where s.enrollment_id = any(${enrollmentIds}) and ${dueBy(now)}
           and not ${paymentAwaited(sql.ref('s.enrollment_id'), now)}),
       stored as (
