@@ -109,17 +109,6 @@ const leftOverpaid = paying(350_000, (_desk, _path, parent) =>
   parent.post('/me/deletion', { password: parent.password }),
 );
 
-async function billedFromFebruary({ academy, account, language }) {
-  const branch = { id: account.adminBranchId };
-  const parent = await academy.addParent(branch, { name: '이지영' });
-  await academy.addEnrollment(
-    await academy.addChild(parent, { name: NAMES[language].pupil }),
-    await academy.addClass(branch),
-    { startMonth: '2027-02' },
-  );
-  return `${academy.url}/app/family-books?familyId=${parent.id}`;
-}
-
 const status = tap(sessionsText, 'unpaid');
 const search = ({ phone, say, language }) =>
   phone.fill(
@@ -247,18 +236,6 @@ export const booksScenes = [
       tap(booksText, 'familyBooks'),
       tap(ledgerText, 'recordPayment'),
       ({ phone, say }) => phone.fill(say(booksText, 'amountReceived'), '25만'),
-    ],
-    commit: [confirm('Record payment')],
-    success: 'Payment recorded',
-  },
-  {
-    name: 'family-payment-ahead',
-    as: 'newAdmin',
-    arrange: billedFromFebruary,
-    steps: [
-      ({ phone, arranged }) => phone.page.goto(arranged),
-      tap(ledgerText, 'recordPayment'),
-      ({ phone, say }) => phone.fill(say(booksText, 'amountReceived'), '16만'),
     ],
     commit: [confirm('Record payment')],
     success: 'Payment recorded',

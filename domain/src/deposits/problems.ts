@@ -51,11 +51,6 @@ export const depositsProblems = {
     'A deposit dated in the future, or over two years ago, cannot be booked.',
     '거래일이 미래이거나 2년이 지난 입금은 수납할 수 없습니다.',
   ],
-  deposit_never_billed: [
-    409,
-    'The family of {names} has no invoice at this branch, and none can be issued now. Choose again for its deposit.',
-    '{names} 학생 가족은 이 지점의 청구서가 없고, 지금 청구할 수강료도 없습니다. 해당 입금을 다시 선택해 주세요.',
-  ],
   deposit_refunded: [
     409,
     'A refund is recorded on the payment for {names}. Undo that first.',

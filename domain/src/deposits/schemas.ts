@@ -108,21 +108,18 @@ export const depositFamilySchema = z.object({
     }),
   ),
   matchedBefore: z.boolean(),
-  /** It has had an invoice. */
-  billed: z.boolean(),
-  /** If not, the month that booking money to it would bill early. */
-  firstBillMonth: field.month.nullable(),
+  /** The month in which it had, or will have, its first invoice. Null if it has never enrolled here, and so can be booked no money. */
+  firstBilledMonth: field.month.nullable(),
   /** More speaks for it than for any other. */
   likeliest: z.boolean(),
 });
 export type DepositFamily = z.infer<typeof depositFamilySchema>;
 
-/** Money needs an invoice to be kept on. */
-export const takesMoney = ({
-  billed,
-  firstBillMonth,
-}: Pick<DepositFamily, 'billed' | 'firstBillMonth'>) =>
-  billed || firstBillMonth !== null;
+/** Its deposit may then be for a month that the branch billed elsewhere. */
+export const isNotBilledYet = (
+  { firstBilledMonth }: Pick<DepositFamily, 'firstBilledMonth'>,
+  thisMonth: string,
+) => !firstBilledMonth || firstBilledMonth > thisMonth;
 
 /** The `details` of the refusal `bank_columns_needed`: the file's columns, and our guess at them. */
 export const columnQuestionSchema = z.object({

@@ -22,8 +22,6 @@ const familyBooksSchema = z.object({
   credit: z.int(),
   /** It has a seat here, whose invoices would use the credit. */
   enrolled: z.boolean(),
-  /** If it has had no invoice yet, the month that a payment would bill early. */
-  firstBillMonth: field.month.nullable(),
   /** What is owed or reported, oldest first. */
   open: z.array(ledgerRowSchema),
   /** The latest of the others, and the latest payments. */

@@ -126,10 +126,10 @@ export const tuitionProblems = {
     'The credit that this gave has been refunded since. Undo that refund first.',
     '이 기록으로 생긴 예치금이 이미 환불되었습니다. 환불 기록을 먼저 취소해 주세요.',
   ],
-  never_billed: [
+  never_enrolled: [
     409,
-    'This family has no invoice at this branch, and none can be issued now. Record the money once it has one.',
-    '이 지점의 청구서가 없고, 지금 청구할 수강료도 없는 가족입니다. 청구서가 나온 뒤에 수납해 주세요.',
+    'This family has no class at this branch yet. Enroll its child first.',
+    '아직 이 지점에 수강 등록이 없는 가족입니다. 수강 등록을 먼저 해 주세요.',
   ],
   too_many_standing_lines: [
     409,

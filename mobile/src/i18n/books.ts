@@ -8,10 +8,6 @@ export const booksText = strings('books', {
     '{{amount}} will be left to pay.',
     '{{amount}}이 미납으로 남습니다.',
   ],
-  billsEarly: [
-    'This family is first billed for {{month}}. That invoice is issued now, and this money goes to it.',
-    '{{month}}분부터 청구하는 가족입니다. 그 청구서를 지금 발행해 이 금액으로 수납합니다.',
-  ],
   becomesCredit: [
     "{{amount}} becomes the family's credit, and pays its next invoice.",
     '{{amount}}은 예치금으로 적립되어 다음 수강료에서 차감됩니다.',

@@ -180,11 +180,14 @@ export const depositsText = strings('deposits', {
     '{{date}} {{amount}} 직접 수납함',
   ],
   matchedBefore: ['You matched this sender before', '전에 연결한 입금자'],
-  neverBilled: [
-    'Has no invoice yet. Match it once they do',
-    '아직 청구서가 없어 청구 후에 연결할 수 있습니다',
+  neverEnrolled: [
+    'Has no class yet. Enroll the child first',
+    '수강 등록을 한 뒤에 연결할 수 있습니다',
   ],
-  billedFrom: ['Not billed until {{month}}', '{{month}}분부터 청구'],
+  billedFrom: [
+    'Billed from {{month}}. If this is for an earlier month, set it aside',
+    '{{month}}분부터 청구합니다. 그 전 달 수강료라면 제외해 주세요',
+  ],
   anotherFamily: ['Another family', '다른 가족 찾기'],
   findFamily: ['Find the family', '가족 찾기'],
   search: ['Child, guardian or number', '학생, 보호자 또는 전화번호'],

@@ -8,6 +8,7 @@ import {
   found,
   gradeIn,
   isBookableDay,
+  isNotBilledYet,
   matchesFamily,
   MOST_WON,
   namedBy,
@@ -29,7 +30,6 @@ import { shortlist } from '../../db/shortlist';
 import { assertAsShown } from '../tuition/invoices';
 import { once } from '../../repeats/once';
 import { familiesExpected } from './families';
-import { assertTakesMoney, particularsOf } from './particulars';
 import { lockBankAccount, storeLinks } from './records';
 import {
   type Judged,
@@ -43,6 +43,24 @@ const FOUND = 20;
 
 const verdictOn = ({ verdicts }: Judged, depositId: string) =>
   found(verdicts.find(({ deposit }) => deposit.id === depositId));
+
+/** What tells one family from its namesake. */
+async function particularsOf(db: Db, branchId: string, familyIds: string[]) {
+  const seats = sql`children ch join enrollments e on e.child_id = ch.id join classes c on c.id = e.class_id where ch.family_id = f.id and c.branch_id = ${branchId}`;
+  const { rows } = await sql<
+    Pick<
+      DepositFamily,
+      'id' | 'name' | 'phoneEnd' | 'classTitles' | 'firstBilledMonth'
+    > & { children: { name: string; grade: number; schoolYear: number }[] }
+  >`
+    select f.id, f.name, right(coalesce(f.phone, f.debt_phone, ''), 4) as phone_end,
+      (select json_agg(json_build_object('name', name, 'grade', grade, 'schoolYear', school_year) order by name) from children where family_id = f.id) as children,
+      array(select distinct c.title from ${seats} and e.status in ('pending', 'active')) as class_titles,
+      (select min(case when e.imported then e.start_month::text else to_char(e.created_at at time zone 'Asia/Seoul', 'YYYY-MM') end)
+        from ${seats} and e.origin_id is null) as first_billed_month
+    from family_contacts f where f.id = any(${familyIds})`.execute(db);
+  return rows;
+}
 
 const isFoundBy = (
   q: string,
@@ -136,8 +154,8 @@ export async function listLikelyFamilies(
       })),
       matchedBefore: verdict.earlier.includes(family),
       likeliest:
-        own.billed &&
         !q &&
+        !isNotBilledYet(own, seoulMonth(clock.now())) &&
         !undone &&
         !reversed &&
         place === 0 &&
@@ -171,7 +189,11 @@ async function chooseFamily(
     throw new Problem('deposit_day_unbookable');
   if (deposit.paid.length > 0 && deposit.familyId !== familyId)
     throw new Problem('deposit_booked');
-  await assertTakesMoney(trx, judged.branchId, family);
+  if (
+    !(await particularsOf(trx, judged.branchId, [familyId]))[0]
+      ?.firstBilledMonth
+  )
+    throw new Problem('never_enrolled');
   assertAsShown(shownOwed, balanceOf(family.invoices));
   const recorded = family.recorded.filter(record =>
     recordedIds.includes(record.id),

@@ -17,7 +17,6 @@ import { bookAmount, bookSums } from '../tuition/booking';
 import { assertAsShown, namedInvoices } from '../tuition/invoices';
 import { lockInvoices } from '../tuition/locked';
 import { undoBooking } from '../tuition/undoPayment';
-import { assertTakesMoney } from './particulars';
 import {
   type DepositLink,
   depositsOf,
@@ -63,9 +62,6 @@ async function bookMatches(context: CallerContext, trx: Db, judged: Judged) {
   for (const { deposit, family, parts, difference } of matches.filter(
     match => match.deposit.decision,
   )) {
-    // A family that was chosen before its first invoice may have left since.
-    if (parts.length === 0)
-      await assertTakesMoney(trx, judged.branchId, family);
     const paymentId = await bookAmount(context, trx, {
       familyId: family.id,
       branchId: judged.branchId,

@@ -29,11 +29,10 @@ import {
   owedOrReported,
   updateInvoice,
 } from './invoices';
-import { announceIssued } from './issue';
 import { ledgerRows, readLedgerRow } from './ledger';
 import { lockBooks } from './locked';
 import { bookPayments, storePayment } from './outcomes';
-import { issueFirstBill } from './payingAhead';
+import { invoiceToKeepCredit } from './payingAhead';
 import { readReceipt } from './receipts';
 
 // Money that staff record by hand.
@@ -58,14 +57,6 @@ async function invoicesToPay(trx: Db, { invoiceIds, ...books }: Booking) {
     .orderBy(sql`array_position(${invoiceIds}::uuid[], i.id)`)
     .execute();
 }
-
-/** Credit is kept on an invoice, so money paid ahead goes to the latest. */
-const latestInvoice = (trx: Db, books: FamilyAtBranch) =>
-  ledgerRows(trx)
-    .where(inBooks(books))
-    .orderBy(sql`i.status = 'void', i.month desc, i.id`)
-    .limit(1)
-    .executeTakeFirstOrThrow(() => new Problem('never_billed'));
 
 interface Part {
   item: Pick<LedgerRow, 'id' | 'parentId' | 'status' | 'claimOpen' | 'balance'>;
@@ -139,15 +130,11 @@ export async function bookAmount(
   trx: Db,
   booking: Booking,
 ) {
-  const now = context.clock.now();
-  const today = seoulDay(now);
+  const today = seoulDay(context.clock.now());
   const { method, paidOn = today, unwanted } = booking;
   if (!isBookableDay(paidOn, today)) throw Problem.at('paidOn', 'bad_paid_on');
 
   await lockBooks(trx, booking);
-  const early = booking.invoiceIds
-    ? []
-    : await issueFirstBill(trx, booking, now);
   const invoices = await invoicesToPay(trx, booking);
   const { parts, left } = spread(booking.amount, invoices, roomFor(method));
   const last =
@@ -157,7 +144,7 @@ export async function bookAmount(
     parts.push({
       item:
         (booking.invoiceIds && invoices[0]) ??
-        (await latestInvoice(trx, booking)),
+        (await invoiceToKeepCredit(trx, booking, context.clock.now())),
       amount: left,
     });
   // Anything else can be handed back on the spot. A transfer has already arrived, so it is always booked.
@@ -167,13 +154,6 @@ export async function bookAmount(
   const [id] = await bookSums(context, trx, { method, paidOn, unwanted }, [
     parts,
   ]);
-  // Of an invoice that it has just paid, the family needs only the receipt.
-  if (early.length > 0)
-    await announceIssued(
-      context,
-      trx,
-      idsOf(await invoicesToPay(trx, booking)),
-    );
   return found(id);
 }
 

@@ -20,7 +20,6 @@ import {
   type Reader,
 } from './invoices';
 import { ledgerRows } from './ledger';
-import { firstBillMonth } from './payingAhead';
 import { namedPayments, receipted } from './receipts';
 
 const LATEST = 12;
@@ -84,7 +83,6 @@ export async function readFamilyBooks(
         'family.debtPhone',
         sql<boolean>`family.deleted_at is not null`.as('accountDeleted'),
         familyCredit.as('credit'),
-        firstBillMonth(familyId, branchId).as('firstBillMonth'),
         sql<boolean>`e.status in ('pending', 'active') or ${hasOtherSeat}`.as(
           'enrolled',
         ),

@@ -19,40 +19,35 @@ import { chargeable } from './subscriptionState';
 /** Few enough that a parent who pays meanwhile hardly waits for the lock. */
 const BATCH = 250;
 
-/** Each `month` up to `lastMonth` that the enrollment `e` is to be billed for, and has no invoice for. */
-const monthsToBill = (lastMonth: string) => sql`
+/** Each `month` up to now that the enrollment `e` is to be billed for, and has no invoice for. */
+const monthsToBill = (now: Date) => sql`
   lateral (
     select to_char(first, 'YYYY-MM') from generate_series(
       (e.start_month || '-01')::timestamp,
-      (least(e.end_month, ${lastMonth}) || '-01')::timestamp, '1 month') first
+      (least(e.end_month, ${seoulMonth(now)}) || '-01')::timestamp, '1 month') first
     except select month from invoices where enrollment_id = e.id offset 0) unbilled (month)
   where not ${onLeave(sql.ref('month'))}`;
 
-/** Prices the months up to `lastMonth` that have no invoice, each at the fee of its 1st, for the enrollments `e` that meet `condition`. */
+/** Prices the months up to now that have no invoice, each at the fee of its 1st, for the enrollments `e` that meet `condition`. */
 export const unbilledMonths = (
   db: Db,
   condition: RawBuilder<unknown>,
-  lastMonth: string,
+  now: Date,
 ) =>
   priceMonths(
     db,
     sql`
     select e.id, month, ${feeOnFirst(sql.ref('month'))}
-    from enrollments e, ${monthsToBill(lastMonth)} and ${condition}`,
+    from enrollments e, ${monthsToBill(now)} and ${condition}`,
   );
 
-/** Locks the enrollments, bills the active ones up to `lastMonth`, and gives the new invoices' ids. */
-export async function issueFor(
-  trx: Db,
-  enrollmentIds: string[],
-  now: Date,
-  lastMonth = seoulMonth(now),
-) {
+/** Locks the enrollments, bills the active ones up to this month, and gives the new invoices' ids. */
+export async function issueFor(trx: Db, enrollmentIds: string[], now: Date) {
   await lockBooksOf(trx, enrollmentIds);
   const active = sql`e.id = any(${enrollmentIds}) and e.status = 'active'`;
   const ids = await storeInvoices(
     trx,
-    await unbilledMonths(trx, active, lastMonth),
+    await unbilledMonths(trx, active, now),
     now,
   );
   if (ids.length === 0) return ids;
@@ -94,7 +89,7 @@ export async function issueInvoices(context: Context, stopping?: AbortSignal) {
     select id from enrollments e
     where status = 'active' and start_month <= ${seoulMonth(now)} and not exists (
       select from invoices where enrollment_id = e.id and month = least(e.end_month, ${seoulMonth(now)}))
-    and (not ${onLeave(sql`least(e.end_month, ${seoulMonth(now)})`)} or exists (select from ${monthsToBill(seoulMonth(now))}))
+    and (not ${onLeave(sql`least(e.end_month, ${seoulMonth(now)})`)} or exists (select from ${monthsToBill(now)}))
     -- A family is locked and priced as one, so its enrollments go in the same batch.
     order by (select family_id from children where id = e.child_id), id`.execute(
     context.db,

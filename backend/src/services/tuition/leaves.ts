@@ -85,7 +85,7 @@ export async function billMonthsAgain(
     await unbilledMonths(
       trx,
       sql`${ofTerm} and e.status = 'active' and month < ${month}`,
-      month,
+      now,
     ),
     now,
   );

@@ -1,39 +1,62 @@
-import type { FamilyAtBranch } from '@hoopbell/domain';
-import { type Expression, sql } from 'kysely';
+import {
+  type FamilyAtBranch,
+  found,
+  priceMonth,
+  Problem,
+  seoulMonth,
+  shiftMonth,
+} from '@hoopbell/domain';
+import { sql } from 'kysely';
 import type { Db } from '../../db/connect';
-import { idsOf } from '../../db/ids';
-import { onLeave } from '../../seats/terms';
-import { issueFor } from './issue';
+import { inBooks, namedEnrollments } from './invoices';
+import { ledgerRows } from './ledger';
+import { storeInvoices } from './storeInvoices';
 
-// Money is kept on an invoice, so a family that pays before its first one is billed early.
+const latestInvoice = (trx: Db, books: FamilyAtBranch) =>
+  ledgerRows(trx)
+    .where(inBooks(books))
+    .orderBy(sql`i.status = 'void', i.month desc, i.id`)
+    .limit(1)
+    .executeTakeFirst();
 
-type FamilyId = string | Expression<unknown>;
+/** It is for a month before the family's first billed one, so it stands in the way of no other. */
+async function storeEmptyInvoice(trx: Db, books: FamilyAtBranch, now: Date) {
+  const { startMonth, ...seat } = await namedEnrollments(trx)
+    .clearSelect()
+    .select(['e.id as enrollmentId', 'e.childId', 'e.startMonth'])
+    .where(inBooks(books))
+    .where('e.originId', 'is', null)
+    .orderBy(sql`e.start_month, e.status <> 'active', ch.name, e.id`)
+    .executeTakeFirstOrThrow(() => new Problem('never_enrolled'));
+  const month =
+    seoulMonth(now) < startMonth ? seoulMonth(now) : shiftMonth(startMonth, -1);
+  await storeInvoices(
+    trx,
+    [
+      {
+        ...seat,
+        month,
+        ...priceMonth({ fee: 0 }),
+        coveredBy: [],
+        reopens: undefined,
+        hasSiblingRule: false,
+      },
+    ],
+    now,
+  );
+}
 
-const seatsOf = (familyId: FamilyId, branchId: string) => sql`
-  (select id from children where family_id = ${familyId} offset 0) kin,
-  lateral (select * from enrollments where child_id = kin.id offset 0) e
-  where (select branch_id from classes where id = e.class_id) = ${branchId}`;
-
-export const everBilled = (familyId: FamilyId, branchId: string) =>
-  sql<boolean>`exists (select from ${seatsOf(familyId, branchId)} and exists (select from invoices where enrollment_id = e.id offset 0))`;
-
-/** The month that a family's first invoice will be for. Null if it has had one, or none is coming. */
-export const firstBillMonth = (familyId: FamilyId, branchId: string) => sql<
-  string | null
->`case when not ${everBilled(familyId, branchId)} then (
-  select min(e.start_month) from ${seatsOf(familyId, branchId)} and e.status = 'active'
-    and coalesce(e.start_month <= e.end_month, true) and not ${onLeave(sql.ref('e.start_month'))}) end`;
-
-/** Issues that month's invoices now, and gives their ids. The caller holds the family's locks. */
-export async function issueFirstBill(
+/**
+ * Credit is kept on an invoice, so money paid ahead goes to the latest. An imported
+ * family may have none yet, and is given one of ₩0. The caller holds the family's locks.
+ */
+export async function invoiceToKeepCredit(
   trx: Db,
-  { familyId, branchId }: FamilyAtBranch,
+  books: FamilyAtBranch,
   now: Date,
 ) {
-  const { rows } = await sql<{ id: string; month: string | null }>`
-    select e.id, ${firstBillMonth(familyId, branchId)} as month from ${seatsOf(familyId, branchId)}`.execute(
-    trx,
-  );
-  const month = rows[0]?.month;
-  return month ? issueFor(trx, idsOf(rows), now, month) : [];
+  const latest = await latestInvoice(trx, books);
+  if (latest) return latest;
+  await storeEmptyInvoice(trx, books, now);
+  return found(await latestInvoice(trx, books));
 }

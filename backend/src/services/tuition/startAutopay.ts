@@ -6,7 +6,6 @@ import {
   isOwed,
   type Parsed,
   Problem,
-  seoulMonth,
   shiftMonth,
   totalOf,
   type tuitionApi,
@@ -53,7 +52,7 @@ export const quoteAutopay = (
     const over = status === 'ended' || status === 'cancelled';
     const unbilled = over
       ? []
-      : await unbilledMonths(trx, sql`e.id = ${id}`, seoulMonth(clock.now()));
+      : await unbilledMonths(trx, sql`e.id = ${id}`, clock.now());
 
     const months = [
       ...billed.map(({ month, balance }) => ({ month, amount: balance })),
@@ -64,6 +63,7 @@ export const quoteAutopay = (
       .sort((a, b) => a.month.localeCompare(b.month));
     const latest = [...billed, ...unbilled]
       .map(each => each.month)
+      .filter(month => month >= startMonth)
       .sort()
       .at(-1);
     let nextMonth = latest ? shiftMonth(latest, 1) : startMonth;

@@ -28,7 +28,7 @@ export async function closeSubscription(trx: Db, id: string) {
 
 /** When the enrollment `e` is next billed. */
 export const nextBilledOn = firstAfterLeave(sql`
-  select coalesce(to_date(max(month), 'YYYY-MM') + interval '1 month', to_date(e.start_month, 'YYYY-MM'))
+  select greatest(to_date(max(month), 'YYYY-MM') + interval '1 month', to_date(e.start_month, 'YYYY-MM'))
   from invoices where enrollment_id = e.id`);
 
 /**

@@ -15,7 +15,6 @@ import {
 import { useFormats, useText } from '../../i18n';
 import { depositsText } from '../../i18n/deposits';
 import { space } from '../../theme';
-import { BillsEarly } from '../tuition/BillsEarly';
 import { namesOf } from '../tuition/names';
 import { FamilyOption } from './FamilyOption';
 import {
@@ -37,8 +36,6 @@ function Consequence({
   const f = useFormats();
   if (toBook < 0) return <Callout tone="warning" text={t('tooManyRecords')} />;
   if (toBook === 0) return <Callout tone="info" text={t('onlyLinks')} />;
-  if (family.firstBillMonth)
-    return <BillsEarly month={family.firstBillMonth} />;
   const exact = family.invoices.filter(
     ({ id }) => whole && family.exactIds.includes(id),
   );

@@ -1,8 +1,14 @@
-import { balanceOf, type DepositFamily, takesMoney } from '@hoopbell/domain';
+import {
+  balanceOf,
+  type DepositFamily,
+  isNotBilledYet,
+  monthOf,
+} from '@hoopbell/domain';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Stack, Text } from '../../components';
+import { useToday } from '../../hooks/useNow';
 import { useFormats, useText } from '../../i18n';
 import { depositsText } from '../../i18n/deposits';
 import { colors } from '../../theme';
@@ -16,15 +22,10 @@ interface Props {
 export function FamilyOption({ family, selected, onPress }: Props) {
   const t = useText(depositsText);
   const f = useFormats();
-  const {
-    children,
-    invoices,
-    reportedOn,
-    otherDeposits,
-    billed,
-    firstBillMonth,
-  } = family;
-  const open = takesMoney(family);
+  const { children, invoices, reportedOn, otherDeposits, firstBilledMonth } =
+    family;
+  const enrolled = firstBilledMonth !== null;
+  const unbilled = isNotBilledYet(family, monthOf(useToday()));
   const months = [...new Set(invoices.map(invoice => f.month(invoice.month)))];
   const signs = [
     reportedOn && t('reportedOn', { date: f.shortDate(reportedOn) }),
@@ -33,8 +34,10 @@ export function FamilyOption({ family, selected, onPress }: Props) {
     ),
     otherDeposits > 0 && t('otherDeposits', { amount: f.won(otherDeposits) }),
     family.matchedBefore && t('matchedBefore'),
-    firstBillMonth && t('billedFrom', { month: f.month(firstBillMonth) }),
-    !open && t('neverBilled'),
+    unbilled &&
+      (enrolled
+        ? t('billedFrom', { month: f.month(firstBilledMonth) })
+        : t('neverEnrolled')),
   ].filter(Boolean);
   const tone = selected ? 'info' : undefined;
 
@@ -43,9 +46,9 @@ export function FamilyOption({ family, selected, onPress }: Props) {
       accessible
       role="radio"
       aria-checked={selected}
-      aria-disabled={!open}
-      tone={open ? tone : 'neutral'}
-      onPress={open ? onPress : undefined}
+      aria-disabled={!enrolled}
+      tone={enrolled ? tone : 'neutral'}
+      onPress={enrolled ? onPress : undefined}
       style={selected && styles.selected}
     >
       <Stack gap={2}>
@@ -72,7 +75,7 @@ export function FamilyOption({ family, selected, onPress }: Props) {
             key={at}
             variant="secondary"
             bold
-            color={billed ? 'blue' : 'warning'}
+            color={unbilled ? 'warning' : 'blue'}
           >
             {sign}
           </Text>

@@ -46,14 +46,13 @@ function FamilyPaymentSheet({ whose, books, onClose }: SheetProps) {
     ledger('recorded'),
     onClose,
   );
-  const { open, name, firstBillMonth } = useShown(books, record.error);
+  const { open, name } = useShown(books, record.error);
   return (
     <PaymentSheet
       title={ledger('recordPayment')}
       message={t('familyPaymentMessage', { name })}
       confirmLabel={ledger('recordPayment')}
       invoices={() => open}
-      firstBillMonth={firstBillMonth}
       action={record}
       onConfirm={payment =>
         record.run({ ...whose, ...payment, shownAmount: balanceOf(open) })

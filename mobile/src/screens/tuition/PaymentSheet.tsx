@@ -19,7 +19,6 @@ import { useToday } from '../../hooks/useNow';
 import { useFormats, useText } from '../../i18n';
 import { booksText } from '../../i18n/books';
 import { useTuitionWords } from '../../i18n/tuition';
-import { BillsEarly } from './BillsEarly';
 import { AmountRow } from './InvoiceLines';
 import { namesOfAll } from './names';
 
@@ -33,8 +32,6 @@ interface Props extends SheetOptions {
   invoices(method: ManualMethod): Payee[];
   /** They are cancelled, so the money has to go back. */
   refunded?: boolean;
-  /** There are none yet, and this month's will be issued for it. */
-  firstBillMonth?: string | null;
   onConfirm(payment: {
     amount: number;
     method: ManualMethod;
@@ -89,7 +86,6 @@ function Consequence({
 export function PaymentSheet({
   invoices,
   refunded,
-  firstBillMonth,
   onConfirm,
   children,
   ...sheet
@@ -158,8 +154,7 @@ export function PaymentSheet({
         label={`${t('paidOn')}: ${dayName(paidOn ?? today)}`}
         onPress={() => setPicking(true)}
       />
-      {firstBillMonth && <BillsEarly month={firstBillMonth} />}
-      {amount !== undefined && !firstBillMonth && (
+      {amount !== undefined && (
         <Consequence
           amount={amount}
           invoices={invoices(method)}
