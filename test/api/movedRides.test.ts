@@ -109,15 +109,29 @@ test('a session that stays behind keeps the times of its stops, however the ride
   expect(await it.stopTimes('2027-01-26')).toBe('17:50 19:20 19:30');
 });
 
-test('a day that was changed by hand moves too', async () => {
-  const it = await ridingClass();
-  const { id } = await academy.sessionOf(it.academyClass, '2027-01-28');
-  await it.coach.put(`/sessions/${id}/trips/${it.bora.id}`, {
-    toClass: leg(it.van, it.park, '15:40'),
-    home: null,
-  });
-  await it.moveClass({ startTime: '18:00' });
-  expect(await it.stopTimes('2027-01-28')).toBe('15:40? 15:50? 17:20?');
-  await it.moveRides();
-  expect(await it.stopTimes('2027-01-28')).toBe('17:40 17:50 19:20');
-});
+test.each([
+  ['all at once', it => it.moveRides(), '17:40 17:50 19:20'],
+  [
+    'by itself',
+    it =>
+      it.giveRide(it.bora, {
+        toClass: null,
+        home: leg(it.van, it.gate, '19:30'),
+      }),
+    '15:50? 17:20? 17:40',
+  ],
+])(
+  'a day that was changed by hand moves with a ride that is saved %s',
+  async (_how, save, times) => {
+    const it = await ridingClass();
+    const { id } = await academy.sessionOf(it.academyClass, '2027-01-28');
+    await it.coach.put(`/sessions/${id}/trips/${it.bora.id}`, {
+      toClass: leg(it.van, it.park, '15:40'),
+      home: null,
+    });
+    await it.moveClass({ startTime: '18:00' });
+    expect(await it.stopTimes('2027-01-28')).toBe('15:40? 15:50? 17:20?');
+    await save(it);
+    expect(await it.stopTimes('2027-01-28')).toBe(times);
+  },
+);

@@ -67,6 +67,8 @@ export async function setUsualRide(
     if (!rides && (before.toClass ?? before.home))
       await dropChangedDays(trx, before, now);
     await followUsualRides(trx, [classId], now);
+    if (before.needsReview)
+      await moveHandPlans(trx, classId, [before.childId], now);
 
     const after = await readUsualRide({ db: trx }, { id });
     if (!sameLegs(before, after) || isAskedAbout(before) || before.needsReview)

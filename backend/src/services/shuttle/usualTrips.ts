@@ -46,7 +46,7 @@ export const dropHandPlans = (trx: Db, condition: RawBuilder<unknown>) =>
     trx,
   );
 
-/** Brings these children's coming days that were planned by hand as far as their sessions have moved. */
+/** Brings these children's coming days that were planned by hand as far as their sessions have moved, but not past midnight. */
 export const moveHandPlans = (
   trx: Db,
   classId: string,
@@ -57,7 +57,10 @@ export const moveHandPlans = (
     update trips t set class_time = ${classTime('t.direction', 's')}, time = t.time + (${classTime('t.direction', 's')} - t.class_time)
     from sessions s
     where s.id = t.session_id and s.class_id = ${classId} and s.date >= ${seoulDay(now)} and ${stillAhead('t.direction', now)}
-      and t.child_id = any(${childIds}) and not t.usual`.execute(trx);
+      and t.child_id = any(${childIds}) and not t.usual
+      and t.time - t.class_time + ${classTime('t.direction', 's')}::interval between '0:00' and '23:59'`.execute(
+    trx,
+  );
 
 /** For sessions that move to another day: what was planned or said for the old one does not move with them. */
 export const forgetDayPlans = (trx: Db, sessionIds: string[]) =>
