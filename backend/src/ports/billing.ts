@@ -13,7 +13,7 @@ export type ChargeResult =
 export type CardSource = { cardToken: string } | { providerRef: string };
 
 export interface Charge {
-  /** The provider's order number. It comes twice only after a restore, and must then charge nothing: answer as before, or throw. */
+  /** The provider's order number. It comes twice only after a restore, and must then charge nothing. Answer as before or throw, and never with a new `failed`. */
   attemptId: string;
   /** In won. */
   amount: number;
@@ -37,7 +37,10 @@ export interface BillingService {
   /** Drops one saved card. Dropping it again is no error. */
   cancelAutopay(subscriptionId: string, providerRef: string): Promise<void>;
 
-  /** What became of an attempt. `unseen` is not a failure, as the charge may still be on its way. */
+  /**
+   * What became of an attempt. `unseen` is not a failure, as the charge may still be on its way.
+   * Look it up by `attemptId` alone, since after a restore its invoice may have another id.
+   */
   status(
     invoiceId: string,
     attemptId: string,
