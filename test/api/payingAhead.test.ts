@@ -1,4 +1,5 @@
 import { lessonCreditsAt } from '@hoopbell/backend/services/tuition/lessonCredits';
+import { receiptFacts } from '@hoopbell/domain';
 import { afterEach, expect, test } from 'vitest';
 import { expectBalancedBooks } from '../support/books';
 import { bankDeskOf, resultsOf, statementOf } from '../support/deposits';
@@ -29,7 +30,8 @@ async function importedFamily(billFrom = '2027-02') {
     ...desk,
     ...bankDeskOf(manager, branch),
     familyId,
-    phone,
+    join: async () =>
+      signUpThrough(academy, await desk.inviteFamily(familyId, phone)),
     minjun: `/enrollments/${id}`,
     books,
     pay: amount =>
@@ -73,6 +75,24 @@ test('money before the first invoice is credit, which pays that month at its own
   expect((await family.books()).credit).toBe(12_000);
 });
 
+test('nothing calls it the tuition of one child, or of this month', async () => {
+  const family = await importedFamily();
+  const parent = await family.join();
+  const { payment } = (await family.pay(120_000)).body;
+  const facts = receiptFacts(payment, 'en').map(fact => fact.value);
+  expect(facts.slice(3, 6)).toEqual(['김민준, 김서연', 'Paid ahead', 'Cash']);
+  const list = async path => (await parent.get(path)).body.items;
+  expect((await list('/notices'))[0].body).toMatch(/^Paid ahead · ₩120,000/);
+  expect((await list('/enrollments')).map(each => each.lastPaidMonth)).toEqual([
+    null,
+    null,
+  ]);
+  expect(
+    (await family.manager.get(`/branches/${family.branch.id}/payment-status`))
+      .body,
+  ).toMatchObject({ classes: [], credit: 120_000 });
+});
+
 test('undoing it leaves nothing owed until the first month is billed in full', async () => {
   const family = await importedFamily();
   const { payment } = (await family.pay(270_000)).body;
@@ -104,10 +124,7 @@ test('the credit outlasts a change of class and a leaving', async () => {
 
 test('auto-pay still begins with the first billed month', async () => {
   const family = await importedFamily('2027-03');
-  const parent = await signUpThrough(
-    academy,
-    await family.inviteFamily(family.familyId, family.phone),
-  );
+  const parent = await family.join();
   await family.pay(50_000);
   const path = `${family.minjun}/autopay`;
   const begins = { nextChargeDate: '2027-03-01' };
@@ -146,6 +163,9 @@ test('a deposit pays ahead only by her own choice', async () => {
     familyId: family.familyId,
   });
   expect((await family.book(statement)).body).toEqual({ booked: 1 });
+  expect((await family.reread(statement)).rows).toMatchObject([
+    { childNames: ['김민준, 김서연'], months: [] },
+  ]);
   await family.liveTo('2027-02-01');
   expect(await family.invoices()).toEqual(BOTH_PAID);
 });

@@ -109,6 +109,25 @@ const leftOverpaid = paying(350_000, (_desk, _path, parent) =>
   parent.post('/me/deletion', { password: parent.password }),
 );
 
+/** Gives the address of the receipt of a family that is billed only from February. */
+async function paidAhead({ academy, account, language }) {
+  const { pupil, sister } = NAMES[language];
+  const branch = { id: account.adminBranchId };
+  const parent = await academy.addParent(branch);
+  const academyClass = await academy.addClass(branch);
+  for (const name of [pupil, sister])
+    await academy.addEnrollment(
+      await academy.addChild(parent, { name }),
+      academyClass,
+      { startMonth: '2027-02' },
+    );
+  const { body } = await account.post(
+    `/branches/${branch.id}/books/${parent.id}/payments`,
+    { method: 'cash', amount: 320_000 },
+  );
+  return `${academy.url}/app/receipt?paymentId=${body.payment.id}`;
+}
+
 const status = tap(sessionsText, 'unpaid');
 const search = ({ phone, say, language }) =>
   phone.fill(
@@ -239,6 +258,16 @@ export const booksScenes = [
     ],
     commit: [confirm('Record payment')],
     success: 'Payment recorded',
+  },
+  {
+    name: 'receipt-paid-ahead',
+    as: 'newAdmin',
+    arrange: paidAhead,
+    steps: [
+      ({ phone, arranged }) => phone.page.goto(arranged),
+      ({ phone, language }) =>
+        phone.text(tuitionWords(language)('paidAhead')).waitFor(),
+    ],
   },
   {
     name: 'credits',

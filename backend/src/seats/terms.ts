@@ -6,6 +6,9 @@ import { type Expression, sql } from 'kysely';
 /** The first enrollment of the term of `e`. */
 export const termOrigin = sql<string>`coalesce(e.origin_id, e.id)`;
 
+/** Of the term of `e`. An imported child may have classes before it. */
+export const firstBilledMonth = sql<string>`(select start_month from enrollments where id = ${termOrigin})`;
+
 /** The `enrollments link` of the term of `e`, itself included. */
 export const sameTerm = sql`enrollments link
   where link.child_id = e.child_id and coalesce(link.origin_id, link.id) = ${termOrigin}`;

@@ -11,6 +11,8 @@ interface Billed {
   classTitle: string;
   month: string;
   amount: number;
+  /** It came before the family's first billed month, and is for no one child, class or month. */
+  paidAhead?: boolean;
   /** Present where the amount is of several invoices, of which the one named is the oldest. */
   together?: FamilyAtBranch & { others: number };
 }
@@ -28,19 +30,26 @@ const en = tuitionWords('en');
 const ko = tuitionWords('ko');
 
 const summaryIn =
-  (others: (count: number) => string) =>
-  ({ childName, classTitle, month, amount, together }: ForStaff, f: Formats) =>
+  (word: typeof en, others: (count: number) => string) =>
+  (
+    { childName, classTitle, month, amount, together, paidAhead }: ForStaff,
+    f: Formats,
+  ) =>
     [
-      childName,
-      classTitle,
-      f.month(month) + (together ? others(together.others) : ''),
+      ...(paidAhead
+        ? [word('paidAhead')]
+        : [
+            childName,
+            classTitle,
+            f.month(month) + (together ? others(together.others) : ''),
+          ]),
       f.won(amount),
     ]
       .filter(Boolean)
       .join(' · ');
 const summary = {
-  en: summaryIn(count => ` and ${count} more`),
-  ko: summaryIn(count => ` 외 ${count}건`),
+  en: summaryIn(en, count => ` and ${count} more`),
+  ko: summaryIn(ko, count => ` 외 ${count}건`),
 };
 
 const afterwards = {

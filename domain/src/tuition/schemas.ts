@@ -162,6 +162,8 @@ export const paymentSchema = z.object({
   parentId: field.id.nullable(),
   invoiceId: field.id,
   month: field.month,
+  /** The family's children, if it came before their first billed month. It is then for no one class or month. */
+  paidAheadFor: z.string().nullable().default(null),
   amount: z.int(),
   refunded: z.int(),
   /** It came for an invoice that was already paid or void, so it is owed back. */

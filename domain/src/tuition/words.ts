@@ -46,6 +46,7 @@ const words = {
   stayed: ['Stayed after all', '수강 유지로 재청구'],
   total: ['Total', '합계'],
   balance: ['Left to pay', '남은 금액'],
+  paidAhead: ['Paid ahead', '선납'],
   credit: ['Credit', '예치금'],
   creditUsed: ['Credit used', '예치금 사용'],
   credited: ['Kept as credit', '예치금 적립'],
@@ -133,16 +134,16 @@ export function lineLabel(
 export function receiptFacts(receipt: Receipt, language: Language) {
   const word = tuitionWords(language);
   const f = formats[language];
-  const { createdAt, paidOn } = receipt;
+  const { createdAt, paidOn, paidAheadFor } = receipt;
   // The time is known only of a payment that was recorded on its day.
   const time = paidOn === seoulDay(createdAt) ? ` ${seoulTime(createdAt)}` : '';
   const facts: [TuitionWord, string | null][] = [
     ['number', String(receipt.number)],
     ['date', f.fullDate(paidOn) + time],
     ['branch', receipt.branchName],
-    ['child', receipt.childName],
-    ['class', receipt.classTitle],
-    ['month', f.monthYear(receipt.month)],
+    ['child', paidAheadFor ?? receipt.childName],
+    ['class', paidAheadFor ? null : receipt.classTitle],
+    ['month', paidAheadFor ? word('paidAhead') : f.monthYear(receipt.month)],
     ['method', word(receipt.method)],
     ['recordedBy', receipt.recordedBy],
     ['businessName', receipt.businessName],

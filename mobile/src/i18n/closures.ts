@@ -42,8 +42,8 @@ export const closuresText = strings('closures', {
     '수강료는 변동이 없다고 안내됩니다.',
   ],
   creditHint: [
-    "Each lesson's share comes off its month. What is already paid goes towards the next invoice.",
-    '휴강한 수업만큼 해당 월 수강료에서 차감합니다. 이미 납부했다면 다음 수강료에서 빠집니다.',
+    "Each lesson's share comes off its month, if that is billed here. What is already paid goes towards the next invoice.",
+    '휴강한 수업만큼 앱에서 청구하는 해당 월 수강료에서 차감합니다. 이미 납부했다면 다음 수강료에서 빠집니다.',
   ],
   credited: ['Credited', '수강료 차감'],
   reopen: ['Reopen', '휴관 취소'],

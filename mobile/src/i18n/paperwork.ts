@@ -12,10 +12,10 @@ export const paperworkText = strings('paperwork', {
   ],
   year: ['{{year}}', '{{year}}년'],
   pdfOf: ['PDF: {{name}}, {{year}}', 'PDF: {{name}}, {{year}}년'],
-  nothingPaid: ['Nothing paid yet', '납부 내역이 없습니다'],
+  nothingPaid: ['No statement yet', '아직 내역서가 없습니다'],
   nothingPaidHint: [
-    'A statement appears here after your first payment.',
-    '수강료를 납부하면 내역서를 받을 수 있습니다.',
+    'One appears here once an invoice is paid.',
+    '청구된 수강료를 납부하면 내역서를 받을 수 있습니다.',
   ],
 
   cashBook: ['Money in and out', '입출금 장부'],

@@ -8,7 +8,11 @@ import {
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
-import { latestMonthOfSeat, onLeave } from '../../seats/terms';
+import {
+  firstBilledMonth,
+  latestMonthOfSeat,
+  onLeave,
+} from '../../seats/terms';
 import { requestOfSeat } from '../../services/enrollment/changeRequests';
 import { seatDeadline } from '../../services/enrollment/hold';
 import { leavesOfSeat } from '../../services/enrollment/leaves';
@@ -47,7 +51,7 @@ export const enrollmentEntries = (db: Db) =>
       'latestEndMonth',
     ),
     latestMonthOfSeat(
-      sql`i.status = 'paid' and not ${onLeave(sql.ref('i.month'))}`,
+      sql`i.status = 'paid' and i.month >= ${firstBilledMonth} and not ${onLeave(sql.ref('i.month'))}`,
     ).as('lastPaidMonth'),
     sql<{ id: string; month: string } | null>`(
         select json_build_object('id', id, 'month', month) from invoices i

@@ -17,7 +17,7 @@ import { idsOf } from '../../db/ids';
 import { transaction } from '../../db/transaction';
 import { plainHash } from '../../hashes';
 import { namesakeAtBranch } from '../../seats/namesakes';
-import { namedInvoices } from '../tuition/invoices';
+import { namedInvoices, paidAheadFor } from '../tuition/invoices';
 import { lockBooksAt } from '../tuition/locked';
 import { candidatesFor } from './candidates';
 import { payingFamilies } from './families';
@@ -106,12 +106,12 @@ export const linksIn = ({ verdicts }: Judged) =>
       : [],
   );
 
-type Paid = { id: string; childName: string; month: string };
+type Paid = { id: string; childName: string; month?: string };
 
 const describe = (invoices: Paid[]) => ({
   invoiceIds: [...new Set(idsOf(invoices))],
   childNames: [...new Set(invoices.map(each => each.childName))].sort(),
-  months: [...new Set(invoices.map(each => each.month))].sort(),
+  months: [...new Set(invoices.flatMap(each => each.month ?? []))].sort(),
 });
 
 function bookedBy(
@@ -184,6 +184,7 @@ async function invoicesNamedIn(db: Db, { deposits, verdicts }: Judged) {
     .select([
       'i.id',
       'i.month',
+      paidAheadFor.as('paidAheadFor'),
       sql<
         string | null
       >`case when i.id = any(${chosen}) then ${namesakeAtBranch} end`.as(
@@ -194,10 +195,12 @@ async function invoicesNamedIn(db: Db, { deposits, verdicts }: Judged) {
       sql<boolean>`i.id = any(${[...deposits.flatMap(paidBy), ...chosen]})`,
     )
     .execute();
-  return new Map(
+  return new Map<string, Paid>(
     invoices.map(each => [
       each.id,
-      { ...each, childName: distinctChildName(each) },
+      each.paidAheadFor
+        ? { id: each.id, childName: each.paidAheadFor }
+        : { ...each, childName: distinctChildName(each) },
     ]),
   );
 }

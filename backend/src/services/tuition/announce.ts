@@ -11,7 +11,12 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { notify, payersOf, staffOf } from '../../notices/notify';
 import { amountOwed, familyCredit, owedBack } from './balances';
-import { claimedAmount, namedInvoices, oldestOwedFirst } from './invoices';
+import {
+  claimedAmount,
+  holdsAdvance,
+  namedInvoices,
+  oldestOwedFirst,
+} from './invoices';
 
 type InvoiceNews = NoticeContent<
   | 'invoice_issued'
@@ -157,6 +162,7 @@ export async function announcePayments(
       'p.partOf',
       'p.amount',
       amountOwed.as('balance'),
+      holdsAdvance.as('paidAhead'),
     ])
     // A card pays exactly the balance, so it leaves no credit to look up.
     .select(

@@ -39,6 +39,17 @@ export const autopayOffered = sql<boolean>`(e.status in ('pending', 'active') an
 
 export const owedOrReported = sql<boolean>`(${owed} or i.claim_open)`;
 
+/** The invoice `i` of `e` bills nothing, and only holds what was paid before the family's first month. */
+export const holdsAdvance = sql<boolean>`(i.amount = 0 and i.month < e.start_month)`;
+
+/** Such money is for no one child `ch`, but for all of the family's at the branch of the class `c`. */
+export const paidAheadFor = sql<
+  string | null
+>`case when ${holdsAdvance} then coalesce((
+  select string_agg(name, ', ' order by name) from children kin
+  where family_id = ch.family_id and deleted_at is null and exists (
+    select from enrollments where child_id = kin.id and (select branch_id from classes where id = class_id) = c.branch_id offset 0)), ch.name) end`;
+
 /** The order in which money pays invoices `i`. */
 export const oldestOwedFirst = sql`not ${owed}, i.month, i.created_at, i.id`;
 

@@ -9,7 +9,7 @@ import type { Actor } from '../../audit/audit';
 import type { CallerContext, Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
-import { paysForSeat, sameTerm, termOrigin } from '../../seats/terms';
+import { firstBilledMonth, paysForSeat, sameTerm } from '../../seats/terms';
 import type { LessonCredit } from '../classes/creditNews';
 import { lockBooksOf } from '../enrollment/locking';
 import { grantCredit, revokeCredit } from './adjustments';
@@ -57,7 +57,7 @@ async function creditedPlaces(db: Db, condition: RawBuilder<unknown>) {
     join children ch on ch.id = e.child_id
     left join invoices i on ${paysForSeat} and i.month = to_char(s.date, 'YYYY-MM')::year_month
     where s.credited and ${condition} and (i.status in ('void', 'refunded')) is not true
-      and to_char(s.date, 'YYYY-MM') >= (select start_month from enrollments where id = ${termOrigin})
+      and to_char(s.date, 'YYYY-MM') >= ${firstBilledMonth}
       and exists (select from places where session_id = s.id and child_id = e.child_id offset 0)
     order by ch.name, e.child_id, s.date, s.id`.execute(db);
   return rows;

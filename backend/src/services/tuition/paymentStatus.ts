@@ -14,6 +14,7 @@ import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
 import { enrollmentsAt, shortlist } from '../../db/shortlist';
 import { credits, money, owed } from './balances';
+import { holdsAdvance } from './invoices';
 import { isOpen, isOpenOfAnyMonth, ledgerRows } from './ledger';
 import { writtenOff } from './lines';
 import { remindable } from './reminders';
@@ -55,6 +56,7 @@ export async function readPaymentStatus(
     ])
     .where('i.month', '=', month)
     .groupBy('c.id')
+    .having(sql<boolean>`not bool_and(${holdsAdvance})`)
     .orderBy(
       sql`bool_or(i.claim_open) desc, bool_or(m.owed + m.owed_back > 0 or i.claim_open) desc, c.weekday, c.start_time`,
     )

@@ -14,7 +14,12 @@ import { hotRead } from '../../db/hotRead';
 import { ofFamilies } from '../families/children';
 import { creditUsed, familyCredit, money, owedBackOfPayment } from './balances';
 import { correctionOf, deskRecords } from './corrections';
-import { namedInvoices, type Reader, sameSumAs } from './invoices';
+import {
+  namedInvoices,
+  paidAheadFor,
+  type Reader,
+  sameSumAs,
+} from './invoices';
 import { invoiceLines } from './lines';
 
 /** The payment `p` succeeded or was undone, which is the only way for one that staff recorded to fail. */
@@ -29,6 +34,7 @@ export const namedPayments = (db: Db) =>
       'p.parentId',
       'p.invoiceId',
       'i.month',
+      paidAheadFor.as('paidAheadFor'),
       'p.amount',
       'p.refunded',
       // It may have come to pay the invoice since, in place of a payment that was undone or refunded.

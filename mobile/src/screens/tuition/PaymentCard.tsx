@@ -16,10 +16,10 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { useFormats, useText } from '../../i18n';
+import { useFormats, useLanguage, useText } from '../../i18n';
 import { tuitionText, useTuitionWords } from '../../i18n/tuition';
 import { space } from '../../theme';
-import { namesOf } from './names';
+import { namesOfPayment } from './names';
 
 export const methodLooks = {
   card_once: { icon: CreditCard, fill: 'blue' },
@@ -52,6 +52,7 @@ export function PaymentCard({
 }) {
   const word = useTuitionWords();
   const f = useFormats();
+  const language = useLanguage();
   const navigation = useNavigation();
   return (
     <Card
@@ -72,9 +73,7 @@ export function PaymentCard({
             <Text variant="header">{f.won(payment.amount)}</Text>
             <PaymentBadge payment={payment} />
           </Row>
-          <Text variant="secondary">
-            {namesOf(payment, f.month(payment.month))}
-          </Text>
+          <Text variant="secondary">{namesOfPayment(payment, language)}</Text>
         </Stack>
       </Row>
       <Divider />

@@ -17,13 +17,13 @@ import {
 } from '../../components';
 import { useAccount, useMay } from '../../hooks/useAccount';
 import { useShareFile } from '../../hooks/useShareFile';
-import { useFormats, useText } from '../../i18n';
+import { useFormats, useLanguage, useText } from '../../i18n';
 import { commonText } from '../../i18n/common';
 import { ledgerText } from '../../i18n/ledger';
 import { tuitionText, useTuitionWords } from '../../i18n/tuition';
 import type { ScreenProps } from '../../navigation/routes';
 import { CorrectionNote } from './DeskRecordLine';
-import { namesOf } from './names';
+import { namesOfPayment } from './names';
 import { Slip } from './Slip';
 import { UndoPayment } from './UndoSheets';
 
@@ -33,6 +33,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
   const ledger = useText(ledgerText);
   const word = useTuitionWords();
   const f = useFormats();
+  const language = useLanguage();
   const { adminBranchId } = useAccount();
   const { paymentId, justPaid } = route.params;
   const read = useRead(tuitionApi.receipt, { id: paymentId });
@@ -135,7 +136,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
                 onPress={() =>
                   navigation.navigate('Refund', {
                     paymentId,
-                    names: namesOf(receipt, f.month(receipt.month)),
+                    names: namesOfPayment(receipt, language),
                     refundable: receipt.refundable,
                     refundOwed:
                       receipt.refundOwed ||

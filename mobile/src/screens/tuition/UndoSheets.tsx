@@ -7,11 +7,11 @@ import {
 } from '@hoopbell/domain';
 import { useWrite } from '../../api/useWrite';
 import { Button, Callout, ErrorCallout, useToast } from '../../components';
-import { useFormats, useText } from '../../i18n';
+import { useFormats, useLanguage, useText } from '../../i18n';
 import { correctionsText } from '../../i18n/corrections';
 import { ledgerText } from '../../i18n/ledger';
 import { KnockOnNote } from './KnockOnNote';
-import { namesOf, namesOfAll, sentences } from './names';
+import { namesOfAll, namesOfPayment, sentences } from './names';
 import { ReasonSheet } from './ReasonSheet';
 import { useTakesCards } from './useCheckout';
 import { useUndo } from './useUndo';
@@ -40,6 +40,7 @@ export function UndoPayment({ receipt }: { receipt: Receipt }) {
   const t = useText(correctionsText);
   const ledger = useText(ledgerText);
   const f = useFormats();
+  const language = useLanguage();
   const { id } = receipt;
   const { shown, preview, undo, open, close } = useUndo(
     tuitionApi.undoPreview,
@@ -67,7 +68,10 @@ export function UndoPayment({ receipt }: { receipt: Receipt }) {
           title={t('undoPaymentTitle')}
           message={t('undoPaymentMessage', {
             amount: f.won(totalOf(parts)),
-            names: namesOfAll(parts, f),
+            names:
+              parts.length > 1
+                ? namesOfAll(parts, f)
+                : namesOfPayment(receipt, language),
           })}
           hint={ledger('reasonHint')}
           confirmLabel={t('undoPayment')}
@@ -102,6 +106,7 @@ export function UndoRefundSheet({
   const t = useText(correctionsText);
   const ledger = useText(ledgerText);
   const f = useFormats();
+  const language = useLanguage();
   const toast = useToast();
   const undo = useWrite(tuitionApi.undoRefund, {
     onSuccess() {
@@ -114,7 +119,7 @@ export function UndoRefundSheet({
       title={t('undoRefundTitle')}
       message={t('undoRefundMessage', {
         amount: f.won(refund.amount),
-        names: namesOf(receipt, f.month(receipt.month)),
+        names: namesOfPayment(receipt, language),
       })}
       hint={ledger('reasonHint')}
       confirmLabel={t('undoRefund')}

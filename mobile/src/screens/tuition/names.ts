@@ -1,7 +1,11 @@
 import {
   distinctChildName,
   type Formats,
+  formats,
   type InvoiceEntry,
+  type Language,
+  type Payment,
+  tuitionWords,
 } from '@hoopbell/domain';
 
 /** "Minjun · Tigers · January" */
@@ -16,6 +20,12 @@ export const namesOf = (
   [distinctChildName({ childName, namesakeHint }), classTitle, ...more].join(
     ' · ',
   );
+
+/** What a payment was for. */
+export const namesOfPayment = (payment: Payment, language: Language) =>
+  payment.paidAheadFor
+    ? `${payment.paidAheadFor} · ${tuitionWords(language)('paidAhead')}`
+    : namesOf(payment, formats[language].month(payment.month));
 
 /** One paragraph, of the sentences that apply. */
 export const sentences = (...all: (string | false | null)[]) =>
