@@ -45,15 +45,17 @@ export const localBilling = (db: Db): LocalBilling => ({
     const { rows } = await sql<Entry>`
       insert into dev.charges (attempt_id, invoice_id, amount, card, reason)
       values (${attemptId}, ${invoiceId}, ${amount}, ${saved}, case
-        when exists (select from dev.charges where attempt_id = ${attemptId}) then 'refused'
         when exists (select from dev.dropped_cards where card = ${saved}) then 'invalid_card'
         when ${token} = 'test_decline' or ${token} = 'test_decline_renewal'
           and exists (select from dev.charges where card = ${saved}) then 'insufficient_funds' end)
-      returning id, reason`.execute(db);
-    if (!rows[0] || token === 'test_lost_reply')
-      throw new Error('The reply was lost');
-    if (rows[0].reason === 'refused')
+      on conflict do nothing returning id, reason`.execute(db);
+    if (!rows[0]) {
+      await sql`insert into dev.charges (invoice_id, amount, reason) values (${invoiceId}, ${amount}, 'refused')`.execute(
+        db,
+      );
       throw new Error('The order number is in use');
+    }
+    if (token === 'test_lost_reply') throw new Error('The reply was lost');
     return resultOf(rows[0]);
   },
 
@@ -74,7 +76,7 @@ export const localBilling = (db: Db): LocalBilling => ({
 
   async status(_invoiceId, attemptId) {
     const { rows } =
-      await sql<Entry>`select id, reason from dev.charges where attempt_id = ${attemptId} order by id`.execute(
+      await sql<Entry>`select id, reason from dev.charges where attempt_id = ${attemptId}`.execute(
         db,
       );
     return rows[0] ? resultOf(rows[0]) : { status: 'unseen' };

@@ -75,7 +75,7 @@ export const claimDatabase = (db: Db) =>
         id bigint generated always as identity,
         attempt_id uuid, invoice_id uuid, amount int, card text, reason text,
         status text generated always as (case when reason is null then 'succeeded' else 'failed' end) stored);
-      create index on dev.charges (attempt_id);
+      create unique index on dev.charges (attempt_id);
       create index on dev.charges (card);
       create table dev.dropped_cards (card text primary key);`.execute(trx);
   });
