@@ -9,6 +9,7 @@ import {
   type UsualRide,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
+import { isDeepStrictEqual } from 'node:util';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
@@ -89,14 +90,8 @@ export const moveRidesWithClass = (
       const legs = movedLegs(ride);
       return legs ? { ...ride, ...legs } : [];
     });
-    if (
-      revisions &&
-      revisions.sort().join() !==
-        moved
-          .map(ride => ride.revision)
-          .sort()
-          .join()
-    )
+    const current = moved.map(ride => ride.revision).sort();
+    if (revisions && !isDeepStrictEqual([...revisions].sort(), current))
       throw new Problem('ride_changed');
 
     for (const ride of moved)

@@ -3,10 +3,10 @@ import {
   type ComponentProps,
   createContext,
   type ReactNode,
+  type RefObject,
   useCallback,
   useContext,
   useEffect,
-  useEffectEvent,
   useMemo,
   useRef,
   useState,
@@ -49,9 +49,9 @@ function ShownDay({
   entries,
   view,
   today,
-  onAsked,
+  scroller,
   children,
-}: Days & { onAsked(): void; children: ReactNode }) {
+}: Days & { scroller: RefObject<ScrollView | null>; children: ReactNode }) {
   const [tapped, setTapped] = useState<{ day: string; view?: MonthView }>();
   const asked = tapped && tapped.view === view ? tapped : view;
   const days = entries.map(entry => entry.date);
@@ -60,10 +60,11 @@ function ShownDay({
     days.filter(each => each <= today).at(-1) ??
     days[0];
 
-  const answered = useEffectEvent(onAsked);
+  // On a short phone, the day's cards lie below the fold.
   useEffect(() => {
-    if (day && day === asked?.day) return afterNextFrame(() => answered());
-  }, [asked, day]);
+    if (day && day === asked?.day)
+      return afterNextFrame(() => scroller.current?.scrollToEnd());
+  }, [asked, day, scroller]);
 
   const show = useCallback(
     (next: string) => setTapped({ day: next, view }),
@@ -85,13 +86,7 @@ export function MonthScreen({
 }: Days & ComponentProps<typeof Screen>) {
   const scroller = useRef<ScrollView>(null);
   return (
-    <ShownDay
-      entries={entries}
-      view={view}
-      today={today}
-      // On a short phone, the day's cards lie below the fold.
-      onAsked={() => scroller.current?.scrollToEnd()}
-    >
+    <ShownDay entries={entries} view={view} today={today} scroller={scroller}>
       <Screen {...screen} scroller={scroller} />
     </ShownDay>
   );
