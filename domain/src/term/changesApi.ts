@@ -29,6 +29,19 @@ const leaveEnd = z.strictObject({
 export const changeNoteField = field.paragraph(200);
 const note = changeNoteField.default('');
 
+const askingEntrySchema = enrollmentEntrySchema.pick({
+  id: true,
+  childId: true,
+  childName: true,
+  classId: true,
+  classTitle: true,
+  weekday: true,
+  startTime: true,
+  request: true,
+});
+/** An enrollment as far as a request to change it needs. */
+export type AskingEntry = z.infer<typeof askingEntrySchema>;
+
 export const changesApi = {
   moveOptions: endpoint({
     method: 'GET',
@@ -172,6 +185,6 @@ export const changesApi = {
     summary:
       'The enrollments whose request waits for an answer, the oldest first',
     input: byId,
-    output: listOf(enrollmentEntrySchema),
+    output: listOf(askingEntrySchema),
   }),
 };

@@ -8,11 +8,12 @@ import { notify, payersOf } from '../../notices/notify';
 import { once } from '../../repeats/once';
 import {
   removeChangeRequest,
+  requestOfSeat,
   requestsWaitingAt,
   storeChangeDeclined,
   storeChangeRequest,
 } from '../../services/enrollment/changeRequests';
-import { enrollmentEntries } from '../enrollment/history';
+import { namedEnrollments } from '../../services/tuition/invoices';
 import { lockedEnrollment } from '../enrollment/release';
 import { readLeaveEffects } from './leave';
 import { readMoveEffects } from './move';
@@ -101,7 +102,9 @@ export const listChangeRequests = async (
   { db }: CallerContext,
   { id }: { id: string },
 ) => ({
-  items: await enrollmentEntries(db)
+  items: await namedEnrollments(db)
+    .select(['e.id', 'e.childId', 'e.classId', 'c.weekday', 'c.startTime'])
+    .select(requestOfSeat.as('request'))
     .where(
       sql<boolean>`e.id = any(array(select r.enrollment_id from ${requestsWaitingAt(id)}))`,
     )

@@ -32,20 +32,24 @@ export async function holidaysAhead(
     db
       .selectFrom('classes')
       .select(['weekday', 'active', 'meetsUntil'])
+      .select(({ fn }) => fn.countAll<number>().as('count'))
       .where('branchId', '=', branchId)
+      .groupBy(['weekday', 'active', 'meetsUntil'])
       .execute(),
   ]);
-  const days = GAZETTED.filter(
-    ({ date }) => today <= date && date <= lastClosableDay(today),
-  );
+  const lastDate = lastClosableDay(today);
+  const days = GAZETTED.filter(({ date }) => today <= date && date <= lastDate);
   return holidaysOf(
     days.map(({ date, gazetted }) => ({
       date,
       gazetted,
-      lessons: classes.filter(
-        ({ weekday, active, meetsUntil }) =>
-          weekday === weekdayOf(date) && (active || date <= (meetsUntil ?? '')),
-      ).length,
+      lessons: classes
+        .filter(
+          ({ weekday, active, meetsUntil }) =>
+            weekday === weekdayOf(date) &&
+            (active || date <= (meetsUntil ?? '')),
+        )
+        .reduce((lessons, { count }) => lessons + count, 0),
       closure:
         closures.find(
           ({ firstDay, lastDay }) => firstDay <= date && date <= lastDay,

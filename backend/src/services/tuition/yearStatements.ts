@@ -11,7 +11,7 @@ import {
   type tuitionApi,
   tuitionWords,
 } from '@hoopbell/domain';
-import { type RawBuilder, sql } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import { audit } from '../../audit/audit';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
@@ -23,18 +23,15 @@ import { money } from './balances';
 import { namedInvoices } from './invoices';
 import { RECEIPT_PDFS } from './limits';
 
-/**
- * What the academy keeps of each invoice that meets a condition, by the days on which it was paid.
- * Credit counts on the day that it was spent, and for the child whom it was spent on.
- */
-async function tuitionPaid(db: Db, condition: RawBuilder<boolean>) {
-  const invoices = await namedInvoices(db)
+/** The invoices of which the academy keeps anything, and when they were paid. */
+const paidInvoices = (db: Db) =>
+  namedInvoices(db)
     .crossJoinLateral(money.as('m'))
+    .clearSelect()
     .select([
       'ch.familyId',
       'e.childId',
-      'b.address',
-      'b.phone',
+      'ch.name as childName',
       'm.kept',
       sql<{ day: string; amount: number }[]>`(
         select coalesce(json_agg(json_build_object('day', paid_on, 'amount', amount) order by surplus, number), '[]')
@@ -46,31 +43,41 @@ async function tuitionPaid(db: Db, condition: RawBuilder<boolean>) {
         'creditedOn',
       ),
     ])
-    .where(condition)
     .where('m.kept', '>', 0)
     .orderBy('ch.name')
-    .orderBy('i.month')
-    .execute();
-  return invoices.flatMap(({ kept, payments, creditedOn, ...invoice }) =>
+    .orderBy('i.month');
+
+type PaidInvoice = InferResult<ReturnType<typeof paidInvoices>>[number];
+
+/**
+ * What is kept of each invoice, by the days on which it was paid.
+ * Credit counts on the day that it was spent, and for the child whom it was spent on.
+ */
+const partsOf = <I extends PaidInvoice>(invoices: I[]) =>
+  invoices.flatMap(invoice =>
     spread(
-      kept,
-      [...payments, { day: creditedOn, amount: kept }],
+      invoice.kept,
+      [...invoice.payments, { day: invoice.creditedOn, amount: invoice.kept }],
       source => source.amount,
     ).parts.map(({ item, amount }) => ({
-      ...invoice,
+      invoice,
       year: item.day.slice(0, 4),
       month: monthOf(item.day),
       amount,
     })),
   );
-}
 
 export async function listYearStatements({ db, scope }: CallerContext) {
-  const paid = await tuitionPaid(db, ofFamilies(scope.familyIds));
-  const items = groupsOf(paid, part => part.childId + part.year).map(parts => ({
-    ...parts[0],
-    amount: totalOf(parts),
-  }));
+  const paid = partsOf(
+    await paidInvoices(db).where(ofFamilies(scope.familyIds)).execute(),
+  );
+  const items = groupsOf(paid, part => part.invoice.childId + part.year).map(
+    parts => ({
+      ...parts[0].invoice,
+      year: parts[0].year,
+      amount: totalOf(parts),
+    }),
+  );
   return { items: items.sort((a, b) => b.year.localeCompare(a.year)) };
 }
 
@@ -87,13 +94,20 @@ export async function exportYearStatement(
     formats[language],
   ];
   const ownFamily = scope.familyIds.includes(id);
-  const paid = (
-    await tuitionPaid(
-      db,
-      sql`ch.family_id = ${id} and ch.id = ${childId} and (${ownFamily} or c.branch_id = ${scope.branchId})`,
-    )
+  const paid = partsOf(
+    await paidInvoices(db)
+      .select([
+        'c.title as classTitle',
+        'b.name as branchName',
+        'b.address',
+        'b.phone',
+      ])
+      .where(
+        sql<boolean>`ch.family_id = ${id} and ch.id = ${childId} and (${ownFamily} or c.branch_id = ${scope.branchId})`,
+      )
+      .execute(),
   ).filter(part => part.year === year);
-  const latest = paid.at(-1);
+  const latest = paid.at(-1)?.invoice;
   if (!latest) throw new Problem('nothing_paid_that_year');
   await spend(context, RECEIPT_PDFS, caller.id);
   if (!ownFamily)
@@ -113,7 +127,7 @@ export async function exportYearStatement(
         .where('id', '=', id)
         .executeTakeFirstOrThrow();
   const all = (name: 'branchName' | 'classTitle') =>
-    [...new Set(paid.map(part => part[name]))].join(', ');
+    [...new Set(paid.map(part => part.invoice[name]))].join(', ');
   const given = (...facts: [label: string, value: string | null][]) =>
     facts.flatMap(([label, value]) => (value ? { label, value } : []));
   const months = groupsOf(paid, part => part.month).sort((a, b) =>

@@ -1,7 +1,7 @@
 import {
+  type AskingEntry,
   type ChangeRequest,
   changesApi,
-  type EnrollmentEntry,
   latestOf,
 } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -36,7 +36,7 @@ import { LeaveSheet, MoveSheet } from './ChangeSheets';
 import { useRequestTitle } from './RequestNote';
 
 interface Asked {
-  entry: EnrollmentEntry;
+  entry: AskingEntry;
   request: ChangeRequest;
 }
 
@@ -51,7 +51,7 @@ export function ChangeRequestsScreen({
   const [declining, setDeclining] = useState<Asked>();
   const close = () => setApproving(undefined);
   const givenId = route.params?.enrollmentId;
-  const isGiven = ({ id }: EnrollmentEntry) => id === givenId;
+  const isGiven = ({ id }: AskingEntry) => id === givenId;
   const { move, leave } = approving?.request ?? {};
 
   return (

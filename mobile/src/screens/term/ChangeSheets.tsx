@@ -1,4 +1,5 @@
 import {
+  type AskingEntry,
   type ChangeRequest,
   changesApi,
   childNames,
@@ -24,7 +25,7 @@ import { MoveLines } from './MoveLines';
 import type { Partner } from './SwapChoice';
 
 export interface ChangeSheetProps {
-  entry: EnrollmentEntry;
+  entry: AskingEntry;
   /** A family's note, which makes this a request. Without one, a manager makes the change. */
   note?: string;
   onDone(): void;
@@ -130,7 +131,10 @@ export function LeaveSheet({
   );
 }
 
-type UndoProps = Pick<ChangeSheetProps, 'entry' | 'onClose'>;
+interface UndoProps {
+  entry: EnrollmentEntry;
+  onClose(): void;
+}
 
 /** Undoes the move out of this enrollment or, if there is none, the one into it. */
 export function UndoMoveSheet({ entry, onClose }: UndoProps) {
