@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { monthOf } from '../core/dates';
 import * as field from '../core/fields';
 import { invoiceEntrySchema } from '../tuition/schemas';
 import { BANK_COLUMNS } from './columns';
@@ -115,11 +116,11 @@ export const depositFamilySchema = z.object({
 });
 export type DepositFamily = z.infer<typeof depositFamilySchema>;
 
-/** Its deposit may then be for a month that the branch billed elsewhere. */
-export const isNotBilledYet = (
+/** A deposit of that day may then be for a month that the branch billed elsewhere. */
+export const wasNotBilledYet = (
   { firstBilledMonth }: Pick<DepositFamily, 'firstBilledMonth'>,
-  thisMonth: string,
-) => !firstBilledMonth || firstBilledMonth > thisMonth;
+  day: string,
+) => !firstBilledMonth || firstBilledMonth > monthOf(day);
 
 /** The `details` of the refusal `bank_columns_needed`: the file's columns, and our guess at them. */
 export const columnQuestionSchema = z.object({

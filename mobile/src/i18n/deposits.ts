@@ -114,8 +114,8 @@ export const depositsText = strings('deposits', {
   undo: ['Undo', '수납 취소'],
   undoTitle: ['Undo this booking?', '수납을 모두 취소할까요?'],
   undoMessage: [
-    '{{amount}} comes off the books, what it paid is owed again, and each family is told: {{names}}. To undo just one, open its receipt.',
-    '{{amount}}의 수납 기록이 취소되어 납부한 청구서는 다시 미납이 되고, 학부모에게 알림이 갑니다: {{names}}. 한 건만 취소하려면 해당 영수증을 열어 주세요.',
+    '{{amount}} comes off the books, what it paid is owed again, any credit from it goes, and each family is told: {{names}}. To undo just one, open its receipt.',
+    '{{amount}}의 수납 기록이 취소되어 납부한 청구서는 다시 미납이 되고, 이 입금으로 생긴 예치금도 없어집니다. 학부모에게 알림이 갑니다: {{names}}. 한 건만 취소하려면 해당 영수증을 열어 주세요.',
   ],
   andMore: ['{{names}} and {{count}} more', '{{names}} 외 {{count}}명'],
   undoAll: ['Undo all', '모두 취소'],

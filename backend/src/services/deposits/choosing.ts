@@ -8,7 +8,6 @@ import {
   found,
   gradeIn,
   isBookableDay,
-  isNotBilledYet,
   matchesFamily,
   MOST_WON,
   namedBy,
@@ -20,6 +19,7 @@ import {
   seoulDay,
   seoulMonth,
   totalOf,
+  wasNotBilledYet,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import { audit } from '../../audit/audit';
@@ -155,7 +155,7 @@ export async function listLikelyFamilies(
       matchedBefore: verdict.earlier.includes(family),
       likeliest:
         !q &&
-        !isNotBilledYet(own, seoulMonth(clock.now())) &&
+        !wasNotBilledYet(own, day) &&
         !undone &&
         !reversed &&
         place === 0 &&

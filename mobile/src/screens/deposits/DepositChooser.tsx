@@ -98,6 +98,7 @@ export function DepositChooser(props: DepositProps) {
                 <FamilyOption
                   key={each.id}
                   family={each}
+                  day={props.row.day}
                   selected={each === family}
                   onPress={() => pick(each.id)}
                 />

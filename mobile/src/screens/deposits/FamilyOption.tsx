@@ -1,31 +1,31 @@
 import {
   balanceOf,
   type DepositFamily,
-  isNotBilledYet,
-  monthOf,
+  wasNotBilledYet,
 } from '@hoopbell/domain';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Stack, Text } from '../../components';
-import { useToday } from '../../hooks/useNow';
 import { useFormats, useText } from '../../i18n';
 import { depositsText } from '../../i18n/deposits';
 import { colors } from '../../theme';
 
 interface Props {
   family: DepositFamily;
+  /** The deposit's. */
+  day: string;
   selected: boolean;
   onPress(): void;
 }
 
-export function FamilyOption({ family, selected, onPress }: Props) {
+export function FamilyOption({ family, day, selected, onPress }: Props) {
   const t = useText(depositsText);
   const f = useFormats();
   const { children, invoices, reportedOn, otherDeposits, firstBilledMonth } =
     family;
   const enrolled = firstBilledMonth !== null;
-  const unbilled = isNotBilledYet(family, monthOf(useToday()));
+  const unbilled = wasNotBilledYet(family, day);
   const months = [...new Set(invoices.map(invoice => f.month(invoice.month)))];
   const signs = [
     reportedOn && t('reportedOn', { date: f.shortDate(reportedOn) }),
