@@ -98,6 +98,8 @@ export const ledgerApi = {
       credit: z.int(),
       /** The most that auto-pay may charge, if it is on. */
       agreedAmount: z.int().nullable(),
+      /** The family's children, if it only holds what was paid before their first billed month. */
+      paidAheadFor: paymentSchema.shape.paidAheadFor,
       adjustments: z.array(
         deskRecordSchema.extend({
           kind: adjustmentKind,

@@ -21,6 +21,7 @@ import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { writeSpreadsheet } from '../../files/spreadsheets';
 import { spend } from '../../limits/throttle';
+import { holdsAdvance, paidAheadFor } from './invoices';
 import { LEDGER_CSVS } from './limits';
 
 // Money by the day that it moved, as the bank and the till saw it. Credit and undone records moved none.
@@ -34,8 +35,9 @@ interface Movement {
   /** All that it is part of: its invoices, or more if more was paid. */
   sale: number;
   children: string;
-  classes: string;
-  months: string;
+  /** Both are null for money that was paid ahead. */
+  classes: string | null;
+  months: string | null;
   payer: string | null;
   phone: string | null;
   recordedBy: string | null;
@@ -48,11 +50,12 @@ async function movementsIn(db: Db, branchId: string, period: string) {
     ? [firstDayOf(period), lastDayOf(period)]
     : [`${period}-01-01`, `${period}-12-31`];
   const invoicesAtBranch = sql`classes c join enrollments e on e.class_id = c.id and c.branch_id = ${branchId}
-    join invoices i on i.enrollment_id = e.id`;
-  const paidFor = sql`e.child_id, c.title, i.month, i.amount as price`;
+    join children ch on ch.id = e.child_id join invoices i on i.enrollment_id = e.id`;
+  const paidFor = sql`ch.family_id, coalesce(${paidAheadFor}, ch.name) as child_name, i.amount as price,
+    case when not ${holdsAdvance} then c.title end as title, case when not ${holdsAdvance} then i.month end as month`;
   const { rows } = await sql<Movement>`
     select moved.day, min(moved.number) as number, moved.method, sum(moved.received) as received, sum(moved.returned) as returned,
-      sum(greatest(moved.price, moved.paid)) as sale, string_agg(distinct ch.name, ', ') as children,
+      sum(greatest(moved.price, moved.paid)) as sale, string_agg(distinct moved.child_name, ', ') as children,
       string_agg(distinct moved.title, ', ') as classes, string_agg(distinct moved.month, ', ') as months, min(moved.reason) as reason,
       min(family.name) as payer, min(family.phone) as phone, (select name from parents where id = moved.recorded_by) as recorded_by
     from (
@@ -67,7 +70,7 @@ async function movementsIn(db: Db, branchId: string, period: string) {
       from ${invoicesAtBranch} join refunds r on r.invoice_id = i.id join payments p on p.id = r.payment_id
       where r.created_at >= ${seoulInstant(first)} and r.created_at < ${seoulInstant(shiftDay(last, 1))}
         and not exists (select from corrections where refund_id = r.id)) moved
-    join children ch on ch.id = moved.child_id join family_contacts family on family.id = ch.family_id
+    join family_contacts family on family.id = moved.family_id
     group by moved.id, moved.day, moved.method, moved.recorded_by order by moved.day, returned, number`.execute(
     db,
   );
@@ -171,7 +174,7 @@ export async function exportCashBook(
           each.children,
           each.payer,
           each.classes,
-          each.months,
+          each.months ?? word('paidAhead'),
           String(each.number),
           ...cashReceiptCells(each),
           each.recordedBy,

@@ -19,7 +19,7 @@ import {
   owedOrReported,
   type Reader,
 } from './invoices';
-import { ledgerRows } from './ledger';
+import { isListed, ledgerRows } from './ledger';
 import { namedPayments, receipted } from './receipts';
 
 const LATEST = 12;
@@ -103,7 +103,7 @@ export async function readFamilyBooks(
       .orderBy(oldestOwedFirst)
       .execute(),
     settled: await invoices
-      .where(sql<boolean>`not ${owedOrReported}`)
+      .where(sql<boolean>`not ${owedOrReported} and ${isListed}`)
       .orderBy(sql`m.owed_back = 0, i.month desc, ch.name`)
       .limit(LATEST)
       .execute(),

@@ -153,7 +153,10 @@ const invoicePages = (condition: RawBuilder<boolean>) =>
         .limit(sql.lit(PAGE_SIZE + 1)),
   );
 
-const PAGES = { owed: invoicePages(owed), all: invoicePages(sql`true`) };
+const PAGES = {
+  owed: invoicePages(owed),
+  all: invoicePages(sql`not ${holdsAdvance}`),
+};
 
 const creditsOf = hotRead({ familyIds: 'uuid[]' }, ({ familyIds }, db) =>
   db

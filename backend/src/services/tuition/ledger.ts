@@ -22,10 +22,12 @@ import { deskRecords } from './corrections';
 import { needsContact } from './erasure';
 import {
   agreedAmount,
+  holdsAdvance,
   invoiceEntries,
   namedInvoices,
   onAutopay,
   owedOrReported,
+  paidAheadFor,
   type Reader,
   reported,
 } from './invoices';
@@ -35,7 +37,10 @@ import { namedPayments, receipted } from './receipts';
 /** The family owes the invoice `i`, or the branch owes a refund or an answer on it. */
 export const isOpen = sql<boolean>`(${owedOrReported} or ${isOwedBack})`;
 
-/** The same, for a query over all months, which it keeps from reading the settled ones. */
+/** A list of invoices leaves out one that only holds money paid ahead, which would pass for a month that is paid. */
+export const isListed = sql<boolean>`(not ${holdsAdvance} or ${isOpen})`;
+
+/** `isOpen`, for a query over all months, which it keeps from reading the settled ones. */
 export const isOpenOfAnyMonth = sql<boolean>`(i.id in ${unsettledIds} and ${isOpen})`;
 
 export const ledgerRows = (db: Db) =>
@@ -88,6 +93,7 @@ export async function readInvoiceLedger(
       creditUsed.as('creditUsed'),
       familyCredit.as('credit'),
       agreedAmount.as('agreedAmount'),
+      paidAheadFor.as('paidAheadFor'),
     ])
     .where('i.id', '=', id)
     .executeTakeFirstOrThrow();
@@ -129,8 +135,8 @@ export async function listClassLedger(
 ) {
   let query = ledgerRows(db)
     .where('c.id', '=', id)
-    .where('i.month', '=', month);
-  if (status) query = query.where(isOpen);
+    .where('i.month', '=', month)
+    .where(status ? isOpen : isListed);
   if (cursor) {
     const last = namedInvoices(db)
       .clearSelect()

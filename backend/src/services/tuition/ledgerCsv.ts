@@ -12,6 +12,7 @@ import { audit } from '../../audit/audit';
 import type { CallerContext } from '../../context';
 import { spend } from '../../limits/throttle';
 import { movements } from './balances';
+import { paidAheadFor } from './invoices';
 import { ledgerRows } from './ledger';
 import { LEDGER_CSVS } from './limits';
 
@@ -63,6 +64,7 @@ export async function exportLedger(
       'm.returned',
       'm.drawn',
       movements.as('movements'),
+      paidAheadFor.as('paidAheadFor'),
     ])
     .where('b.id', '=', id)
     .where('i.month', '=', month)
@@ -103,6 +105,11 @@ export async function exportLedger(
       balance: row.balance,
       creditUsed: Math.max(row.drawn, 0),
       credited: Math.max(-row.drawn, 0),
+      ...(row.paidAheadFor && {
+        class: null,
+        child: row.paidAheadFor,
+        status: word('paidAhead'),
+      }),
     })),
     {
       columns: COLUMNS.map(key => ({ key, header: word(key) })),

@@ -15,7 +15,7 @@ import { idsOf } from '../../db/ids';
 import { enrollmentsAt, shortlist } from '../../db/shortlist';
 import { credits, money, owed } from './balances';
 import { holdsAdvance } from './invoices';
-import { isOpen, isOpenOfAnyMonth, ledgerRows } from './ledger';
+import { isListed, isOpen, isOpenOfAnyMonth, ledgerRows } from './ledger';
 import { writtenOff } from './lines';
 import { remindable } from './reminders';
 
@@ -146,6 +146,7 @@ export async function searchLedger(
         select i.id from (${await seatsSearched(db, id, q)}) e, lateral (
           select id from invoices i where enrollment_id = e.id and (month = ${month} or ${isOpen}) offset 0) i))`,
     )
+    .where(isListed)
     .orderBy(
       sql`not i.claim_open, m.owed_back = 0, i.month > ${month}, m.owed = 0, ch.name, i.month, i.id`,
     )

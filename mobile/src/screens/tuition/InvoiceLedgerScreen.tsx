@@ -177,11 +177,19 @@ export function InvoiceLedgerDetails({
     <Loaded read={read} skeleton={[110, 120, 110]}>
       {row => (
         <>
-          <HeroCard
-            label={f.monthYear(row.month)}
-            title={f.won(row.balance || row.amount)}
-            detail={[namesOf(row), due].filter(Boolean).join('\n')}
-          />
+          {row.paidAheadFor ? (
+            <HeroCard
+              label={word('paidAhead')}
+              title={f.won(row.credited)}
+              detail={row.paidAheadFor}
+            />
+          ) : (
+            <HeroCard
+              label={f.monthYear(row.month)}
+              title={f.won(row.balance || row.amount)}
+              detail={[namesOf(row), due].filter(Boolean).join('\n')}
+            />
+          )}
           <InvoiceLines invoice={row} />
           <Card>
             <Detail label={word('status')} value={standingOf(row)[0]} />
