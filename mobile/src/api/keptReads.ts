@@ -1,5 +1,6 @@
 import {
   attendanceApi,
+  branchesApi,
   endpointName,
   endpoints,
   enrollmentApi,
@@ -39,6 +40,7 @@ export async function keepFamilyRecords(
   await Promise.all([
     read(readQuery(call, familiesApi.home, {})),
     read(readQuery(call, serverApi.capabilities, {})),
+    read(readQuery(call, branchesApi.branches, {})),
     list(pagedQuery(call, makeupsApi.list, {})),
     paying.length < families.length &&
       read(readQuery(call, guardiansApi.schedule, {})),

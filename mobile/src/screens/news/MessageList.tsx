@@ -6,7 +6,7 @@ import {
 } from '@hoopbell/domain';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import {
   FlatList,
   type ListRenderItemInfo,
@@ -54,24 +54,24 @@ interface Props {
   onChoose(message: ChatMessage): void;
 }
 
-export function MessageList({
-  room,
-  messages,
-  outgoing,
-  older,
-  onChoose,
-}: Props) {
+interface Place {
+  /** While the reader looks back, newer messages wait, so that nothing moves under their eyes. */
+  heldAt: number | undefined;
+  onHold(seq: number | undefined): void;
+  firstNew: ChatMessage | undefined;
+}
+
+const Messages = memo((props: Props & Place) => {
+  const { room, messages, outgoing, older, onChoose } = props;
+  const { heldAt, onHold, firstNew } = props;
   const t = useText(newsText);
   const account = useAccount();
   const moderating = room.branchId === useBranchFor('news.moderate');
   const list = useRef<FlatList<Item>>(null);
-  // While the reader looks back, newer messages wait, so that nothing moves under their eyes.
-  const [heldAt, setHeldAt] = useState<number>();
   const atNewest = heldAt === undefined;
   const shown = atNewest
     ? messages
     : messages.filter(({ seq }) => seq <= heldAt);
-  const firstNew = useReading(room, messages, atNewest);
   const sending = outgoing.find(each => each.state === 'sending')?.clientId;
   const showNewest = () =>
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -130,7 +130,7 @@ export function MessageList({
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setHeldAt(
+          onHold(
             nativeEvent.contentOffset.y < NEAR_NEWEST
               ? undefined
               : shown[0]?.seq,
@@ -165,6 +165,20 @@ export function MessageList({
         </View>
       )}
     </View>
+  );
+});
+
+/** Reading is followed here, so that a tap on a tab does not wait for the messages to be drawn again. */
+export function MessageList(props: Props) {
+  const [heldAt, setHeldAt] = useState<number>();
+  const firstNew = useReading(props.room, props.messages, heldAt === undefined);
+  return (
+    <Messages
+      {...props}
+      heldAt={heldAt}
+      onHold={setHeldAt}
+      firstNew={firstNew}
+    />
   );
 }
 
