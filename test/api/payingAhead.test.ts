@@ -106,6 +106,29 @@ test('no list of invoices shows it as a month that is paid', async () => {
   expect(
     (await manager.get(`/invoices/${payment.invoiceId}/ledger`)).body,
   ).toMatchObject({ paidAheadFor: '김민준, 김서연', credited: 120_000 });
+  expect((await parent.get(`/invoices/${payment.invoiceId}`)).status).toBe(404);
+  expect(
+    (await manager.get(`/branches/${branch.id}/audit`)).body.items[0].subject,
+  ).toBe('김민준, 김서연 · Paid ahead');
+});
+
+test('it cannot be given a price', async () => {
+  const { manager, pay } = await importedFamily();
+  const { payment } = (await pay(120_000)).body;
+  const { body } = await manager.post(
+    `/invoices/${payment.invoiceId}/adjustments`,
+    { amount: 30_000, reason: 'Uniform' },
+  );
+  expect(body.code).toBe('month_not_billed');
+});
+
+test('its receipt stays within reach, however many follow', async () => {
+  const family = await importedFamily();
+  const { payment } = (await family.pay(1000)).body;
+  await family.liveTo('2027-02-01');
+  for (let later = 1; later <= 12; later++) await family.pay(1000 + later);
+  const { payments } = await family.books();
+  expect([payments[0].amount, payments.at(-1).id]).toEqual([1012, payment.id]);
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import { auditApi, staffApi } from '@hoopbell/domain';
-import { readAuditLog } from '../audit/read';
+import { readAuditLog } from '../flows/auditLog';
 import { changeDuty, listStaff } from '../flows/staff/colleagues';
 import { workAt } from '../services/staff/workplace';
 import { route } from './route';

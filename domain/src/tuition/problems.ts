@@ -101,6 +101,11 @@ export const tuitionProblems = {
     'No refund is owed on this invoice.',
     '환불할 금액이 없는 청구서입니다.',
   ],
+  month_not_billed: [
+    409,
+    'This money was paid ahead, so it has no amount to adjust. Adjust the first invoice once it is issued.',
+    '선납금은 금액을 조정할 수 없습니다. 첫 청구서가 나온 뒤에 조정해 주세요.',
+  ],
   invoice_void: [
     409,
     'This invoice is cancelled, so it cannot be adjusted.',

@@ -21,6 +21,7 @@ import { assertAsShown, updateInvoice } from './invoices';
 import { readLedgerRow } from './ledger';
 import { type NewAdjustment, storeAdjustments } from './lines';
 import { lockInvoices } from './locked';
+import { assertBillsAMonth } from './payingAhead';
 import { settle } from './settle';
 import { assertKnockOn, undoAndSettle } from './undoing';
 
@@ -179,6 +180,7 @@ export async function adjustInvoice(
 ) {
   await changeAtDesk(context, id, async (trx, invoice) => {
     if (invoice.status === 'void') throw new Problem('invoice_void');
+    await assertBillsAMonth(trx, id);
     if (invoice.checking) throw new Problem('payment_checking');
     assertAsShown(shownAmount, invoice.amount);
     assertAsShown(shownOwed, invoice.balance);

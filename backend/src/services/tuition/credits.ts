@@ -12,6 +12,7 @@ import { NO_NAME } from '../auth/records';
 import { credits, familyCredit } from './balances';
 import { needsContact } from './erasure';
 import {
+  holdsAdvance,
   inBooks,
   namedEnrollments,
   namedInvoices,
@@ -95,6 +96,14 @@ export async function readFamilyBooks(
     ? await namedInvoices(db).where(theirs).where(needsContact).execute()
     : [];
   const invoices = ledgerRows(db).where(theirs);
+  // An older payment is found by its invoice. One made ahead has none to be found by, so it stays listed.
+  const payments = await namedPayments(db)
+    .where(theirs)
+    .where(receipted)
+    .orderBy(holdsAdvance, 'desc')
+    .orderBy('p.number', 'desc')
+    .limit(LATEST)
+    .execute();
   return {
     ...family,
     ...(stillKnown[0] && { name: childNames(stillKnown), phone: debtPhone }),
@@ -107,11 +116,6 @@ export async function readFamilyBooks(
       .orderBy(sql`m.owed_back = 0, i.month desc, ch.name`)
       .limit(LATEST)
       .execute(),
-    payments: await namedPayments(db)
-      .where(theirs)
-      .where(receipted)
-      .orderBy('p.number', 'desc')
-      .limit(LATEST)
-      .execute(),
+    payments: payments.sort((a, b) => b.number - a.number),
   };
 }

@@ -13,7 +13,7 @@ import {
 import { type RawBuilder, sql, type Updateable } from 'kysely';
 import type { CallerContext, Context } from '../../context';
 import type { Db } from '../../db/connect';
-import { hotRead } from '../../db/hotRead';
+import { type Given, hotRead } from '../../db/hotRead';
 import type { Tables } from '../../db/tables';
 import { seatDeadline } from '../enrollment/hold';
 import { ofFamilies } from '../families/children';
@@ -49,6 +49,11 @@ export const paidAheadFor = sql<
   select string_agg(name, ', ' order by name) from children kin
   where family_id = ch.family_id and deleted_at is null and exists (
     select from enrollments where child_id = kin.id and (select branch_id from classes where id = class_id) = c.branch_id offset 0)), ch.name) end`;
+
+/** `paidAheadFor`, of any invoice. */
+export const advanceOn = (invoiceId: Given) => sql<string | null>`(
+  select ${paidAheadFor} from invoices i join enrollments e on e.id = i.enrollment_id
+  join children ch on ch.id = e.child_id join classes c on c.id = e.class_id where i.id = ${invoiceId})`;
 
 /** The order in which money pays invoices `i`. */
 export const oldestOwedFirst = sql`not ${owed}, i.month, i.created_at, i.id`;
@@ -222,7 +227,7 @@ export async function payables(
 }
 
 export const readInvoice = async ({ db }: Reader, { id }: { id: string }) =>
-  found((await payables(db, sql`i.id = ${id}`))[0]);
+  found((await payables(db, sql`i.id = ${id} and not ${holdsAdvance}`))[0]);
 
 /** The caller holds the enrollment's lock. */
 export const updateInvoice = (

@@ -8,11 +8,12 @@ import {
   tuitionWords,
 } from '@hoopbell/domain';
 import { stringify } from 'csv-stringify/sync';
+import { sql } from 'kysely';
 import { audit } from '../../audit/audit';
 import type { CallerContext } from '../../context';
 import { spend } from '../../limits/throttle';
 import { movements } from './balances';
-import { paidAheadFor } from './invoices';
+import { holdsAdvance, paidAheadFor } from './invoices';
 import { ledgerRows } from './ledger';
 import { LEDGER_CSVS } from './limits';
 
@@ -68,6 +69,7 @@ export async function exportLedger(
     ])
     .where('b.id', '=', id)
     .where('i.month', '=', month)
+    .where(sql<boolean>`(m.received > 0 or not ${holdsAdvance})`)
     .orderBy('c.weekday')
     .orderBy('c.startTime')
     .orderBy('c.id')

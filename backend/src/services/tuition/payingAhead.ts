@@ -8,7 +8,7 @@ import {
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../db/connect';
-import { inBooks, namedEnrollments } from './invoices';
+import { advanceOn, inBooks, namedEnrollments } from './invoices';
 import { ledgerRows } from './ledger';
 import { storeInvoices } from './storeInvoices';
 
@@ -59,4 +59,12 @@ export async function invoiceToKeepCredit(
   if (latest) return latest;
   await storeEmptyInvoice(trx, books, now);
   return found(await latestInvoice(trx, books));
+}
+
+/** With a price, an invoice that only holds such money would turn it into one child's tuition. */
+export async function assertBillsAMonth(trx: Db, invoiceId: string) {
+  const { advance } = await trx
+    .selectNoFrom(advanceOn(invoiceId).as('advance'))
+    .executeTakeFirstOrThrow();
+  if (advance) throw new Problem('month_not_billed');
 }

@@ -100,6 +100,14 @@ function MoreActions({ row, onOpen }: Props) {
   const navigation = useNavigation();
   const { enrollmentId, familyId, claimOpen } = row;
   const owed = isOwed(row);
+  const toBooks = (
+    <MenuRow
+      icon={PiggyBank}
+      title={t('familyBooks')}
+      onPress={() => navigation.navigate('FamilyBooks', { familyId })}
+    />
+  );
+  if (row.paidAheadFor) return <Menu>{toBooks}</Menu>;
   return (
     <Menu>
       {row.status !== 'void' && (
@@ -116,11 +124,7 @@ function MoreActions({ row, onOpen }: Props) {
           onPress={() => navigation.navigate('StandingLines', { enrollmentId })}
         />
       )}
-      <MenuRow
-        icon={PiggyBank}
-        title={t('familyBooks')}
-        onPress={() => navigation.navigate('FamilyBooks', { familyId })}
-      />
+      {toBooks}
       {!claimOpen && !owed && row.writtenOff === 0 && (
         <MenuRow
           icon={Landmark}
@@ -192,7 +196,9 @@ export function InvoiceLedgerDetails({
           )}
           <InvoiceLines invoice={row} />
           <Card>
-            <Detail label={word('status')} value={standingOf(row)[0]} />
+            {!row.paidAheadFor && (
+              <Detail label={word('status')} value={standingOf(row)[0]} />
+            )}
             {row.credited > 0 && (
               <Detail label={word('credited')} value={f.won(row.credited)} />
             )}

@@ -7,6 +7,7 @@ import {
   type Parsed,
   seoulInstant,
   shiftDay,
+  tuitionWords,
   wordAuditEntry,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
@@ -14,6 +15,7 @@ import type { CallerContext } from '../context';
 import type { Db } from '../db/connect';
 import { idsOf } from '../db/ids';
 import { shortlist } from '../db/shortlist';
+import { advanceOn } from '../services/tuition/invoices';
 
 const lookUp = (column: string, table: string, id: string) =>
   sql<
@@ -57,6 +59,7 @@ export async function readAuditLog(
       lookUp('name', 'children', 'childId').as('childName'),
       lookUp('title', 'classes', 'classId').as('classTitle'),
       lookUp('month', 'invoices', 'invoiceId').as('month'),
+      advanceOn(sql.ref('entry.invoiceId')).as('paidAheadFor'),
     ])
     .where('branchId', '=', id)
     .where(eb => eb.and(filters.flatMap(filter => filter || [])))
@@ -73,9 +76,13 @@ export async function readAuditLog(
       ...wordAuditEntry(row, language),
       subject: [
         row.accountName,
-        row.childName ?? (row.familyName && familyOf(row.familyName)),
-        row.classTitle,
-        row.month && formats[language].monthYear(row.month),
+        ...(row.paidAheadFor
+          ? [row.paidAheadFor, tuitionWords(language)('paidAhead')]
+          : [
+              row.childName ?? (row.familyName && familyOf(row.familyName)),
+              row.classTitle,
+              row.month && formats[language].monthYear(row.month),
+            ]),
       ]
         .filter(Boolean)
         .join(' · '),
