@@ -34,6 +34,12 @@ async function moved(world) {
 const movedSeat = async world => ({ id: (await moved(world)).id });
 const movedClass = async world => ({ id: (await moved(world)).classId });
 
+async function endedSeat(world) {
+  const { id } = await seatIn(world);
+  await world.coach.post(`/enrollments/${id}/cancel`, {});
+  return { id };
+}
+
 async function classToMove(world) {
   const { classId, move } = await seatIn(world);
   return { id: classId, ...move, who: 'everyone' };
@@ -94,6 +100,8 @@ export const termAccess = {
   'POST /enrollments/:id/move': only('manager', toMove),
   'GET /enrollments/:id/move/undo': only('full manager', movedSeat),
   'POST /enrollments/:id/move/undo': only('full manager', movedSeat),
+  'GET /enrollments/:id/cancel/undo': only('manager', endedSeat),
+  'POST /enrollments/:id/cancel/undo': only('manager', endedSeat),
   'GET /enrollments/:id/leave-effects': only('full manager', toLeave),
   'POST /enrollments/:id/leaves': only('manager', toLeave),
   'GET /enrollments/:id/leaves/:leaveId/end': only('full manager', onLeave),

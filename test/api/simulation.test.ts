@@ -617,6 +617,7 @@ test(
       (select count(*) from invoices where lines @> '[{"kind": "standing"}]') as with_standing_lines,
     (select count(moved_to) from enrollments) as moves,
     (select count(*) from audit_entries where action = 'move.undone') as undone_moves,
+    (select count(*) from audit_entries where action = 'ending.undone') as undone_endings,
     (select count(*) from subscriptions s join enrollments e on e.id = s.enrollment_id where s.created_at < e.created_at) as carried_autopay,
     (select count(*) from leaves) as leaves,
     (select count(*) from adjustments where kind = 'leave') as leave_credits,

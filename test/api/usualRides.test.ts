@@ -101,7 +101,7 @@ describe('a usual ride', () => {
       [bora, '2027-02'],
       [chan, '2027-01'],
     ]) {
-      const answer = await it.coach.post('/enrollments', {
+      const answer = await child.parent.post('/enrollments', {
         childId: child.id,
         classId: it.academyClass.id,
         startMonth,
@@ -341,7 +341,13 @@ describe('a family', () => {
       .items;
     expect([row.shuttle, tripFlag(row)]).toEqual([true, 'skips_home']);
 
-    await say(['home'], false);
+    const onHome = async () =>
+      (await it.aram.parent.get('/home')).body.children[0].next.shuttle;
+    expect(await onHome()).toBe(true);
+    await say(['to_class']);
+    expect(await onHome()).toBe(false);
+
+    await say(['to_class', 'home'], false);
     expect(riderStates(await it.run('home')).Aram).toBe('waiting');
 
     await say(['to_class']);

@@ -231,3 +231,30 @@ test('before March, a manager raises a class or moves it and undoes each, and a 
   await parent.tap('Enroll and pay');
   await sees(parent, 'Pay once');
 });
+
+test('at a laptop, the wrong child is let go and taken back in the same pane', async ({
+  academy,
+  open,
+}) => {
+  const family = await familyInTerm(academy);
+  await family.addSibling();
+  await family.liveTo('2027-02-05');
+  const desk = await open(family.coach, {
+    path: '/app/children',
+    width: 1280,
+    height: 800,
+  });
+  const row = desk.role('row', /Minjun/);
+  await row.click();
+  await desk.tap('End enrollment');
+  await desk.choose('Right now');
+  await confirm(desk, 'Cancel enrollment');
+  await expect(row).toBeHidden();
+
+  await desk.tap('Undo the ending');
+  await sees(desk, 'The refund of ₩104,000 is no longer owed.');
+  await sees(desk, 'The ending stopped auto-pay.');
+  await confirm(desk, 'Undo the ending');
+  await expect(row).toBeVisible();
+  await expect(desk.button('Undo the ending')).toBeHidden();
+});

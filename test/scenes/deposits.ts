@@ -5,6 +5,7 @@ import { homeText } from '../../mobile/src/i18n/home';
 import { leavingText } from '../../mobile/src/i18n/leaving';
 import { paperworkText } from '../../mobile/src/i18n/paperwork';
 import { sessionsText } from '../../mobile/src/i18n/sessions';
+import { termText } from '../../mobile/src/i18n/term';
 import { tuitionText } from '../../mobile/src/i18n/tuition';
 import { familyWithBooks } from '../support/books';
 import { statementOf } from '../support/deposits';
@@ -159,6 +160,19 @@ export const depositsScenes = [
     as: 'newAdmin',
     arrange: paidPupil,
     steps: [...ending, tap(leavingText, 'change')],
+  },
+  {
+    name: 'leaving-undo',
+    as: 'newAdmin',
+    arrange: paidPupil,
+    steps: [
+      ...ending,
+      ({ phone, say }) => confirm(say(historyText, 'cancelTitle'))({ phone }),
+      tap(termText, 'undoEnding'),
+      shows(termText, 'noInvoiceChanges'),
+    ],
+    commit: [confirm('Undo the ending')],
+    success: 'The ending is undone',
   },
   {
     name: 'paperwork-cash-book',

@@ -18,6 +18,7 @@ export const TERM_DEEDS = {
   wait: 0.1,
   takeOffer: 0.25,
   giveUpSeat: 0.03,
+  endAndUndo: 0.04,
   creditLesson: 0.015,
   restoreLesson: 0.01,
   addSeat: 0.002,
@@ -62,6 +63,10 @@ export async function termDeedsOf(academy, family, classes, day, pick) {
     undoMove,
     moveAndUndo: () => move().then(undoMove),
     giveUpSeat: () => parent.post(`${path}/cancel`),
+    async endAndUndo() {
+      await coach.post(`${path}/cancel`);
+      return coach.post(`${path}/cancel/undo`, {});
+    },
     async leave() {
       const ahead = pick('start', [0, 0, 1, 2]);
       const [firstMonth, lastMonth] = [

@@ -8,6 +8,18 @@ export type Generated<T> = T extends ColumnType<infer S, infer I, infer U>
   ? ColumnType<S, I | undefined, U>
   : ColumnType<T, T | undefined, T>;
 
+export type Json = JsonValue;
+
+export type JsonArray = JsonValue[];
+
+export type JsonObject = {
+  [x: string]: JsonValue | undefined;
+};
+
+export type JsonPrimitive = boolean | number | string | null;
+
+export type JsonValue = JsonArray | JsonObject | JsonPrimitive;
+
 export interface AbsenceNotices {
   childId: string;
   createdAt: Instant;
@@ -309,6 +321,7 @@ export interface DiscardedCards {
 }
 
 export interface Enrollments {
+  beforeEnding: Json | null;
   branchEndMonth: string | null;
   childId: string;
   classId: string;

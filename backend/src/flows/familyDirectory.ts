@@ -15,6 +15,7 @@ import { listedAt } from '../services/families/listings';
 import { openInvitations } from '../services/invitations/records';
 import { invoicesOwedBy } from '../services/tuition/invoices';
 import { enrollmentEntries } from './enrollment/history';
+import { endingUndoable } from './enrollment/undoEnding';
 
 const ENROLLMENTS_LISTED = 100;
 const RECENT_MARKS = 5;
@@ -54,6 +55,7 @@ export async function readFamily(
   const enrollments = await enrollmentEntries(db)
     .crossJoinLateral(marks.as('marks'))
     .selectAll('marks')
+    .select(endingUndoable(clock.now()).as('endingUndoable'))
     .where('ch.familyId', '=', familyId)
     .where('c.branchId', '=', id)
     .orderBy(seated, 'desc')

@@ -15,6 +15,7 @@ import { absenceNoticeOf } from '../services/absences/records';
 import { rides } from '../services/attendance/roster';
 import { ofFamilies } from '../services/families/children';
 import { latestPin } from '../services/news/pins';
+import { skipsEveryTrip } from '../services/shuttle/expected';
 import { tripsOnHome } from '../services/shuttle/trips';
 import { invoicesOwedBy } from '../services/tuition/invoices';
 
@@ -40,7 +41,7 @@ const scheduleOf = hotRead(
       left join lateral (
         select s.id as "sessionId", s.date, left(s.start_time::text, 5) as "startTime", s.makeup,
           ${absenceNoticeOf(sql`ch.id`)} as "absenceNotice",
-          s.manual, c.title, b.name as "branchName", ${rides} as shuttle, a.status,
+          s.manual, c.title, b.name as "branchName", ${rides} and not (${skipsEveryTrip}) as shuttle, a.status,
           (a.status = 'present') is true as "checkedIn"
         from (
           select s.id, s.class_id, s.date, s.start_time, p.makeup,

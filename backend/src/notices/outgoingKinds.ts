@@ -153,6 +153,7 @@ export const OUTGOING_KINDS: {
   },
   class_changed: { topic: 'schedule', urgent: near, holds: onThatTimetable },
   move_undone: { topic: 'schedule', urgent: near },
+  ending_undone: { topic: 'schedule', urgent: near },
   left_without_class: { topic: 'schedule', urgent: near },
   leave_ending: {
     topic: 'seats',

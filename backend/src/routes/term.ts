@@ -1,4 +1,8 @@
 import { changesApi, marchApi, waitlistApi } from '@hoopbell/domain';
+import {
+  readUndoEndingEffects,
+  undoEnding,
+} from '../flows/enrollment/undoEnding';
 import { endLeave, readEndLeaveEffects } from '../flows/term/comeBack';
 import { grantLeave, readLeaveEffects } from '../flows/term/leave';
 import {
@@ -44,6 +48,8 @@ export const termRoutes = [
   route(changesApi.move, moveEnrollment),
   route(changesApi.undoMoveEffects, readUndoMoveEffects),
   route(changesApi.undoMove, undoMove),
+  route(changesApi.undoEndingEffects, readUndoEndingEffects),
+  route(changesApi.undoEnding, undoEnding),
   route(changesApi.leaveEffects, readLeaveEffects),
   route(changesApi.grantLeave, grantLeave, created),
   route(changesApi.endLeaveEffects, readEndLeaveEffects),

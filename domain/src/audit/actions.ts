@@ -45,6 +45,7 @@ export const AUDIT_ACTIONS = {
   'enrollment.made': ['enrollments', 'Enrolled', '수강 등록'],
   'enrollment.changed': ['enrollments', 'Enrollment changed', '수강 변경'],
   'enrollment.ended': ['enrollments', 'Enrollment ended', '수강 종료'],
+  'ending.undone': ['enrollments', 'Ending undone', '수강 종료 되돌림'],
   'enrollment.moved': ['enrollments', 'Class changed', '반 변경'],
   'move.undone': ['enrollments', 'Change of class undone', '반 변경 취소'],
   'leave.granted': ['enrollments', 'Leave granted', '휴원 처리'],

@@ -1,4 +1,5 @@
 import { noticeKind } from '../core/notice';
+import { refundTakenBack, said } from '../term/notices';
 
 interface Seat {
   childId: string;
@@ -7,14 +8,22 @@ interface Seat {
 }
 
 export const deskNotices = {
-  enrolled_by_branch: noticeKind<Seat & { enrollmentId: string }>({
-    en: ({ childName, classTitle }) => [
+  enrolled_by_branch: noticeKind<
+    Seat & { enrollmentId: string; refundWithdrawn?: number }
+  >({
+    en: ({ childName, classTitle, refundWithdrawn }, f) => [
       `${childName} is enrolled in ${classTitle}`,
-      'The branch entered this for you. If it is a mistake, please call them.',
+      said(
+        'The branch entered this for you. If it is a mistake, please call them.',
+        refundTakenBack.en(refundWithdrawn, f),
+      ),
     ],
-    ko: ({ childName, classTitle }) => [
+    ko: ({ childName, classTitle, refundWithdrawn }, f) => [
       `${childName} 학생이 ${classTitle} 수업에 등록되었습니다`,
-      '지점에서 대신 등록했습니다. 잘못된 내용이면 지점으로 연락해 주세요.',
+      said(
+        '지점에서 대신 등록했습니다. 잘못된 내용이면 지점으로 연락해 주세요.',
+        refundTakenBack.ko(refundWithdrawn, f),
+      ),
     ],
     link: ({ enrollmentId }) => ({ to: 'enrollments', enrollmentId }),
   }),

@@ -33,6 +33,7 @@ const enrollmentRecordSchema = enrollmentEntrySchema.extend({
   excused: z.int(),
   /** The latest marks, oldest first. */
   recent: z.array(z.object({ date: field.day, status: z.enum(MARKS) })),
+  endingUndoable: z.boolean().default(false),
 });
 
 export type EnrollmentRecord = z.infer<typeof enrollmentRecordSchema>;

@@ -112,6 +112,27 @@ export const changesApi = {
     input: z.strictObject({ id: field.id, shownEffects }),
     output: noOutput,
   }),
+  undoEndingEffects: endpoint({
+    method: 'GET',
+    path: '/enrollments/:id/cancel/undo',
+    action: 'families.manage',
+    summary: 'What undoing the end of this enrollment would do',
+    input: byId,
+    output: effectsSchema.extend({
+      refundWithdrawn: z.int(),
+      /** The ending stopped it, and only the family can start it again. */
+      autopayStopped: z.boolean(),
+    }),
+  }),
+  undoEnding: endpoint({
+    method: 'POST',
+    path: '/enrollments/:id/cancel/undo',
+    action: 'families.manage',
+    summary:
+      'Make an enrollment that was ended at once active again, with its invoices as they were, until the day of its next session is over',
+    input: z.strictObject({ id: field.id, shownEffects }),
+    output: noOutput,
+  }),
   leaveEffects: endpoint({
     method: 'GET',
     path: '/enrollments/:id/leave-effects',

@@ -29,8 +29,16 @@ export const monthRange = (
   f: Formats,
 ) => [...new Set([firstMonth, lastMonth])].map(f.month).join(' – ');
 
-const said = (...sentences: (string | false | null | undefined)[]) =>
+export const said = (...sentences: (string | false | null | undefined)[]) =>
   sentences.filter(Boolean).join(' ');
+
+/** For a child who comes back before the refund has gone out. */
+export const refundTakenBack = {
+  en: (won: number | undefined, f: Formats) =>
+    won ? `The refund of ${f.won(won)} is withdrawn.` : undefined,
+  ko: (won: number | undefined, f: Formats) =>
+    won ? `안내해 드린 ${f.won(won)} 환불은 취소되었습니다.` : undefined,
+};
 
 export const termNotices = {
   seat_offered: noticeKind<
@@ -129,6 +137,31 @@ export const termNotices = {
     ko: ({ childName, classTitle, otherTitle }) => [
       `${childName}: 반 변경 취소`,
       `${otherTitle} 수업으로 옮기지 않고 ${classTitle} 수업을 계속 듣습니다.`,
+    ],
+    link: toChange,
+  }),
+  ending_undone: noticeKind<
+    Change<{ owed: number; refundWithdrawn: number; autopayStopped: boolean }>
+  >({
+    en: ({ childName, classTitle, tuition }, f) => [
+      `${childName} stays in ${classTitle}`,
+      said(
+        'The branch has undone the end of this enrollment.',
+        refundTakenBack.en(tuition?.refundWithdrawn, f),
+        !!tuition?.owed && `${f.won(tuition.owed)} is unpaid.`,
+        tuition?.autopayStopped &&
+          'Auto-pay has stopped, so please set it up again.',
+      ),
+    ],
+    ko: ({ childName, classTitle, tuition }, f) => [
+      `${childName}: 수강 종료 취소`,
+      said(
+        `지점에서 수강 종료를 되돌려 ${classTitle} 수업을 계속 듣습니다.`,
+        refundTakenBack.ko(tuition?.refundWithdrawn, f),
+        !!tuition?.owed && `미납 수강료는 ${f.won(tuition.owed)}입니다.`,
+        tuition?.autopayStopped &&
+          '자동 결제는 해지되었으니 다시 신청해 주세요.',
+      ),
     ],
     link: toChange,
   }),

@@ -71,6 +71,16 @@ export const termProblems = {
     'This change has taken effect, and can no longer be undone. Change class again to go back.',
     '이미 적용된 반 변경은 취소할 수 없습니다. 돌아가려면 다시 반을 변경해 주세요.',
   ],
+  ending_stands: [
+    409,
+    'This can no longer be undone: a lesson has passed, the refund has gone back, or the child or class has changed since. Enroll the child again.',
+    '수업이 이미 지났거나 환불을 마쳤거나 그 뒤에 학생이나 수업이 바뀌어 되돌릴 수 없습니다. 다시 수강 등록해 주세요.',
+  ],
+  undo_ending: [
+    409,
+    "This child has only just left this class. To keep their fee and shuttle ride, tap Undo the ending on the family's page.",
+    '이 수업을 방금 종료한 학생입니다. 수강료와 차량을 그대로 이어 가려면 가족 화면에서 수강 종료 되돌리기를 눌러 주세요.',
+  ],
   old_seat_taken: [
     409,
     "{childName}'s seat in {title} has gone to another child.",

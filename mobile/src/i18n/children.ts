@@ -18,8 +18,8 @@ export const childrenText = strings('children', {
   ],
   noMatch: ['No child matches', '해당하는 원생이 없습니다'],
   noMatchHint: [
-    'Try part of a name or the last four digits, or clear the filters. Those who have left are under Former.',
-    '이름 일부나 초성, 전화번호 뒷자리로 검색하거나 필터를 해제해 보세요. 그만둔 학생은 퇴원 탭에 있습니다.',
+    'Try part of a name or the last four digits, or clear the filters. A child who has left is under Former, or on the page of a brother or sister who stays.',
+    '이름 일부나 초성, 전화번호 뒷자리로 검색하거나 필터를 해제해 보세요. 그만둔 학생은 퇴원 탭에, 형제가 다니고 있으면 그 가족 화면에 있습니다.',
   ],
 
   invite: ['Invite', '초대'],

@@ -95,6 +95,20 @@ export const termText = strings('term', {
     '{{name}} stays in {{title}} at its fee, with auto-pay and any shuttle ride as they were. The seat in {{other}} is given up.',
     '{{name}} 학생은 {{title}} 수업을 계속 들으며 수강료, 자동 결제, 차량은 이전과 같습니다. {{other}} 자리는 반납됩니다.',
   ],
+  undoEnding: ['Undo the ending', '수강 종료 되돌리기'],
+  undoEndingMessage: [
+    '{{name}} is back in {{title}}, with the same fee and usual ride. The family is told.',
+    '{{name}} 학생이 {{title}} 수업을 이전과 같은 수강료와 차량으로 계속 듣습니다. 학부모에게 알림이 갑니다.',
+  ],
+  refundWithdrawn: [
+    'The refund of {{amount}} is no longer owed.',
+    '환불 예정이던 {{amount}}은 취소됩니다.',
+  ],
+  autopayStaysOff: [
+    'The ending stopped auto-pay. The family is asked to set it up again.',
+    '수강 종료로 자동 결제가 해지되었습니다. 학부모에게 다시 신청하도록 안내합니다.',
+  ],
+  endingUndone: ['The ending is undone', '수강 종료를 되돌렸습니다'],
   moveUndone: ['The change of class is undone', '반 변경을 취소했습니다'],
 
   firstMonth: ['First month away', '휴원 시작 월'],

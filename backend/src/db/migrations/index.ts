@@ -27,6 +27,7 @@ import { search } from './026-search';
 import { swapsAndExtras } from './027-swaps-and-extras';
 import { largeBranches } from './028-large-branches';
 import { branchHistory } from './029-branch-history';
+import { endings } from './030-endings';
 
 /** Applied in order of name. A released migration is never edited; add another. */
 export const migrations = {
@@ -59,4 +60,5 @@ export const migrations = {
   '027-swaps-and-extras': swapsAndExtras,
   '028-large-branches': largeBranches,
   '029-branch-history': branchHistory,
+  '030-endings': endings,
 };

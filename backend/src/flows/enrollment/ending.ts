@@ -41,6 +41,7 @@ import {
   lockClassOf,
   lockedEnrollment,
 } from './release';
+import { endUndoably } from './undoEnding';
 
 /** Locks an enrollment that the caller may end. A reported transfer stops its parent, but never the branch. */
 async function lockedSeat(context: CallerContext, trx: Db, id: string) {
@@ -215,9 +216,11 @@ export async function cancelEnrollment(
     const { seat, leaving, leavingEarly } = await seatAsShown(trx);
     const byBranch =
       seat.status === 'active' && !scope.familyIds.includes(seat.familyId);
-    await endSeatNow(context, trx, seat, byBranch ? 'ended' : 'cancelled');
-    if (leavingEarly)
-      await settleMonthUnderWay(context, trx, leavingEarly, refund);
+    await endUndoably(trx, seat, async () => {
+      await endSeatNow(context, trx, seat, byBranch ? 'ended' : 'cancelled');
+      if (leavingEarly)
+        await settleMonthUnderWay(context, trx, leavingEarly, refund);
+    });
     await tellFamily(context, trx, seat, null, totalOf(leaving.refundDue));
     await tellDeskOfLeaving(context, trx, seat, null, reason);
   });

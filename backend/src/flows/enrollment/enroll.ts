@@ -9,6 +9,7 @@ import {
   type Parsed,
   Problem,
   seoulDay,
+  seoulMonth,
   startMonths,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
@@ -31,11 +32,13 @@ import { childrenOf } from '../../services/families/children';
 import { releaseDisplacedMakeups } from '../../services/makeups/displaced';
 import { invoiceEntries } from '../../services/tuition/invoices';
 import { priceMonths, quoteFirstMonths } from '../../services/tuition/pricing';
+import { refundsOwedFor } from '../../services/tuition/refundsDue';
 import { storeInvoices } from '../../services/tuition/storeInvoices';
 import { resumeRide } from '../shuttle/followRides';
 import { claimSeats } from '../term/line';
 import { classesFor, isFamilyBarred, seatsOfFamily } from './catalog';
 import { lockedEnrollment } from './release';
+import { assertNoEndingToUndo } from './undoEnding';
 
 type Request = Parsed<typeof enrollmentApi.enroll>;
 
@@ -127,6 +130,8 @@ async function takeSeat(context: CallerContext, trx: Db, request: Request) {
   });
   const now = context.clock.now();
   const { monthlyFee } = await admit(context, trx, request);
+  if (isAtDesk(context.scope) && startMonth === seoulMonth(now))
+    await assertNoEndingToUndo(trx, request, now);
   const firstDay = await firstRosterDay(trx, request, now);
   await assertNoClash(trx, { childId, classId, firstDay });
   await claimSeats(trx, classId, [childId], now, startMonth);
@@ -136,6 +141,7 @@ async function takeSeat(context: CallerContext, trx: Db, request: Request) {
     now,
   );
 
+  const refundOwed = await refundsOwedFor(trx, childId);
   const invoice = await billStartMonth(trx, id, startMonth, monthlyFee, now);
   const toPay = invoice.balance;
   if (shown && (monthlyFee > shown.monthlyFee || toPay > shown.amount))
@@ -146,7 +152,14 @@ async function takeSeat(context: CallerContext, trx: Db, request: Request) {
   await refreshProgress(trx, classId, now);
   if (isAtDesk(context.scope)) {
     const { familyId, childName, classTitle } = await lockedEnrollment(trx, id);
-    const data = { enrollmentId: id, childId, childName, classTitle };
+    const refundWithdrawn = refundOwed - (await refundsOwedFor(trx, childId));
+    const data = {
+      enrollmentId: id,
+      childId,
+      childName,
+      classTitle,
+      refundWithdrawn,
+    };
     await notify(context, trx, [
       { to: payersOf(familyId), kind: 'enrolled_by_branch', data },
     ]);

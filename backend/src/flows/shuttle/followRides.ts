@@ -47,7 +47,7 @@ export const followUsualRides = (trx: Db, classIds: string[], now: Date) =>
 
 /** A child who is back without having missed a session still expects the van. The caller holds the class's lock. */
 export async function resumeRide(trx: Db, enrollmentId: string, now: Date) {
-  if (!(await takeOverRide(trx, enrollmentId))) return;
+  if (!(await takeOverRide(trx, enrollmentId, now))) return;
   const { classId, branchId, familyId } = await usualRideOf(trx, enrollmentId);
   await followUsualRides(trx, [classId], now);
   await announceRides(trx, branchId, familyId);

@@ -11,6 +11,7 @@ import { notify, payersOf, staffOf } from '../../notices/notify';
 type ChangeNews = NoticeContent<
   | 'class_changed'
   | 'move_undone'
+  | 'ending_undone'
   | 'left_without_class'
   | 'leave_granted'
   | 'leave_shortened'

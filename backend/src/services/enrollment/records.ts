@@ -54,6 +54,21 @@ export const closeEnrollment = (
   lastDay: string,
 ) => enrollment(trx, id).set({ status, lastDay, endMonth: null }).execute();
 
+export const storeBeforeEnding = (trx: Db, id: string, before: object) =>
+  enrollment(trx, id)
+    .set({ beforeEnding: JSON.stringify(before) })
+    .execute();
+
+/** The caller holds the class's lock too. */
+export const reopenEnrollment = (
+  trx: Db,
+  id: string,
+  { endMonth, lastDay }: Record<'endMonth' | 'lastDay', string | null>,
+) =>
+  enrollment(trx, id)
+    .set({ status: 'active', endMonth, lastDay, beforeEnding: null })
+    .execute();
+
 /** One that the child has moved out of ends with its last day, which may be in the middle of that month. */
 export const pastEndMonth = (now: Date) =>
   sql<boolean>`status = 'active' and end_month <= ${seoulMonth(now)}

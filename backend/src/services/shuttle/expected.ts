@@ -30,6 +30,11 @@ export const whyNotRiding = sql`case
   when a.status is null and ${absenceNoticeOf(sql`a.child_id`)} is not null then 'cant_come'
   when not a.shuttle and not (s.status = 'cancelled' and ${untouchedTick}) then 'unticked' end`;
 
+/** The family has said that the child of `attendance a` takes none of that session's trips. */
+export const skipsEveryTrip = sql`(
+  select bool_and(skip.direction is not null) from trips t left join ride_skips skip using (session_id, child_id, direction)
+  where (session_id, child_id) = (a.session_id, a.child_id)) is true`;
+
 /** The reasons that hold for the one trip `t`, on its `run`. */
 const whyNotThisTrip = sql`case
   when exists (select from ride_skips where (session_id, child_id, direction) = (t.session_id, t.child_id, t.direction))

@@ -6,6 +6,7 @@ import {
   type PlanChoices,
   type ridesApi,
   SEATED,
+  seoulDay,
   type UsualRide,
 } from '@hoopbell/domain';
 import { type RawBuilder, sql } from 'kysely';
@@ -143,19 +144,28 @@ export async function storeUsualRide(
     where e.id = ${enrollmentId}`.execute(trx);
 }
 
-/** Gives a new enrollment the ride of the child's last one in its class, unless a session lies between them. */
-export async function takeOverRide(trx: Db, enrollmentId: string) {
+/**
+ * Gives a new enrollment the ride of the child's last one in its class, unless a session lies between them.
+ * That one keeps it too while it has today's session, from which the child is still to be taken home.
+ */
+export async function takeOverRide(trx: Db, enrollmentId: string, now: Date) {
   const { rows } = await sql`
-    update rides r set enrollment_id = e.id from enrollments e, lateral (
-      select id, last_day from enrollments
-      where (child_id, class_id) = (e.child_id, e.class_id) and status in ('ended', 'cancelled')
-        and exists (select from rides where enrollment_id = enrollments.id offset 0)
-      order by last_day desc limit 1) earlier
-    where e.id = ${enrollmentId} and r.enrollment_id = earlier.id
-      and not exists (select from sessions
-        where class_id = e.class_id and date > earlier.last_day and date < e.first_day and status <> 'cancelled')
-      and not (select retired from vans where id = r.van_id)
-      and not (select retired from stops where id = r.stop_id)
-    returning r.direction`.execute(trx);
+    with taken as (
+      select r.*, earlier.last_day from rides r, enrollments e, lateral (
+        select id, last_day from enrollments
+        where (child_id, class_id) = (e.child_id, e.class_id) and status in ('ended', 'cancelled')
+          and exists (select from rides where enrollment_id = enrollments.id offset 0)
+        order by last_day desc, created_at desc limit 1) earlier
+      where e.id = ${enrollmentId} and r.enrollment_id = earlier.id
+        and not exists (select from sessions
+          where class_id = e.class_id and date > earlier.last_day and date < e.first_day and status <> 'cancelled')
+        and not (select retired from vans where id = r.van_id)
+        and not (select retired from stops where id = r.stop_id)),
+    done_with as (
+      delete from rides where (enrollment_id, direction) in (
+        select enrollment_id, direction from taken where last_day < ${seoulDay(now)}))
+    insert into rides (enrollment_id, direction, van_id, stop_id, time, weekday, class_time, ticked_through)
+    select ${enrollmentId}, direction, van_id, stop_id, time, weekday, class_time, ticked_through from taken
+    returning direction`.execute(trx);
   return rows.length > 0;
 }

@@ -43,9 +43,10 @@ const unansweredOffer = (
 
 /** An imported child attended already: these are the lessons of the month of `i` that the child of `e` had by then. */
 export const lessonsBeforeImport = sql<number>`(
-  select count(*) from enrollments origin join classes taken on taken.id = origin.class_id,
+  select count(distinct lesson) from enrollments origin join classes taken on taken.id = origin.class_id,
     generate_series(date_trunc('month', origin.first_day::timestamp), origin.first_day - 1, '1 day') lesson
-  where origin.id = ${termOrigin} and origin.imported and to_char(origin.first_day, 'YYYY-MM') = i.month
+  where origin.child_id = e.child_id and (origin.id = ${termOrigin} or origin.class_id = e.class_id)
+    and origin.imported and to_char(origin.first_day, 'YYYY-MM') = i.month
     and extract(dow from lesson) = taken.weekday
     and not exists (select from sessions where class_id = taken.id and date = lesson::date and status = 'cancelled' offset 0))`;
 
@@ -70,7 +71,7 @@ export async function invoicesOnLeaving(db: Db, seat: Seat, lastDay: string) {
         and s.date between same.first_day and least(same.last_day, ${lastDay}) limit 1) s
     where same.child_id = e.child_id
       and (coalesce(same.origin_id, same.id) = ${termOrigin} or same.class_id = e.class_id and i.status = 'paid'))
-    or e.imported and (i.status = 'paid' or ${hasPayment}) and ${lessonsBeforeImport} > 0
+    or (i.status = 'paid' or ${hasPayment}) and ${lessonsBeforeImport} > 0
     or ${outlastsClass})
     and (not ${unansweredOffer(lastDay)} or ${cameThatMonth}))`;
   const invoices = await balances(db)

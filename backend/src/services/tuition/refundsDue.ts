@@ -11,7 +11,7 @@ import type { CallerContext, Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
 import { announceInvoices, announceToStaff } from './announce';
-import { collected, moneyOf, paidAndKept } from './balances';
+import { collected, moneyOf, owedBack, paidAndKept } from './balances';
 import { settleWithdrawn } from './closing';
 import { changeAtDesk } from './frontDesk';
 import { assertAsShown, updateInvoice } from './invoices';
@@ -111,3 +111,14 @@ export const withdrawRefundsDue = (trx: Db, invoiceIds: string[]) =>
   sql`update invoices set keepable = null, refund_due_on = null, refund_lines = null where id = any(${invoiceIds})`.execute(
     trx,
   );
+
+/** All that is owed back on a child's invoices. */
+export async function refundsOwedFor(db: Db, childId: string) {
+  const { amount } = await db
+    .selectFrom('enrollments as e')
+    .innerJoin('invoices as i', 'i.enrollmentId', 'e.id')
+    .select(sql<number>`coalesce(sum(${owedBack}), 0)`.as('amount'))
+    .where('e.childId', '=', childId)
+    .executeTakeFirstOrThrow();
+  return amount;
+}

@@ -43,15 +43,16 @@ const BADGES = {
   not_invited: { fill: 'yellow' },
 } as const;
 
+interface Selected {
+  familyId: string;
+  childId?: string;
+}
+
 function FamilyPane({
   familyId,
   childId,
   onClose,
-}: {
-  familyId: string;
-  childId?: string;
-  onClose(): void;
-}) {
+}: Selected & { onClose(): void }) {
   const read = useFamilyRecord(familyId);
   return (
     <Pane title={useText(directoryText)('family')} onClose={onClose}>
@@ -62,7 +63,7 @@ function FamilyPane({
 
 type TableProps = ChildrenList & {
   selectedId?: string;
-  select(id: string): void;
+  select(row: Selected): void;
 };
 
 function ChildrenTable({ selectedId, select, ...children }: TableProps) {
@@ -82,7 +83,9 @@ function ChildrenTable({ selectedId, select, ...children }: TableProps) {
             rows={items}
             keyOf={child => child.id}
             selectedKey={selectedId}
-            openerOf={child => () => select(child.id)}
+            openerOf={child => () =>
+              select({ familyId: child.familyId, childId: child.id })
+            }
             more={nextPageOf(list)}
             columns={[
               {
@@ -147,7 +150,7 @@ function FamiliesTable({ selectedId, select, ...children }: TableProps) {
             rows={items}
             keyOf={family => family.id}
             selectedKey={selectedId}
-            openerOf={family => () => select(family.id)}
+            openerOf={family => () => select({ familyId: family.id })}
             more={nextPageOf(families)}
             columns={[
               {
@@ -186,12 +189,12 @@ function FamiliesTable({ selectedId, select, ...children }: TableProps) {
 export function ChildrenPage({ navigation }: ScreenProps<'Children'>) {
   const t = useText(childrenText);
   const children = useChildren();
-  const { list, families, total, branchIsEmpty } = children;
-  const [selectedId, select] = useState<string>();
-  const child = list.data?.find(({ id }) => id === selectedId);
-  const familyId =
-    child?.familyId ?? families.data?.find(({ id }) => id === selectedId)?.id;
-  const byChild = children.group === 'enrolled';
+  const { list, group, total, branchIsEmpty } = children;
+  // The pane outlasts its row, so that a child who was ended by mistake can be taken back there.
+  const [opened, open] = useState<Selected & { group: string }>();
+  const selected = opened?.group === group ? opened : undefined;
+  const selectedId = selected?.childId ?? selected?.familyId;
+  const byChild = group === 'enrolled';
   const Listed = byChild ? ChildrenTable : FamiliesTable;
   return (
     <SplitScreen
@@ -226,12 +229,12 @@ export function ChildrenPage({ navigation }: ScreenProps<'Children'>) {
         </>
       }
       pane={
-        familyId && (
+        selected && (
           <FamilyPane
             key={selectedId}
-            familyId={familyId}
-            childId={child?.id}
-            onClose={() => select(undefined)}
+            familyId={selected.familyId}
+            childId={selected.childId}
+            onClose={() => open(undefined)}
           />
         )
       }
@@ -243,7 +246,11 @@ export function ChildrenPage({ navigation }: ScreenProps<'Children'>) {
         {byChild && !branchIsEmpty && <ClassFilter {...children} />}
       </Row>
       <JoinCounters {...children} />
-      <Listed {...children} selectedId={selectedId} select={select} />
+      <Listed
+        {...children}
+        selectedId={selectedId}
+        select={row => open({ ...row, group })}
+      />
     </SplitScreen>
   );
 }

@@ -7,11 +7,13 @@ import { attendanceText } from '../../i18n/attendance';
 import { directoryText } from '../../i18n/directory';
 import { historyText } from '../../i18n/enrollmentHistory';
 import { pricesText } from '../../i18n/prices';
+import { termText } from '../../i18n/term';
 import { tones } from '../../theme';
 import { statusLooks } from '../attendance/statusLooks';
 import { EndEnrollmentSheet } from '../enrollment/EndEnrollmentSheet';
 import { EnrollmentFrame } from '../enrollment/EnrollmentFrame';
 import { TermChanges } from '../term/TermChanges';
+import { UndoEndingSheet } from './UndoEndingSheet';
 
 interface Props {
   entry: EnrollmentRecord;
@@ -21,7 +23,9 @@ export function EnrollmentRecordCard({ entry }: Props) {
   const t = useText(historyText);
   const prices = useText(pricesText);
   const navigation = useNavigation();
-  const [ending, setEnding] = useState(false);
+  const term = useText(termText);
+  const [sheet, setSheet] = useState<'end' | 'undo'>();
+  const close = () => setSheet(undefined);
   const label = t(entry.status === 'active' ? 'endTitle' : 'cancelTitle');
   return (
     <EnrollmentFrame entry={entry}>
@@ -43,15 +47,21 @@ export function EnrollmentRecordCard({ entry }: Props) {
           small
           kind="secondary"
           label={label}
-          onPress={() => setEnding(true)}
+          onPress={() => setSheet('end')}
         />
       )}
-      {ending && (
-        <EndEnrollmentSheet
-          enrollmentId={entry.id}
-          onClose={() => setEnding(false)}
+      {entry.endingUndoable && (
+        <Button
+          small
+          kind="secondary"
+          label={term('undoEnding')}
+          onPress={() => setSheet('undo')}
         />
       )}
+      {sheet === 'end' && (
+        <EndEnrollmentSheet enrollmentId={entry.id} onClose={close} />
+      )}
+      {sheet === 'undo' && <UndoEndingSheet entry={entry} onClose={close} />}
     </EnrollmentFrame>
   );
 }
