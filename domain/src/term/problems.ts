@@ -78,8 +78,8 @@ export const termProblems = {
   ],
   undo_ending: [
     409,
-    "This child has only just left this class. To keep their fee and shuttle ride, tap Undo the ending on the family's page.",
-    '이 수업을 방금 종료한 학생입니다. 수강료와 차량을 그대로 이어 가려면 가족 화면에서 수강 종료 되돌리기를 눌러 주세요.',
+    "This child has only just left this class. To go on as before, tap Undo the ending on the family's page.",
+    '이 수업을 방금 종료한 학생입니다. 그대로 이어 가려면 가족 화면에서 수강 종료 되돌리기를 눌러 주세요.',
   ],
   old_seat_taken: [
     409,

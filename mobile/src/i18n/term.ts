@@ -97,8 +97,8 @@ export const termText = strings('term', {
   ],
   undoEnding: ['Undo the ending', '수강 종료 되돌리기'],
   undoEndingMessage: [
-    '{{name}} is back in {{title}}, with the same fee and usual ride. The family is told.',
-    '{{name}} 학생이 {{title}} 수업을 이전과 같은 수강료와 차량으로 계속 듣습니다. 학부모에게 알림이 갑니다.',
+    '{{name}} is back in {{title}}, on the same terms as before. The family is told.',
+    '{{name}} 학생이 {{title}} 수업을 이전과 같은 조건으로 계속 듣습니다. 학부모에게 알림이 갑니다.',
   ],
   refundWithdrawn: [
     'The refund of {{amount}} is no longer owed.',
