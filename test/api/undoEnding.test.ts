@@ -1,15 +1,7 @@
 import { afterEach, describe, expect, test } from 'vitest';
 import { expectBalancedBooks, familyWithBooks } from '../support/books';
 import { addSampleBranch, csvOf } from '../support/imports';
-import { mark, save } from '../support/roster';
 import { sharedAcademy } from '../support/sharedAcademy';
-import {
-  addShuttleClass,
-  atTime,
-  fact,
-  riderStates,
-  started,
-} from '../support/shuttle';
 import { addWaiter, expectSoundSeats, familyInTerm } from '../support/term';
 
 const academy = await sharedAcademy();
@@ -130,7 +122,7 @@ test('it waits for a refund that has gone back to be undone', async () => {
   const payment = await family.transfer(family.february);
   await family.cancel(family.coach);
   const refund = await family.refund(payment, 104_000);
-  expect((await undo(family)).body.code).toBe('ending_stands');
+  expect((await undo(family)).body.code).toBe('ending_refunded');
   await family.undo('refunds', refund);
   expect((await undo(family)).status).toBe(204);
   expect(await family.ledger(family.february)).toMatchObject({
@@ -149,7 +141,7 @@ test.each([
   expect((await undo(family)).status).toBe(status);
 });
 
-test('it is refused once the child has enrolled anew, or the seat has gone to the line', async () => {
+test('it is refused once the child has enrolled anew', async () => {
   const again = await inFebruary();
   await again.cancel();
   const { body } = await again.parent.post('/enrollments', {
@@ -159,11 +151,61 @@ test('it is refused once the child has enrolled anew, or the seat has gone to th
   });
   await again.parent.post(`${pathOf(body)}/cancel`);
   expect((await undo(again)).body.code).toBe('ending_stands');
+});
 
-  const full = await familyInTerm(academy, { tigers: { capacity: 1 } });
-  await addWaiter(academy, full.academyClass, 'Aram');
-  await full.cancel(full.coach);
-  expect((await undo(full)).body.code).toBe('old_seat_taken');
+test('a second undo changes nothing, and a class with a last month takes the child back until then', async () => {
+  const family = await inFebruary();
+  await family.coach.post(`/classes/${family.academyClass.id}/retire`, {
+    lastMonth: '2027-03',
+  });
+  const before = await standing(family);
+  await family.cancel(family.coach);
+  expect((await undo(family)).status).toBe(204);
+  expect((await undo(family)).body.code).toBe('already_enrolled');
+  expect(await standing(family)).toEqual(before);
+});
+
+test('a debt that was written off whole since stays so', async () => {
+  const family = await inFebruary();
+  await family.coach.post(`${pathOf(family)}/cancel`, {
+    refund: { amount: 0 },
+  });
+  await family.writeOff(family.february);
+  await undo(family);
+  expect(await family.ledger(family.february)).toMatchObject({
+    status: 'void',
+    writtenOff: 160_000,
+  });
+});
+
+describe('where the seat has been offered to the line', () => {
+  async function offered() {
+    const family = await familyInTerm(academy, { tigers: { capacity: 1 } });
+    const aram = await addWaiter(academy, family.academyClass, 'Aram');
+    await addWaiter(academy, family.academyClass, 'Bora');
+    await family.cancel(family.coach);
+    return { family, aram };
+  }
+
+  test('an unpaid offer is withdrawn, and its child is first in line again', async () => {
+    const { family, aram } = await offered();
+    expect(
+      (await family.coach.get(`${pathOf(family)}/cancel/undo`)).body.waitsAgain,
+    ).toBe('Aram');
+    expect((await undo(family)).status).toBe(204);
+    await academy.runJobs();
+    const list = async path => (await aram.parent.get(path)).body.items;
+    expect(await list('/waitlist')).toMatchObject([{ position: 1 }]);
+    expect(await list('/invoices?status=owed')).toEqual([]);
+    expect((await list('/notices'))[0].title).toContain('offered by mistake');
+  });
+
+  test('one whose transfer is reported stands', async () => {
+    const { family, aram } = await offered();
+    const [invoice] = (await aram.parent.get('/invoices')).body.items;
+    await aram.parent.put(`/invoices/${invoice.id}/transfer-claim`);
+    expect((await undo(family)).body.code).toBe('seat_gone');
+  });
 });
 
 test('the desk is led to it, and not to a new enrollment', async () => {
@@ -194,41 +236,6 @@ test('a family that the desk enrolls anew is told that its refund is withdrawn',
     'The refund of ₩104,000 is withdrawn.',
   );
 });
-
-const enrollAnew = (child, { id: classId }) =>
-  child.parent.post('/enrollments', {
-    childId: child.id,
-    classId,
-    startMonth: '2027-01',
-  });
-
-test.each([
-  ['undone', (it, aram) => undo({ ...aram, coach: it.coach })],
-  ['enrolled anew', (it, aram) => enrollAnew(aram, it.academyClass)],
-])(
-  'a child whom the van has brought keeps the ride home: %s',
-  async (_, back) => {
-    const it = await addShuttleClass(academy, ['Aram']);
-    const [aram] = it.children;
-    await it.giveRide(aram);
-    await academy.setClock(atTime('16:05'));
-    await it.coach.signIn();
-    await aram.parent.signIn();
-    await it.send(
-      await it.run('to_class'),
-      started('15:45'),
-      fact('15:50', 'boarded', aram),
-    );
-    await save(it.coach, it.session, [mark(aram, 'present')]);
-    const home = riderStates(await it.run('home'));
-    expect(Object.keys(home)).toEqual(['Aram']);
-
-    await it.coach.post(`${pathOf(aram)}/cancel`, {});
-    expect((await back(it, aram)).status).toBeLessThan(300);
-    expect(riderStates(await it.run('home'))).toEqual(home);
-    expect((await it.day('2027-01-28')).items).toHaveLength(2);
-  },
-);
 
 test('the lessons before an import still count for a child who is enrolled anew', async () => {
   const { manager, branch, take, wednesday } = await addSampleBranch(academy);

@@ -14,8 +14,8 @@ import { guardiansIn } from '../services/families/guardians';
 import { listedAt } from '../services/families/listings';
 import { openInvitations } from '../services/invitations/records';
 import { invoicesOwedBy } from '../services/tuition/invoices';
+import { endingUndoable } from './enrollment/beforeEnding';
 import { enrollmentEntries } from './enrollment/history';
-import { endingUndoable } from './enrollment/undoEnding';
 
 const ENROLLMENTS_LISTED = 100;
 const RECENT_MARKS = 5;

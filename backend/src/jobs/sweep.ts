@@ -15,6 +15,7 @@ import { applyNextGrades } from '../services/classes/nextGrades';
 import { scheduleSessions } from '../services/classes/schedule';
 import { forgetClassNotices } from '../services/classNotices/send';
 import { forgetOldStatements } from '../services/deposits/forgetting';
+import { forgetBeforeEndings } from '../services/enrollment/records';
 import { forgetClosedPlaces } from '../services/enrollment/waitlist';
 import { forgetDeletedListings } from '../services/families/listings';
 import { forgetOldImportRows } from '../services/imports/records';
@@ -44,6 +45,7 @@ const steps: SweepStep[] = [
   forgetExpired,
   forgetExpiredInvitations,
   forgetClosedPlaces,
+  forgetBeforeEndings,
   forgetOldNotices,
   forgetClassNotices,
   forgetAbsenceNotices,

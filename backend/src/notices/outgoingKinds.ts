@@ -151,6 +151,7 @@ export const OUTGOING_KINDS: {
     until: data => data.until,
     holds: offerUnanswered,
   },
+  offer_withdrawn: { topic: 'seats' },
   class_changed: { topic: 'schedule', urgent: near, holds: onThatTimetable },
   move_undone: { topic: 'schedule', urgent: near },
   ending_undone: { topic: 'schedule', urgent: near },

@@ -122,6 +122,10 @@ export const changesApi = {
       refundWithdrawn: z.int(),
       /** The ending stopped it, and only the family can start it again. */
       autopayStopped: z.boolean(),
+      /** The child who was offered the seat, has not paid, and goes back to the line. */
+      waitsAgain: z.string().nullable(),
+      /** A van or stop of the child's has been retired since. */
+      rideEnds: z.boolean(),
     }),
   }),
   undoEnding: endpoint({

@@ -140,6 +140,17 @@ export const termNotices = {
     ],
     link: toChange,
   }),
+  offer_withdrawn: noticeKind<OfPupil & { enrollmentId: string }>({
+    en: ({ childName, classTitle }) => [
+      `The seat in ${classTitle} was offered by mistake`,
+      `We are sorry: it is not free after all, so please do not pay for it. ${childName} keeps the same place in line.`,
+    ],
+    ko: ({ childName, classTitle }) => [
+      `${classTitle} 자리 안내가 취소되었습니다`,
+      `빈자리를 잘못 안내해 드려 죄송합니다. 수강료는 결제하지 마세요. ${childName} 학생의 대기 순서는 그대로입니다.`,
+    ],
+    link: toEnrollment,
+  }),
   ending_undone: noticeKind<
     Change<{ owed: number; refundWithdrawn: number; autopayStopped: boolean }>
   >({

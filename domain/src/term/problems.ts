@@ -73,8 +73,18 @@ export const termProblems = {
   ],
   ending_stands: [
     409,
-    'This can no longer be undone: a lesson has passed, the refund has gone back, or the child or class has changed since. Enroll the child again.',
-    '수업이 이미 지났거나 환불을 마쳤거나 그 뒤에 학생이나 수업이 바뀌어 되돌릴 수 없습니다. 다시 수강 등록해 주세요.',
+    'This can no longer be undone: a lesson has passed, or the child or class has changed since. Enroll the child again, and enter any monthly discount anew.',
+    '수업이 이미 지났거나 그 뒤에 학생이나 수업이 바뀌어 되돌릴 수 없습니다. 다시 수강 등록하고, 매월 할인이 있었다면 다시 입력해 주세요.',
+  ],
+  ending_refunded: [
+    409,
+    'Its refund has been recorded as returned, or kept as credit. Undo that first, on the receipt or the invoice.',
+    '이미 환불 완료로 기록했거나 예치금으로 전환했습니다. 영수증이나 청구서에서 그 기록을 먼저 취소해 주세요.',
+  ],
+  seat_gone: [
+    409,
+    "Another child has taken {childName}'s seat in {title}. Take anyone who waits out of its line, add a seat to the class, and try again.",
+    '{childName} 학생의 {title} 자리에 다른 학생이 등록했습니다. 대기자를 명단에서 빼고 정원을 늘린 뒤 다시 시도해 주세요.',
   ],
   undo_ending: [
     409,

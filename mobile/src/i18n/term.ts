@@ -108,6 +108,14 @@ export const termText = strings('term', {
     'The ending stopped auto-pay. The family is asked to set it up again.',
     '수강 종료로 자동 결제가 해지되었습니다. 학부모에게 다시 신청하도록 안내합니다.',
   ],
+  waitsAgain: [
+    'The seat was offered to {{name}}, who has not paid. That offer is withdrawn, and they wait in line again. Please call the family.',
+    '이 자리는 {{name}} 학생에게 안내되었고 아직 결제 전입니다. 안내가 취소되고 다시 대기하게 되니 학부모에게 연락해 주세요.',
+  ],
+  rideRetired: [
+    "A van or stop of this child's is out of use, so set that ride anew.",
+    '이용하던 차량이나 정류장이 사용 중지되었습니다. 차량 탑승을 새로 지정해 주세요.',
+  ],
   endingUndone: ['The ending is undone', '수강 종료를 되돌렸습니다'],
   moveUndone: ['The change of class is undone', '반 변경을 취소했습니다'],
 

@@ -31,6 +31,7 @@ import { assertRefundable } from '../../services/tuition/refundsDue';
 import { followUsualRides } from '../shuttle/followRides';
 import { reversibleMoveInto } from '../term/moveBack';
 import { tellDeskOfLeaving, tellDeskOfStaying } from '../term/tell';
+import { endUndoably } from './beforeEnding';
 import { findEnrollment, readEnrollment } from './history';
 import {
   assertNoChargeInDoubt,
@@ -41,7 +42,6 @@ import {
   lockClassOf,
   lockedEnrollment,
 } from './release';
-import { endUndoably } from './undoEnding';
 
 /** Locks an enrollment that the caller may end. A reported transfer stops its parent, but never the branch. */
 async function lockedSeat(context: CallerContext, trx: Db, id: string) {
@@ -216,7 +216,7 @@ export async function cancelEnrollment(
     const { seat, leaving, leavingEarly } = await seatAsShown(trx);
     const byBranch =
       seat.status === 'active' && !scope.familyIds.includes(seat.familyId);
-    await endUndoably(trx, seat, async () => {
+    await endUndoably(trx, seat, clock.now(), async () => {
       await endSeatNow(context, trx, seat, byBranch ? 'ended' : 'cancelled');
       if (leavingEarly)
         await settleMonthUnderWay(context, trx, leavingEarly, refund);

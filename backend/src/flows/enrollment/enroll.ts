@@ -36,9 +36,9 @@ import { refundsOwedFor } from '../../services/tuition/refundsDue';
 import { storeInvoices } from '../../services/tuition/storeInvoices';
 import { resumeRide } from '../shuttle/followRides';
 import { claimSeats } from '../term/line';
+import { assertNoEndingToUndo } from './beforeEnding';
 import { classesFor, isFamilyBarred, seatsOfFamily } from './catalog';
 import { lockedEnrollment } from './release';
-import { assertNoEndingToUndo } from './undoEnding';
 
 type Request = Parsed<typeof enrollmentApi.enroll>;
 

@@ -103,7 +103,8 @@ export async function endSeatAfter(
   await refreshProgress(trx, entry.classId, now);
 }
 
-async function closeSeat(
+/** The seat is offered to nobody. */
+export async function closeSeat(
   context: Context,
   trx: Db,
   entry: EnrollmentEntry,

@@ -2,6 +2,7 @@ import {
   type changesApi,
   type EnrollmentEntry,
   found,
+  isSeated,
   latestOf,
   type Parsed,
   Problem,
@@ -9,112 +10,73 @@ import {
   shiftDay,
   totalOf,
 } from '@hoopbell/domain';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import { audit } from '../../audit/audit';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
-import { idsOf } from '../../db/ids';
 import { rehearse } from '../../db/rehearse';
 import { once } from '../../repeats/once';
 import { assertNoClash } from '../../seats/clashes';
 import { refreshProgress } from '../../services/attendance/places';
 import { loadClass } from '../../services/classes/classes';
-import {
-  reopenEnrollment,
-  storeBeforeEnding,
-} from '../../services/enrollment/records';
+import { reopenEnrollment } from '../../services/enrollment/records';
+import { dropFromLine } from '../../services/enrollment/waitlist';
 import { releaseDisplacedMakeups } from '../../services/makeups/displaced';
-import {
-  changedSince,
-  type InvoiceState,
-  invoiceStatesOf,
-  refundedSinceEnding,
-  restoreInvoices,
-} from '../../services/tuition/beforeEnding';
+import { announceRides } from '../../services/shuttle/announce';
+import { dropRetiredLegs } from '../../services/shuttle/usualRides';
+import { restoreInvoices } from '../../services/tuition/beforeEnding';
 import { announceIssued, issueFor } from '../../services/tuition/issue';
 import { moveLessonCredits } from '../../services/tuition/lessonCredits';
 import { refundsOwedFor } from '../../services/tuition/refundsDue';
 import { assertAsShown } from '../classes/impact';
+import { restoreDaysAhead } from '../shuttle/daysAhead';
 import { followUsualRides } from '../shuttle/followRides';
 import { lockTerms, withEffects } from '../term/effects';
-import { claimSeats } from '../term/line';
 import { aboutPupil, tellGuardians } from '../term/tell';
+import { withdrawOffer } from '../term/withdrawOffer';
+import { type BeforeEnding, undoableEnding } from './beforeEnding';
 import { assertNoChargeInDoubt, lockedEnrollment } from './release';
 
-interface BeforeEnding extends Pick<
-  EnrollmentEntry,
-  'endMonth' | 'lastDay' | 'autopay'
-> {
-  /** All of the child's. A later one may rest on the same invoices. */
-  enrollmentIds: string[];
-  invoices: InvoiceState[];
+/** The seat was the child's before anyone's in the line. Gives the name of one whose offer of it is withdrawn. */
+async function takeSeatBack(
+  context: CallerContext,
+  trx: Db,
+  { id, childId, childName, classId, classTitle: title }: EnrollmentEntry,
+  before: BeforeEnding,
+) {
+  const isFull = async () => (await loadClass(trx, classId)).seatsLeft <= 0;
+  const waitsAgain = (await isFull())
+    ? await withdrawOffer(context, trx, classId, before.offerIds)
+    : null;
+  if (await isFull())
+    throw new Problem('seat_gone', { values: { childName, title } });
+  await dropFromLine(trx, classId, [childId]);
+  await reopenEnrollment(trx, id, before);
+  return waitsAgain;
 }
 
-/** Runs `end`, and keeps what is needed to undo it. An unpaid seat, or one with a move ahead, is simply taken anew. */
-export async function endUndoably(
+/** False if a ride cannot come back, as its van or stop has been retired. */
+async function restoreRides(
+  { clock, scope }: CallerContext,
   trx: Db,
   seat: EnrollmentEntry,
-  end: () => Promise<void>,
+  { days }: BeforeEnding,
 ) {
-  const { id, childId, endMonth, lastDay, autopay } = seat;
-  if (seat.status !== 'active' || seat.movedTo || seat.movedFrom?.planned)
-    return end();
-  const states = await invoiceStatesOf(trx, childId);
-  await end();
-  const enrollments = await trx
-    .selectFrom('enrollments')
-    .select('id')
-    .where('childId', '=', childId)
-    .execute();
-  await storeBeforeEnding(trx, id, {
-    endMonth,
-    lastDay,
-    autopay,
-    enrollmentIds: idsOf(enrollments),
-    invoices: await changedSince(trx, childId, states),
-  } satisfies BeforeEnding);
+  const lostLegs = await dropRetiredLegs(trx, seat.id);
+  const wholeDays = await restoreDaysAhead(trx, days, clock.now());
+  await followUsualRides(trx, [seat.classId], clock.now());
+  await announceRides(trx, found(scope.branchId), seat.familyId);
+  return wholeDays && lostLegs === 0;
 }
 
-/** Nothing rests on the ending of `e` yet. A coach who misses the child in today's class is in time. */
-export const endingUndoable = (now: Date) => sql<boolean>`
-  case when e.before_ending is null then false else
-    (select active from classes where id = e.class_id)
-    and (select deleted_at is null from children where id = e.child_id)
-    and coalesce((e.before_ending ->> 'lastDay')::date, 'infinity') >= ${seoulDay(now)}
-    and not exists (select from sessions
-      where class_id = e.class_id and date > e.last_day and date >= e.first_day and date < ${seoulDay(now)} and status <> 'cancelled')
-    and e.before_ending -> 'enrollmentIds' @> (select jsonb_agg(id) from enrollments where child_id = e.child_id)
-    and not ${refundedSinceEnding} end`;
-
-const undoableEnding = (db: Db, condition: RawBuilder<boolean>, now: Date) =>
-  db
-    .selectFrom('enrollments as e')
-    .select(sql<BeforeEnding>`e.before_ending`.as('before'))
-    .where(condition)
-    .where(endingUndoable(now))
-    .executeTakeFirst();
-
-/** A new enrollment would lose the old one's discounts, and be held only until it is paid. */
-export async function assertNoEndingToUndo(
-  trx: Db,
-  { childId, classId }: Pick<EnrollmentEntry, 'childId' | 'classId'>,
-  now: Date,
-) {
-  const same = sql<boolean>`e.child_id = ${childId} and e.class_id = ${classId}`;
-  if (await undoableEnding(trx, same, now)) throw new Problem('undo_ending');
-}
-
-async function takeSeatBack(
+async function restoreSeat(
   context: CallerContext,
   trx: Db,
   seat: EnrollmentEntry,
   before: BeforeEnding,
 ) {
-  const { id, childId, childName, classId, classTitle: title } = seat;
+  const { id, childId, classId } = seat;
   const now = context.clock.now();
-  if ((await loadClass(trx, classId)).seatsLeft <= 0)
-    throw new Problem('old_seat_taken', { values: { childName, title } });
-  await claimSeats(trx, classId, [childId], now);
   const firstDay = latestOf(
     found(seat.firstDay),
     shiftDay(found(seat.lastDay), 1),
@@ -125,18 +87,20 @@ async function takeSeatBack(
     firstDay,
     lastDay: before.lastDay,
   });
-  await reopenEnrollment(trx, id, before);
+  const waitsAgain = await takeSeatBack(context, trx, seat, before);
 
   const refundOwed = await refundsOwedFor(trx, childId);
   await restoreInvoices(context, trx, before.invoices);
   await moveLessonCredits(context, trx, id, firstDay);
   await announceIssued(context, trx, await issueFor(trx, [id], now));
   await releaseDisplacedMakeups(context, trx, classId, [childId]);
-  await followUsualRides(trx, [classId], now);
+  const rideEnds = !(await restoreRides(context, trx, seat, before));
   await refreshProgress(trx, classId, now);
   return {
     refundWithdrawn: refundOwed - (await refundsOwedFor(trx, childId)),
     autopayStopped: before.autopay,
+    waitsAgain,
+    rideEnds,
   };
 }
 
@@ -144,11 +108,13 @@ async function applyUndo(context: CallerContext, trx: Db, id: string) {
   const now = context.clock.now();
   const { reach } = await lockTerms(trx, [id]);
   const ending = await undoableEnding(trx, sql`e.id = ${id}`, now);
-  if (!ending) throw new Problem('ending_stands');
   const seat = await lockedEnrollment(trx, id);
+  if (isSeated(seat)) throw new Problem('already_enrolled');
+  if (!ending) throw new Problem('ending_stands');
+  if (ending.refunded) throw new Problem('ending_refunded');
   await assertNoChargeInDoubt(trx, seat);
   const effects = await withEffects(context, trx, reach, () =>
-    takeSeatBack(context, trx, seat, ending.before),
+    restoreSeat(context, trx, seat, ending.before),
   );
 
   await audit(context, trx, {

@@ -89,6 +89,11 @@ export async function releaseLostPlaces(trx: Db, childId: string, now: Date) {
       and not ${cameByVan(sql`a.child_id`)}`.execute(trx);
 }
 
+/** Puts back whole rows that were dropped so, at locked sessions. */
+export const restoreMarks = (trx: Db, rows: object[]) =>
+  sql`insert into attendance select * from jsonb_populate_recordset(null::attendance, ${JSON.stringify(rows)})
+    on conflict do nothing`.execute(trx);
+
 async function storeProgress(trx: Db, sessionId: string, now: Date) {
   await lock(trx, { sessions: sessionId });
   const { session, items } = await loadRoster(trx, sessionId);

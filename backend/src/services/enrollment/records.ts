@@ -4,8 +4,10 @@ import {
   seatHeldUntil,
   seoulDay,
   seoulMonth,
+  shiftDay,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
+import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 
 // The caller holds the enrollment's lock, or for a new one its class's.
@@ -58,6 +60,17 @@ export const storeBeforeEnding = (trx: Db, id: string, before: object) =>
   enrollment(trx, id)
     .set({ beforeEnding: JSON.stringify(before) })
     .execute();
+
+const BEFORE_ENDING_DAYS = 31;
+
+/** It holds a child's stops and times, so it goes once it is of no more use. */
+export async function forgetBeforeEndings({ db, clock }: Context) {
+  await sql`update enrollments e set before_ending = null where before_ending is not null
+    and (last_day < ${shiftDay(seoulDay(clock.now()), -BEFORE_ENDING_DAYS)}
+      or (select deleted_at is not null from children where id = e.child_id))`.execute(
+    db,
+  );
+}
 
 /** The caller holds the class's lock too. */
 export const reopenEnrollment = (

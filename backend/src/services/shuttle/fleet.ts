@@ -9,7 +9,7 @@ import {
   seoulDay,
   type Stop,
 } from '@hoopbell/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { CallerContext, Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
@@ -136,3 +136,8 @@ export const retireFromFleet =
         });
       await change(context, trx, kind, input);
     });
+
+/** Neither the van nor the stop of a ride or trip is retired. */
+export const inUse = (leg: RawBuilder<unknown>) => sql<boolean>`(
+  exists (select from vans where id = ${leg}.van_id and not retired)
+  and exists (select from stops where id = ${leg}.stop_id and not retired))`;

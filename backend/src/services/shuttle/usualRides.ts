@@ -15,7 +15,7 @@ import type { CallerContext, Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { namesakeInClass } from '../../seats/namesakes';
 import { classEnd, classTime, clockTime, vansAt } from './expected';
-import { fleetInUse } from './fleet';
+import { fleetInUse, inUse } from './fleet';
 import { legColumns, legRows, type Legs, withChoices } from './planning';
 
 /** Whether the usual ride of `enrollments e` no longer fits its `classes c`. */
@@ -159,8 +159,7 @@ export async function takeOverRide(trx: Db, enrollmentId: string, now: Date) {
       where e.id = ${enrollmentId} and r.enrollment_id = earlier.id
         and not exists (select from sessions
           where class_id = e.class_id and date > earlier.last_day and date < e.first_day and status <> 'cancelled')
-        and not (select retired from vans where id = r.van_id)
-        and not (select retired from stops where id = r.stop_id)),
+        and ${inUse(sql`r`)}),
     done_with as (
       delete from rides where (enrollment_id, direction) in (
         select enrollment_id, direction from taken where last_day < ${seoulDay(now)}))
@@ -168,4 +167,13 @@ export async function takeOverRide(trx: Db, enrollmentId: string, now: Date) {
     select ${enrollmentId}, direction, van_id, stop_id, time, weekday, class_time, ticked_through from taken
     returning direction`.execute(trx);
   return rows.length > 0;
+}
+
+/** For an enrollment that is active again: a van or stop can be retired under a closed one. Gives how many legs went. */
+export async function dropRetiredLegs(trx: Db, enrollmentId: string) {
+  const { rows } = await sql`
+    delete from rides r where enrollment_id = ${enrollmentId} and not ${inUse(sql`r`)} returning direction`.execute(
+    trx,
+  );
+  return rows.length;
 }

@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
 import { classTime, stillAhead } from './expected';
+import { inUse } from './fleet';
 
 // The caller holds the sessions' locks.
 
@@ -69,6 +70,25 @@ export const forgetDayPlans = (trx: Db, sessionIds: string[]) =>
     delete from trips where session_id = any(${sessionIds}) and not usual`.execute(
     trx,
   );
+
+/** Puts back whole rows of `trips` whose stop is still to come, and of `ride_skips`. False if a van or stop of those has gone. */
+export async function restoreDayPlans(
+  trx: Db,
+  trips: object[],
+  skips: object[],
+  now: Date,
+) {
+  const { rows: lost } = await sql`
+    with coming as (
+      select t from jsonb_populate_recordset(null::trips, ${JSON.stringify(trips)}) t join sessions s on s.id = t.session_id
+      where (s.date + t.time) at time zone 'Asia/Seoul' > ${now}),
+    planned as (insert into trips select (t).* from coming where ${inUse(sql`(t)`)} on conflict do nothing),
+    said as (
+      insert into ride_skips select * from jsonb_populate_recordset(null::ride_skips, ${JSON.stringify(skips)})
+      on conflict do nothing)
+    select 1 from coming where not ${inUse(sql`(t)`)}`.execute(trx);
+  return lost.length === 0;
+}
 
 const behind = sql`e.id = r.enrollment_id and c.id = e.class_id
   and e.status = any(${SEATED}) and r.ticked_through < c.scheduled_through`;

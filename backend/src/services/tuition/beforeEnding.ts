@@ -4,6 +4,7 @@ import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
 import { revokeCredit } from './adjustments';
+import { writtenOff } from './lines';
 import { settle } from './settle';
 import { followSiblings } from './siblings';
 
@@ -73,4 +74,7 @@ export async function restoreInvoices(
     select a.id from ${was} join adjustments a on a.invoice_id = was.id
     where a.kind = 'leaving' and a.id <> all("recordIds")`.execute(trx);
   if (waivers.length > 0) await revokeCredit(context, trx, idsOf(waivers), '');
+  // One that has been written off whole since is void for that reason.
+  await sql`update invoices i set status = 'void', paid_at = null
+    where id = any(${ids}) and amount = 0 and ${writtenOff} > 0`.execute(trx);
 }

@@ -26,7 +26,7 @@ export function UndoEndingSheet({ entry, onClose }: Props) {
       onConfirm={shownEffects => undo.run({ id, shownEffects })}
       onClose={onClose}
     >
-      {({ refundWithdrawn, autopayStopped }) => (
+      {({ refundWithdrawn, autopayStopped, waitsAgain, rideEnds }) => (
         <>
           {refundWithdrawn > 0 && (
             <Callout
@@ -37,6 +37,13 @@ export function UndoEndingSheet({ entry, onClose }: Props) {
           {autopayStopped && (
             <Callout tone="warning" text={t('autopayStaysOff')} />
           )}
+          {waitsAgain !== null && (
+            <Callout
+              tone="warning"
+              text={t('waitsAgain', { name: waitsAgain })}
+            />
+          )}
+          {rideEnds && <Callout tone="warning" text={t('rideRetired')} />}
         </>
       )}
     </EffectsSheet>
