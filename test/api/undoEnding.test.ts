@@ -200,6 +200,28 @@ describe('where the seat has been offered to the line', () => {
     expect((await list('/notices'))[0].title).toContain('offered by mistake');
   });
 
+  test('once the class has begun, its child leaves that roster too', async () => {
+    const { family } = await offered();
+    await academy.setClock('2027-01-21T16:10:00+09:00');
+    await family.coach.signIn();
+    await undo(family);
+    const { id } = await academy.sessionOf(family.academyClass, '2027-01-21');
+    const { items } = (await family.coach.get(`/sessions/${id}/roster`)).body;
+    expect(items.map(row => row.name)).toEqual(['Minjun']);
+  });
+
+  test('two endings are undone in the order made', async () => {
+    const family = await familyInTerm(academy, { tigers: { capacity: 2 } });
+    const { academyClass, coach } = family;
+    const sister = await family.addSibling({ academyClass });
+    await family.transfer(sister.invoice.id);
+    for (const name of ['Aram', 'Bora'])
+      await addWaiter(academy, academyClass, name);
+    const both = [family, { ...sister, coach }];
+    for (const each of both) await coach.post(`${pathOf(each)}/cancel`, {});
+    for (const each of both) expect((await undo(each)).status).toBe(204);
+  });
+
   test('one whose transfer is reported stands', async () => {
     const { family, aram } = await offered();
     const [invoice] = (await aram.parent.get('/invoices')).body.items;

@@ -60,6 +60,24 @@ test('days that were planned, marked or called off by hand come back as they wer
   expect(await days()).toEqual(before);
 });
 
+test('"Not riding" outlasts a change in the time of the class', async () => {
+  const it = await rider();
+  const { aram, academyClass } = it;
+  const next = await academy.sessionOf(academyClass, NEXT_WEEK);
+  await aram.parent.put(`/children/${aram.id}/not-riding`, {
+    sessionId: next.id,
+    directions: ['home'],
+    notRiding: true,
+  });
+  await it.end();
+  await academy.sql`update sessions set start_time = '15:55' where id = ${next.id}`;
+  await it.undo();
+  expect((await it.day(NEXT_WEEK)).items.map(riderStates)).toEqual([
+    { Aram: 'waiting' },
+    { Aram: 'announced' },
+  ]);
+});
+
 test.each([
   ['17:05', ['home']],
   ['21:00', []],

@@ -1,6 +1,7 @@
 import { type EnrollmentEntry, Problem, seoulDay } from '@hoopbell/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../db/connect';
+import { idsOf } from '../../db/ids';
 import { storeBeforeEnding } from '../../services/enrollment/records';
 import {
   changedSince,
@@ -9,6 +10,7 @@ import {
   refundedSinceEnding,
 } from '../../services/tuition/beforeEnding';
 import { type DayAhead, daysAheadOf } from '../shuttle/daysAhead';
+import { countOffers } from '../term/withdrawOffer';
 
 // What is kept of an enrollment that is ended at once, so that a mistake can be undone.
 
@@ -18,8 +20,8 @@ export interface BeforeEnding extends Pick<
 > {
   /** All of the child's. A later one may rest on the same invoices. */
   enrollmentIds: string[];
-  /** The class's seats that had been offered already, and so are not this one. */
-  offerIds: string[];
+  /** If the class has made more since, the seat went to its line. */
+  offers: number;
   invoices: InvoiceState[];
   days: DayAhead[];
 }
@@ -34,20 +36,12 @@ export async function endUndoably(
   const { id, childId, classId, endMonth, lastDay, autopay } = seat;
   if (seat.status !== 'active' || seat.movedTo || seat.movedFrom?.planned)
     return end();
-  const others = await trx
-    .selectNoFrom([
-      sql<
-        string[]
-      >`array(select id from enrollments where child_id = ${childId})`.as(
-        'enrollmentIds',
-      ),
-      sql<
-        string[]
-      >`array(select id from enrollments where class_id = ${classId} and offered and status = 'pending')`.as(
-        'offerIds',
-      ),
-    ])
-    .executeTakeFirstOrThrow();
+  const enrollments = await trx
+    .selectFrom('enrollments')
+    .select('id')
+    .where('childId', '=', childId)
+    .execute();
+  const offers = await countOffers(trx, classId);
   const invoices = await invoiceStatesOf(trx, childId);
   const days = await daysAheadOf(trx, seat, now);
   await end();
@@ -55,7 +49,8 @@ export async function endUndoably(
     endMonth,
     lastDay,
     autopay,
-    ...others,
+    enrollmentIds: idsOf(enrollments),
+    offers,
     invoices: await changedSince(trx, childId, invoices),
     days,
   } satisfies BeforeEnding);

@@ -109,10 +109,10 @@ export async function closeSeat(
   trx: Db,
   entry: EnrollmentEntry,
   status: 'cancelled' | 'ended',
+  lastDay: string,
 ) {
   const now = context.clock.now();
   await stopAutopay(trx, [entry.id]);
-  const lastDay = await lastDayOnLeaving(trx, entry, now);
   await closeEnrollment(trx, entry.id, status, lastDay);
   await audit(context, trx, {
     action: 'enrollment.ended',
@@ -136,7 +136,9 @@ export async function endSeatNow(
   await lockBooksOf(trx, [entry.id]);
   await assertNoChargeInDoubt(trx, entry);
 
-  if (!(await callOffMoveInto(context, trx, entry)))
-    await closeSeat(context, trx, entry, status);
+  if (!(await callOffMoveInto(context, trx, entry))) {
+    const lastDay = await lastDayOnLeaving(trx, entry, context.clock.now());
+    await closeSeat(context, trx, entry, status, lastDay);
+  }
   await offerSeats(context, trx, entry.classId);
 }

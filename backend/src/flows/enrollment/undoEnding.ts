@@ -33,7 +33,7 @@ import { restoreDaysAhead } from '../shuttle/daysAhead';
 import { followUsualRides } from '../shuttle/followRides';
 import { lockTerms, withEffects } from '../term/effects';
 import { aboutPupil, tellGuardians } from '../term/tell';
-import { withdrawOffer } from '../term/withdrawOffer';
+import { countOffers, withdrawOffer } from '../term/withdrawOffer';
 import { type BeforeEnding, undoableEnding } from './beforeEnding';
 import { assertNoChargeInDoubt, lockedEnrollment } from './release';
 
@@ -45,9 +45,10 @@ async function takeSeatBack(
   before: BeforeEnding,
 ) {
   const isFull = async () => (await loadClass(trx, classId)).seatsLeft <= 0;
-  const waitsAgain = (await isFull())
-    ? await withdrawOffer(context, trx, classId, before.offerIds)
-    : null;
+  const waitsAgain =
+    (await isFull()) && (await countOffers(trx, classId)) > before.offers
+      ? await withdrawOffer(context, trx, classId)
+      : null;
   if (await isFull())
     throw new Problem('seat_gone', { values: { childName, title } });
   await dropFromLine(trx, classId, [childId]);

@@ -11,15 +11,12 @@ import { restoreDayPlans } from '../../services/shuttle/usualTrips';
 /** `mark`, `trips` and `skips` are whole rows. */
 export interface DayAhead {
   sessionId: string;
-  slot: string;
+  date: string;
   until: string;
   mark: object;
   trips: object[];
   skips: object[];
 }
-
-/** Changes when the session `s` is moved. */
-const slot = sql`concat_ws(' ', s.date, s.start_time, s.duration_min)`;
 
 const ofDay = sql`(session_id, child_id) = (a.session_id, a.child_id)`;
 
@@ -30,7 +27,7 @@ export async function daysAheadOf(
   now: Date,
 ) {
   const { rows } = await sql<DayAhead>`
-    select s.id as session_id, ${slot} as slot, to_jsonb(a) as mark, planned.trips, said.skips,
+    select s.id as session_id, s.date, to_jsonb(a) as mark, planned.trips, said.skips,
       greatest(s.date + s.start_time + s.duration_min * interval '1 minute', s.date + planned.last_stop) at time zone 'Asia/Seoul' as until
     from sessions s join attendance a on a.session_id = s.id and a.child_id = ${childId},
       lateral (select coalesce(jsonb_agg(t), '[]') as trips, max(time) as last_stop, bool_or(not usual) as by_hand from trips t where ${ofDay}) planned,
@@ -42,13 +39,13 @@ export async function daysAheadOf(
   return rows;
 }
 
-/** Puts back those days that are still to come as they were. False if a ride could not be, as its van or stop has gone. */
+/** Puts back those days that are still to come, and on the same date. False if a ride could not be, as its van or stop has gone. */
 export async function restoreDaysAhead(trx: Db, days: DayAhead[], now: Date) {
   const ahead = days.filter(day => new Date(day.until) > now);
   const unmoved = idsOf(
     await lockSessions(
       trx,
-      sql`s.id = any(${ahead.map(day => day.sessionId)}) and ${slot} = any(${ahead.map(day => day.slot)}) and s.status <> 'cancelled'`,
+      sql`s.id = any(${ahead.map(day => day.sessionId)}) and s.date = any(${ahead.map(day => day.date)}) and s.status <> 'cancelled'`,
     ),
   );
   const kept = ahead.filter(day => unmoved.includes(day.sessionId));

@@ -1,3 +1,4 @@
+import { SEATED, seoulDay, shiftDay } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
@@ -14,29 +15,38 @@ const untouched = sql<boolean>`e.status = 'pending'
   and not exists (select from sessions s join attendance a on a.session_id = s.id and a.child_id = e.child_id
     where s.class_id = e.class_id and s.date >= e.first_day and a.status = 'present')`;
 
-/** Takes back a locked class's latest untouched offer, other than these, and gives the name of the child who then waits again. */
+const offersIn = (trx: Db, classId: string) =>
+  trx
+    .selectFrom('enrollments as e')
+    .where('e.classId', '=', classId)
+    .where('e.offered', 'is', true);
+
+/** How many seats a class has ever offered to its line. */
+export const countOffers = async (trx: Db, classId: string) =>
+  (await offersIn(trx, classId).select('e.id').execute()).length;
+
+/** Takes back a locked class's latest offer if it is untouched, and gives the name of the child who then waits again. */
 export async function withdrawOffer(
   context: Context,
   trx: Db,
   classId: string,
-  keptIds: string[],
 ) {
   const latest = () =>
-    trx
-      .selectFrom('enrollments as e')
-      .select('e.id')
-      .where('e.classId', '=', classId)
-      .where(sql<boolean>`e.offered and e.id <> all(${keptIds})`)
-      .where(untouched)
+    offersIn(trx, classId)
+      .select(['e.id', untouched.as('untouched')])
+      .where('e.status', 'in', SEATED)
       .orderBy('e.createdAt', 'desc')
       .executeTakeFirst();
   const offer = await latest();
   if (!offer) return null;
   const seat = await lockedEnrollment(trx, offer.id);
   // It may have been paid while its lock was awaited.
-  if ((await latest())?.id !== seat.id) return null;
+  const locked = await latest();
+  if (locked?.id !== seat.id || !locked.untouched) return null;
 
-  await closeSeat(context, trx, seat, 'cancelled');
+  // Today's seat goes back too, even if the class has begun.
+  const yesterday = shiftDay(seoulDay(context.clock.now()), -1);
+  await closeSeat(context, trx, seat, 'cancelled', yesterday);
   await reopenPlace(trx, seat);
   await notify(context, trx, [
     {
