@@ -1,6 +1,7 @@
 import { Problem } from '@hoopbell/domain';
 import { hash } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
+import { availableParallelism } from 'node:os';
 import type { CallerContext, Context, RequestContext } from '../../context';
 import { keyedHash, plainHash } from '../../hashes';
 import {
@@ -24,7 +25,11 @@ const MAX_SALTS = 10;
  * More hashes at once would take the cores that reads need, and the app gives up
  * after 15 seconds. A turn is for hashing alone: a stalled query would hold its slot.
  */
-const inTurn = takingTurns({ slots: 2, maxWaiting: 500, maxWaitMs: 12_000 });
+const inTurn = takingTurns({
+  slots: Math.ceil(availableParallelism() / 4),
+  maxWaiting: 500,
+  maxWaitMs: 12_000,
+});
 
 const common = new Set(dictionary['passwords-common']);
 
