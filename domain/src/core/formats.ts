@@ -98,3 +98,7 @@ export const formats: Record<Language, Formats> = {
   en: formatsFor('en'),
   ko: formatsFor('ko'),
 };
+
+/** One paragraph, of the sentences that apply. */
+export const sentences = (...all: (string | false | null | undefined)[]) =>
+  all.filter(Boolean).join(' ');

@@ -1,5 +1,6 @@
+import { sentences } from '../core/formats';
 import { noticeKind } from '../core/notice';
-import { refundTakenBack, said } from '../term/notices';
+import { refundTakenBack } from '../term/notices';
 
 interface Seat {
   childId: string;
@@ -13,14 +14,14 @@ export const deskNotices = {
   >({
     en: ({ childName, classTitle, refundWithdrawn }, f) => [
       `${childName} is enrolled in ${classTitle}`,
-      said(
+      sentences(
         'The branch entered this for you. If it is a mistake, please call them.',
         refundTakenBack.en(refundWithdrawn, f),
       ),
     ],
     ko: ({ childName, classTitle, refundWithdrawn }, f) => [
       `${childName} 학생이 ${classTitle} 수업에 등록되었습니다`,
-      said(
+      sentences(
         '지점에서 대신 등록했습니다. 잘못된 내용이면 지점으로 연락해 주세요.',
         refundTakenBack.ko(refundWithdrawn, f),
       ),

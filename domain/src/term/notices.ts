@@ -1,4 +1,4 @@
-import type { Formats } from '../core/formats';
+import { type Formats, sentences } from '../core/formats';
 import { noticeKind, type NoticeLink } from '../core/notice';
 import type { MoveTerms } from './effects';
 import type { Leave } from './records';
@@ -28,9 +28,6 @@ export const monthRange = (
   { firstMonth, lastMonth }: Omit<Leave, 'id'>,
   f: Formats,
 ) => [...new Set([firstMonth, lastMonth])].map(f.month).join(' – ');
-
-export const said = (...sentences: (string | false | null | undefined)[]) =>
-  sentences.filter(Boolean).join(' ');
 
 /** For a child who comes back before the refund has gone out. */
 export const refundTakenBack = {
@@ -101,7 +98,7 @@ export const termNotices = {
       f,
     ) => [
       `${childName} moves to ${classTitle}`,
-      said(
+      sentences(
         `From ${f.date(date)}, on ${f.longWeekday(weekday)}s at ${startTime}.`,
         tuition &&
           `Tuition is ${f.won(tuition.fee)} from ${f.month(tuition.feeFrom)}.`,
@@ -117,7 +114,7 @@ export const termNotices = {
       f,
     ) => [
       `${childName}: 반 변경 안내`,
-      said(
+      sentences(
         `${f.date(date)}부터 ${classTitle}(${f.longWeekday(weekday)} ${startTime}) 수업을 듣습니다.`,
         tuition &&
           `${f.month(tuition.feeFrom)}부터 수강료는 ${f.won(tuition.fee)}입니다.`,
@@ -156,7 +153,7 @@ export const termNotices = {
   >({
     en: ({ childName, classTitle, tuition }, f) => [
       `${childName} stays in ${classTitle}`,
-      said(
+      sentences(
         'The branch has undone the end of this enrollment.',
         refundTakenBack.en(tuition?.refundWithdrawn, f),
         !!tuition?.owed && `${f.won(tuition.owed)} is unpaid.`,
@@ -166,7 +163,7 @@ export const termNotices = {
     ],
     ko: ({ childName, classTitle, tuition }, f) => [
       `${childName}: 수강 종료 취소`,
-      said(
+      sentences(
         `지점에서 수강 종료를 되돌려 ${classTitle} 수업을 계속 듣습니다.`,
         refundTakenBack.ko(tuition?.refundWithdrawn, f),
         !!tuition?.owed && `미납 수강료는 ${f.won(tuition.owed)}입니다.`,
@@ -183,7 +180,7 @@ export const termNotices = {
   >({
     en: ({ childName, classTitle, otherTitle, date, tuition }, f) => [
       `${childName} needs another class after ${f.date(date)}`,
-      said(
+      sentences(
         `${otherTitle} ends before the move to it, and the seat in ${classTitle} cannot be kept past that day.`,
         tuition &&
           (tuition.refundDue > 0
@@ -195,7 +192,7 @@ export const termNotices = {
     ],
     ko: ({ childName, classTitle, otherTitle, date, tuition }, f) => [
       `${childName}: ${f.date(date)} 이후 들을 수업을 정해 주세요`,
-      said(
+      sentences(
         `옮기기로 한 ${otherTitle} 수업이 폐강되며, ${classTitle} 수업은 그날까지만 들을 수 있습니다.`,
         tuition &&
           (tuition.refundDue > 0
@@ -210,7 +207,7 @@ export const termNotices = {
   leave_granted: noticeKind<Change<{ credited: number }> & Omit<Leave, 'id'>>({
     en: ({ childName, classTitle, date, tuition, ...leave }, f) => [
       `${childName} is on leave: ${monthRange(leave, f)}`,
-      said(
+      sentences(
         `The seat in ${classTitle} is held, and the leave ends on ${f.date(date)}.`,
         tuition && 'Nothing is billed for that time.',
         tuition &&
@@ -220,7 +217,7 @@ export const termNotices = {
     ],
     ko: ({ childName, classTitle, date, tuition, ...leave }, f) => [
       `${childName}: ${monthRange(leave, f)} 휴원`,
-      said(
+      sentences(
         `${f.date(date)}까지 휴원하며 ${classTitle} 자리는 유지됩니다.`,
         tuition && '휴원 기간에는 수강료가 청구되지 않습니다.',
         tuition &&
@@ -233,7 +230,7 @@ export const termNotices = {
   leave_shortened: noticeKind<Change<{ owed: number }>>({
     en: ({ childName, classTitle, date, tuition }, f) => [
       `${childName}'s leave has changed`,
-      said(
+      sentences(
         `${childName} is expected at ${classTitle} from ${f.date(date)}.`,
         tuition &&
           tuition.owed > 0 &&
@@ -242,7 +239,7 @@ export const termNotices = {
     ],
     ko: ({ childName, classTitle, date, tuition }, f) => [
       `${childName}: 휴원 기간 변경`,
-      said(
+      sentences(
         `${f.date(date)}부터 ${classTitle} 수업에 참여합니다.`,
         tuition &&
           tuition.owed > 0 &&
@@ -254,7 +251,7 @@ export const termNotices = {
   leave_ending: noticeKind<Change<{ autopay: boolean }> & { leaveId: string }>({
     en: ({ childName, classTitle, date, tuition }, f) => [
       `${childName}'s leave is ending`,
-      said(
+      sentences(
         `${classTitle} resumes from ${f.date(date)}.`,
         tuition &&
           `So does ${tuition.autopay ? 'auto-pay' : 'tuition'}. If you need longer, ask before then.`,
@@ -262,7 +259,7 @@ export const termNotices = {
     ],
     ko: ({ childName, classTitle, date, tuition }, f) => [
       `${childName}: 휴원 종료 안내`,
-      said(
+      sentences(
         `${f.date(date)}부터 ${classTitle} 수업이 다시 시작됩니다.`,
         tuition &&
           `수강료 ${tuition.autopay ? '자동 결제' : '청구'}도 재개됩니다. 연장이 필요하면 그 전에 신청해 주세요.`,
@@ -275,11 +272,11 @@ export const termNotices = {
   >({
     en: ({ childName, classTitle, leave, reason }) => [
       `${childName}: ${leave ? 'leave' : 'change of class'} declined`,
-      said(`${classTitle} goes on as before.`, reason),
+      sentences(`${classTitle} goes on as before.`, reason),
     ],
     ko: ({ childName, classTitle, leave, reason }) => [
       `${childName}: ${leave ? '휴원' : '반 변경'} 신청 반려`,
-      said(`${classTitle} 수강은 그대로 유지됩니다.`, reason),
+      sentences(`${classTitle} 수강은 그대로 유지됩니다.`, reason),
     ],
     link: toEnrollment,
   }),

@@ -130,7 +130,8 @@ async function takeSeat(context: CallerContext, trx: Db, request: Request) {
   });
   const now = context.clock.now();
   const { monthlyFee } = await admit(context, trx, request);
-  if (isAtDesk(context.scope) && startMonth === seoulMonth(now))
+  const atDesk = isAtDesk(context.scope);
+  if (atDesk && startMonth === seoulMonth(now))
     await assertNoEndingToUndo(trx, request, now);
   const firstDay = await firstRosterDay(trx, request, now);
   await assertNoClash(trx, { childId, classId, firstDay });
@@ -141,7 +142,7 @@ async function takeSeat(context: CallerContext, trx: Db, request: Request) {
     now,
   );
 
-  const refundOwed = await refundsOwedFor(trx, childId);
+  const refundOwed = atDesk ? await refundsOwedFor(trx, childId) : 0;
   const invoice = await billStartMonth(trx, id, startMonth, monthlyFee, now);
   const toPay = invoice.balance;
   if (shown && (monthlyFee > shown.monthlyFee || toPay > shown.amount))
@@ -150,7 +151,7 @@ async function takeSeat(context: CallerContext, trx: Db, request: Request) {
   await releaseDisplacedMakeups(context, trx, classId, [childId]);
   await resumeRide(trx, id, now);
   await refreshProgress(trx, classId, now);
-  if (isAtDesk(context.scope)) {
+  if (atDesk) {
     const { familyId, childName, classTitle } = await lockedEnrollment(trx, id);
     const refundWithdrawn = refundOwed - (await refundsOwedFor(trx, childId));
     const data = {

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { notify, payersOf } from '../../notices/notify';
-import { reopenPlace } from '../../services/enrollment/waitlist';
+import { storeLine } from '../../services/enrollment/waitlist';
 import { unresolved } from '../../services/tuition/invoices';
 import { closeSeat, lockedEnrollment } from '../enrollment/release';
 import { aboutPupil } from './tell';
@@ -47,7 +47,7 @@ export async function withdrawOffer(
   // Today's seat goes back too, even if the class has begun.
   const yesterday = shiftDay(seoulDay(context.clock.now()), -1);
   await closeSeat(context, trx, seat, 'cancelled', yesterday);
-  await reopenPlace(trx, seat);
+  await storeLine(trx, classId, [seat.childId]);
   await notify(context, trx, [
     {
       to: payersOf(seat.familyId),

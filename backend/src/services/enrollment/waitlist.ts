@@ -48,12 +48,6 @@ export const closePlace = (
     trx,
   );
 
-/** Puts a child back where they stood. */
-export const reopenPlace = (trx: Db, { classId, childId }: Place) =>
-  sql`update waitlist set outcome = null, closed_at = null where class_id = ${classId} and child_id = ${childId}`.execute(
-    trx,
-  );
-
 /** Makes these children the line, in this order, by sharing out the places that they have. */
 export const storeLine = (trx: Db, classId: string, childIds: string[]) =>
   sql`

@@ -5,6 +5,7 @@ import {
   hasOpenReport,
   lastDayOf,
   leavingReasonField,
+  sentences,
   totalOf,
 } from '@hoopbell/domain';
 import { useState } from 'react';
@@ -28,7 +29,7 @@ import { historyText } from '../../i18n/enrollmentHistory';
 import { leavingText } from '../../i18n/leaving';
 import { termText } from '../../i18n/term';
 import { type TypedNote, useTypedNote } from '../term/useTypedNote';
-import { namesOf, sentences } from '../tuition/names';
+import { namesOf } from '../tuition/names';
 import { LeavingEarly } from './LeavingEarly';
 import { LeavingMoney } from './LeavingMoney';
 import { useLeavingEarly } from './useLeavingEarly';

@@ -10,6 +10,7 @@ import {
   monthOf,
   monthRange,
   monthsBetween,
+  sentences,
   shiftMonth,
 } from '@hoopbell/domain';
 import { useState } from 'react';
@@ -19,7 +20,6 @@ import { Callout, Chips, useToast } from '../../components';
 import { useToday } from '../../hooks/useNow';
 import { useFormats, useText } from '../../i18n';
 import { termText } from '../../i18n/term';
-import { sentences } from '../tuition/names';
 import { EffectsSheet } from './EffectsSheet';
 import { MoveLines } from './MoveLines';
 import type { Partner } from './SwapChoice';

@@ -3,6 +3,7 @@ import {
   changesApi,
   type EnrollmentEntry,
   monthRange,
+  sentences,
 } from '@hoopbell/domain';
 import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -12,7 +13,6 @@ import { useWrite } from '../../api/useWrite';
 import { ConfirmSheet, useToast, Text } from '../../components';
 import { useFormats, useText } from '../../i18n';
 import { termText } from '../../i18n/term';
-import { sentences } from '../tuition/names';
 import { ChangeNote } from './ChangeNote';
 
 export function useRequestTitle() {

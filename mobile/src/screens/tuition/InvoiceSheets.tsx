@@ -1,6 +1,7 @@
 import {
   extrasOf,
   type Output,
+  sentences,
   tuitionApi,
   wonOrNothing,
 } from '@hoopbell/domain';
@@ -15,7 +16,7 @@ import { correctionsText } from '../../i18n/corrections';
 import { ledgerText } from '../../i18n/ledger';
 import { AmountSheet } from './AmountSheet';
 import { ErasureWarning } from './ErasureWarning';
-import { namesOfAll, sentences } from './names';
+import { namesOfAll } from './names';
 import { ReasonSheet } from './ReasonSheet';
 import { useTakesCards } from './useCheckout';
 

@@ -1,4 +1,10 @@
-import { isOwed, type Payable, totalOf, tuitionApi } from '@hoopbell/domain';
+import {
+  isOwed,
+  type Payable,
+  sentences,
+  totalOf,
+  tuitionApi,
+} from '@hoopbell/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 import { useRead } from '../../api/useRead';
@@ -7,7 +13,7 @@ import { Button, Callout, ConfirmSheet } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { useFormats, useText } from '../../i18n';
 import { tuitionText } from '../../i18n/tuition';
-import { namesOfAll, sentences } from './names';
+import { namesOfAll } from './names';
 import { useTakesCards } from './useCheckout';
 
 type Invoices = [Payable, ...Payable[]];

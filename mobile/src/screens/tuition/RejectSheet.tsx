@@ -1,4 +1,10 @@
-import { isOwed, type LedgerRow, totalOf, tuitionApi } from '@hoopbell/domain';
+import {
+  isOwed,
+  type LedgerRow,
+  sentences,
+  totalOf,
+  tuitionApi,
+} from '@hoopbell/domain';
 import { useWrite } from '../../api/useWrite';
 import { ConfirmSheet, Detail, useToast } from '../../components';
 import { useShown } from '../../hooks/useShown';
@@ -6,7 +12,7 @@ import { useFormats, useText } from '../../i18n';
 import { ledgerText } from '../../i18n/ledger';
 import { useTuitionWords } from '../../i18n/tuition';
 import { ErasureWarning } from './ErasureWarning';
-import { namesOfAll, sentences } from './names';
+import { namesOfAll } from './names';
 import { useTakesCards } from './useCheckout';
 
 interface Props {

@@ -2,6 +2,7 @@ import {
   factsOf,
   type Output,
   priceMonth,
+  sentences,
   signedAmount,
   totalOf,
   tuitionApi,
@@ -34,7 +35,7 @@ import { pricesText } from '../../i18n/prices';
 import type { ScreenProps } from '../../navigation/routes';
 import { AmountSheet } from './AmountSheet';
 import { LineRows } from './InvoiceLines';
-import { namesOf, sentences } from './names';
+import { namesOf } from './names';
 
 type Seat = Output<typeof tuitionApi.standingLines>;
 type Line = Seat['items'][number];

@@ -3,6 +3,7 @@ import {
   childNames,
   isNamedAfter,
   type Payable,
+  sentences,
 } from '@hoopbell/domain';
 import type { Action } from '../../api/useWrite';
 import {
@@ -19,7 +20,6 @@ import { tuitionText, useTuitionWords } from '../../i18n/tuition';
 import { space } from '../../theme';
 import { CallBranch } from './CallBranch';
 import { CopyRow } from './CopyRow';
-import { sentences } from './names';
 import { OpenReport, useReportHold } from './OpenReport';
 import { useTakesCards } from './useCheckout';
 

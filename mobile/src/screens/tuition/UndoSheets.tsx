@@ -2,6 +2,7 @@ import {
   type DeskRecord,
   type Output,
   type Receipt,
+  sentences,
   totalOf,
   tuitionApi,
 } from '@hoopbell/domain';
@@ -11,7 +12,7 @@ import { useFormats, useLanguage, useText } from '../../i18n';
 import { correctionsText } from '../../i18n/corrections';
 import { ledgerText } from '../../i18n/ledger';
 import { KnockOnNote } from './KnockOnNote';
-import { namesOfAll, namesOfPayment, sentences } from './names';
+import { namesOfAll, namesOfPayment } from './names';
 import { ReasonSheet } from './ReasonSheet';
 import { useTakesCards } from './useCheckout';
 import { useUndo } from './useUndo';

@@ -27,10 +27,6 @@ export const namesOfPayment = (payment: Payment, language: Language) =>
     ? `${payment.paidAheadFor} · ${tuitionWords(language)('paidAhead')}`
     : namesOf(payment, formats[language].month(payment.month));
 
-/** One paragraph, of the sentences that apply. */
-export const sentences = (...all: (string | false | null)[]) =>
-  all.filter(Boolean).join(' ');
-
 type NamedInvoice = Pick<InvoiceEntry, 'childName' | 'classTitle' | 'month'>;
 
 export const distinct = (texts: string[]) => [...new Set(texts)].join(', ');

@@ -1,4 +1,4 @@
-import { type PlaceInLine, waitlistApi } from '@hoopbell/domain';
+import { type PlaceInLine, sentences, waitlistApi } from '@hoopbell/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
@@ -20,7 +20,6 @@ import { useText } from '../../i18n';
 import { waitlistText } from '../../i18n/waitlist';
 import type { ScreenProps } from '../../navigation/routes';
 import { ClassSummary } from '../enrollment/ClassSummary';
-import { sentences } from '../tuition/names';
 import { AddToLineSheet } from './AddToLineSheet';
 import { FormerRow, WaitingCard } from './PlaceRows';
 
