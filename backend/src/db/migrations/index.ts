@@ -28,6 +28,7 @@ import { swapsAndExtras } from './027-swaps-and-extras';
 import { largeBranches } from './028-large-branches';
 import { branchHistory } from './029-branch-history';
 import { endings } from './030-endings';
+import { noticeReaders } from './031-notice-readers';
 
 /** Applied in order of name. A released migration is never edited; add another. */
 export const migrations = {
@@ -61,4 +62,5 @@ export const migrations = {
   '028-large-branches': largeBranches,
   '029-branch-history': branchHistory,
   '030-endings': endings,
+  '031-notice-readers': noticeReaders,
 };

@@ -25,7 +25,7 @@ export const absenceNoticeOf = (childId: RawBuilder<unknown>) => sql`(
     -- The session's own notice outranks the day's. An order would cost a sort for each child of a roster.
     and (told.session_id is not null or not exists (
       select from absence_notices own where (own.child_id, own.date, own.session_id) = (told.child_id, s.date, s.id) offset 0))
-    and not ${cameByVan(childId)})`;
+    and not ${cameByVan(sql`told.child_id`)})`;
 
 export type ComingPlace = ComingSession & {
   branchId: string;

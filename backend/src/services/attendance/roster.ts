@@ -47,7 +47,7 @@ const packedChildren = childRows.pack(
   from places p
   join children ch on ch.id = p.child_id
   join family_contacts parent on parent.id = ch.family_id
-  left join attendance a on a.session_id = s.id and a.child_id = ch.id
+  left join (select * from attendance where session_id = s.id offset 0) a on a.child_id = ch.id
   where p.session_id = s.id`,
   sql`name, "childId"`,
 );

@@ -18,8 +18,7 @@ const tripsWhere = (
   recorded: RawBuilder<unknown>,
 ) => sql`
   select session_id as "sessionId", child_id as "childId", direction, van.name as "vanName", van.branch_id as "branchId",
-    (select name from stops where id = coalesce(rr.stop_id, t.stop_id)) as "stopName",
-    ${clockTime(sql`coalesce(rr.time, t.time)`)} as time,
+    stop.name as "stopName", ${clockTime(sql`coalesce(rr.time, t.time)`)} as time,
     t.van_id is not null as planned, t.outdated is true as outdated, t.reason,
     coalesce(rr.state, case when t.reason is null then 'waiting' else 'not_riding' end) as state,
     rr.at, rr.boarded_at as "boardedAt", rr.not_met_at as "notMetAt", rr.met_by as "metBy"
@@ -30,7 +29,8 @@ const tripsWhere = (
     order by session_id, child_id, direction, state = 'no_show', at desc) rr using (session_id, child_id, direction)
   cross join lateral (
     select name, branch_id from vans
-    where id = coalesce((select van_id from runs where id = rr.run_id), t.van_id) limit 1) van`;
+    where id = coalesce((select van_id from runs where id = rr.run_id), t.van_id) limit 1) van
+  left join lateral (select name from stops where id = coalesce(rr.stop_id, t.stop_id) limit 1) stop on true`;
 
 export const tripsAtSession = (sessionId: Given) =>
   tripsWhere(sql`s.id = ${sessionId}`, sql`rr.session_id = ${sessionId}`);
