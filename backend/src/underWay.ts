@@ -1,19 +1,21 @@
 /** The requests and frames being worked on. Their work goes on when the caller hangs up, so closed connections do not prove it done. */
 export function trackWork() {
-  const open = new Set<object>();
+  // A Set that is always changing keeps its past members until a full collection, and here each holds a whole request.
+  const open = new WeakSet<object>();
+  let count = 0;
   let onIdle: (() => void) | undefined;
   return {
     begin(work: object) {
+      if (!open.has(work)) count++;
       open.add(work);
     },
     end(work: object) {
-      open.delete(work);
-      if (open.size === 0) onIdle?.();
+      if (open.delete(work) && --count === 0) onIdle?.();
     },
     idle: () =>
       new Promise<void>(resolve => {
         onIdle = resolve;
-        if (open.size === 0) resolve();
+        if (count === 0) resolve();
       }),
   };
 }

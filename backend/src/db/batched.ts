@@ -14,10 +14,17 @@ export function batched<Item, Result>(
   gather: (start: () => void) => void = setImmediate,
 ) {
   const loaders = new WeakMap<Db, DataLoader<Item, Result>>();
+
+  function dispatch(db: Db, items: readonly Item[]) {
+    // A loader holds its last batch, and V8 empties a WeakMap only in a full collection.
+    if (db.isTransaction) loaders.delete(db);
+    return runAll(db, items);
+  }
+
   return (db: Db, item: Item) => {
     const loader =
       loaders.get(db) ??
-      new DataLoader((items: readonly Item[]) => runAll(db, items), {
+      new DataLoader((items: readonly Item[]) => dispatch(db, items), {
         cache: false,
         // Those in one transaction move in step, so they need not wait for what other sockets bring.
         batchScheduleFn: db.isTransaction ? undefined : gather,
