@@ -25,8 +25,8 @@ import { tuitionRoutes } from './tuition';
 export const routes = [
   ...attendanceRoutes,
   ...familiesRoutes,
-  ...importsRoutes,
   ...tuitionRoutes,
+  ...importsRoutes,
   ...depositsRoutes,
   ...enrollmentRoutes,
   ...termRoutes,

@@ -7,6 +7,7 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
+import { instantText } from '../../db/packedRows';
 
 /** Whether a child is on the van to `sessions s`, or has got off it. */
 export const cameByVan = (childId: RawBuilder<unknown>) => sql`exists (
@@ -18,8 +19,7 @@ export const cameByVan = (childId: RawBuilder<unknown>) => sql`exists (
  * child who boards the van after all, who would otherwise be left without a ride home.
  */
 export const absenceNoticeOf = (childId: RawBuilder<unknown>) => sql`(
-  select json_build_object('reason', told.reason,
-    'at', to_char(told.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+  select json_build_object('reason', told.reason, 'at', ${instantText(sql`told.created_at`)})
   from absence_notices told
   where told.child_id = ${childId} and told.date = s.date and coalesce(told.session_id, s.id) = s.id
     -- The session's own notice outranks the day's. An order would cost a sort for each child of a roster.

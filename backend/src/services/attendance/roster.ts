@@ -13,7 +13,7 @@ import * as z from 'zod';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { hotRead } from '../../db/hotRead';
-import { type Packed, packedRows } from '../../db/packedRows';
+import { instantText, type Packed, packedRows } from '../../db/packedRows';
 import { absenceNoticeOf } from '../absences/records';
 import { sessionColumns } from '../classes/sessions';
 import { vansAt } from '../shuttle/expected';
@@ -22,20 +22,16 @@ import { tripsAtSession } from '../shuttle/trips';
 /** Whether `attendance a` at `sessions s` puts a child on the shuttle; the database's side of `isRider`. */
 export const rides = sql`(a.shuttle and coalesce(a.status = 'present', ${absenceNoticeOf(sql`a.child_id`)} is null)) is true`;
 
-/** The time of the scan in `attendance a`, in the API's form even inside JSON. */
-export const scannedAt = sql`to_char(a.scanned_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+/** The time of the scan in `attendance a`. */
+export const scannedAt = instantText(sql`a.scanned_at`);
 
 const childRows = packedRows(rosterRowSchema.extend({ schoolYear: z.int() }));
 const tripRows = packedRows(tripSchema.extend({ childId: field.id }));
 
-type Stored = Roster['session'] & {
-  /** In one object, since Kysely would copy every element of a column that is a list. */
-  lists: { items: Packed; trips: Packed | null };
-};
+type Stored = Roster['session'] & { children: Packed; trips: Packed | null };
 
 /** The children at `sessions s`, given the `previous.riders`. `rosterOf` fills in what is null. */
-const packedChildren = childRows.pack(
-  sql`
+const packedChildren = childRows.pack(sql`(
   select ch.id as "childId", ch.name, null as "namesakeHint", ch.school, ch.grade, ch.school_year as "schoolYear",
     parent.name as "parentName", parent.phone as "parentPhone", p.unpaid, p.makeup,
     a.status, a.shuttle is true as shuttle, a.scanned_at is not null as scanned,
@@ -48,12 +44,11 @@ const packedChildren = childRows.pack(
   join children ch on ch.id = p.child_id
   join family_contacts parent on parent.id = ch.family_id
   left join (select * from attendance where session_id = s.id offset 0) a on a.child_id = ch.id
-  where p.session_id = s.id`,
-  sql`name, "childId"`,
-);
+  where p.session_id = s.id
+  order by ch.name, ch.id)`);
 
 const packedTrips = (sessionId: Expression<string>) =>
-  tripRows.pack(tripsAtSession(sessionId), sql`direction desc`);
+  tripRows.pack(sql`(${tripsAtSession(sessionId)} order by direction desc)`);
 
 const rosterWith = (
   tripsOf: (sessionId: Expression<string>) => Expression<unknown>,
@@ -65,8 +60,8 @@ const rosterWith = (
       (select attendance_method from sessions
        where class_id = s.class_id and date < s.date and attendance_method is not null
        order by date desc limit 1) as last_method,
-      json_build_object('items', ${packedChildren},
-        'trips', case when ${vansAt(sql`c.branch_id`)} then ${tripsOf(sessionId)} end) as lists
+      ${packedChildren} as children,
+      case when ${vansAt(sql`c.branch_id`)} then ${tripsOf(sessionId)} end as trips
     from sessions s
     join classes c on c.id = s.class_id
     -- "Last time" is the latest earlier session at which anything was recorded.
@@ -84,9 +79,7 @@ const storedMarks = rosterWith(() => sql`'[]'::json`);
 const storedTrips = hotRead(
   { sessionId: 'uuid' },
   ({ sessionId }) =>
-    sql<{
-      lists: { trips: Packed };
-    }>`select json_build_object('trips', ${packedTrips(sessionId)}) as lists`,
+    sql<{ trips: Packed }>`select ${packedTrips(sessionId)} as trips`,
 );
 
 function dealTrips(roster: Roster, packed: Packed | null) {
@@ -97,14 +90,14 @@ function dealTrips(roster: Roster, packed: Packed | null) {
 }
 
 function rosterOf([stored]: Stored[]) {
-  const { lists, ...session } = found(stored);
-  const items = childRows.unpack(lists.items);
+  const { children, trips, ...session } = found(stored);
+  const items = childRows.unpack(children);
   const month = monthOf(session.date);
   for (const row of items) {
     row.grade = gradeIn(row, month);
     row.namesakeHint = namesakeHint(row, items);
   }
-  return dealTrips({ session, items }, lists.trips);
+  return dealTrips({ session, items }, trips);
 }
 
 /** A session and its children, read in one statement so that they agree. */
@@ -119,7 +112,7 @@ export const loadMarks = async (db: Db, sessionId: string) =>
 export async function addTrips(db: Db, roster: Roster) {
   if (!roster.items[0]?.trips) return roster;
   const [stored] = await storedTrips(db, { sessionId: roster.session.id });
-  return dealTrips(roster, found(stored).lists.trips);
+  return dealTrips(roster, found(stored).trips);
 }
 
 export const readRoster = ({ db }: Context, { id }: { id: string }) =>

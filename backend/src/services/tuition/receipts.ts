@@ -3,6 +3,7 @@ import {
   PAGE_SIZE,
   pageOf,
   type Parsed,
+  paymentSchema,
   type Receipt,
   refundable,
   type tuitionApi,
@@ -11,6 +12,7 @@ import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { hotRead } from '../../db/hotRead';
+import { instantText, type Packed, packedRows } from '../../db/packedRows';
 import { ofFamilies } from '../families/children';
 import { creditUsed, familyCredit, money, owedBackOfPayment } from './balances';
 import { correctionOf, deskRecords } from './corrections';
@@ -50,10 +52,14 @@ export const namedPayments = (db: Db) =>
       correctionOf('paymentId', 'p').as('undone'),
     ]);
 
+const paymentRows = packedRows(paymentSchema, name =>
+  name === 'createdAt' ? instantText(sql.ref(name)) : sql.ref(name),
+);
+
 const paymentsPage = hotRead(
   { familyIds: 'uuid[]', status: 'text', cursor: 'uuid' },
-  ({ familyIds, status, cursor }, db) =>
-    namedPayments(db)
+  ({ familyIds, status, cursor }, db) => {
+    const page = namedPayments(db)
       .where(ofFamilies(familyIds))
       .where(
         sql<boolean>`case when ${status} = 'receipted' then ${receipted} else p.status = coalesce(${status}, p.status) end`,
@@ -62,13 +68,18 @@ const paymentsPage = hotRead(
         sql<boolean>`(${cursor} is null or p.number < (select number from payments where id = ${cursor}))`,
       )
       .orderBy('p.number', 'desc')
-      .limit(sql.lit(PAGE_SIZE + 1)),
+      .limit(sql.lit(PAGE_SIZE + 1));
+    return sql<{ page: Packed }>`select ${paymentRows.pack(page)} as page`;
+  },
 );
 
-export const listPayments = async (
+export async function listPayments(
   { db, scope: { familyIds } }: CallerContext,
   { status, cursor }: Parsed<typeof tuitionApi.payments>,
-) => pageOf(await paymentsPage(db, { familyIds, status, cursor }));
+) {
+  const [stored] = await paymentsPage(db, { familyIds, status, cursor });
+  return pageOf(paymentRows.unpack(found(stored).page));
+}
 
 export async function readReceipt(
   { db }: Reader,
