@@ -2,6 +2,7 @@ import { afterEach, describe, expect, test } from 'vitest';
 import { expectBalancedBooks, familyWithBooks } from '../support/books';
 import { addSampleBranch, csvOf } from '../support/imports';
 import { sharedAcademy } from '../support/sharedAcademy';
+import { fact, leg, riderStates, started } from '../support/shuttle';
 import { addWaiter, expectSoundSeats, familyInTerm } from '../support/term';
 
 const academy = await sharedAcademy();
@@ -101,6 +102,31 @@ test('a monthly discount is kept, and a month that began meanwhile is billed', a
     '2027-01 Minjun 160000 0',
     '2027-02 Minjun 130000 130000',
   ]);
+});
+
+test("a discount that held only between two undone endings leaves no mark on a sister's invoice", async () => {
+  const family = await familyInTerm(academy, { autopay: false });
+  const { coach, parent, child, bears } = family;
+  await family.setPrices({ siblingPercent: 10 });
+  const { body: second } = await parent.post('/enrollments', {
+    childId: child.id,
+    classId: bears.id,
+    startMonth: '2027-01',
+  });
+  await family.transfer(second.invoice.id);
+  await family.transfer(
+    (await family.addSibling({ monthlyFee: 150_000 })).invoice.id,
+  );
+  await family.liveTo('2027-02-01');
+  const owed = await family.list('/invoices?status=owed');
+  await family.transfer(
+    owed.find(each => each.enrollmentId === second.enrollment.id).id,
+  );
+  const before = await family.balances();
+  for (const each of [family, second])
+    await coach.post(`${pathOf(each)}/cancel`, {});
+  for (const each of [second, family]) await undo({ ...each, coach });
+  expect(await family.balances()).toEqual(before);
 });
 
 test('the manager is shown, and the family told, that the refund goes and auto-pay is off', async () => {
@@ -220,6 +246,52 @@ describe('where the seat has been offered to the line', () => {
     const both = [family, { ...sister, coach }];
     for (const each of both) await coach.post(`${pathOf(each)}/cancel`, {});
     for (const each of both) expect((await undo(each)).status).toBe(204);
+  });
+
+  test('an earlier offer is withdrawn where a later one is paid', async () => {
+    const family = await familyInTerm(academy, { tigers: { capacity: 2 } });
+    const { academyClass, coach } = family;
+    const sister = await family.addSibling({ academyClass });
+    await family.transfer(sister.invoice.id);
+    const aram = await addWaiter(academy, academyClass, 'Aram');
+    const bora = await addWaiter(academy, academyClass, 'Bora');
+    for (const each of [family, sister]) {
+      await academy.advance(5000);
+      await coach.post(`${pathOf(each)}/cancel`, {});
+    }
+    await family.transfer(
+      (await bora.parent.get('/invoices')).body.items[0].id,
+    );
+    expect((await undo(family)).status).toBe(204);
+    expect((await aram.parent.get('/waitlist')).body.items).toHaveLength(1);
+    expect((await undo({ ...sister, coach })).body.code).toBe('seat_gone');
+  });
+
+  test('one whose child the van has picked up stands, with the ride home', async () => {
+    const { family, aram } = await offered();
+    const {
+      coach,
+      branch: { id: branchId },
+    } = family;
+    const van = await academy.insert('vans', {
+      branchId,
+      name: 'Van',
+      seats: 9,
+    });
+    const stop = await academy.insert('stops', { branchId, name: 'Gate' });
+    await coach.put(`/enrollments/${(await aram.seat()).id}/ride`, {
+      toClass: leg(van, stop, '15:55'),
+      home: leg(van, stop, '17:20'),
+    });
+    await family.skipTo('2027-01-21T16:05');
+    const runs = async () =>
+      (await coach.get(`/branches/${branchId}/runs?date=2027-01-21`)).body
+        .items;
+    await coach.post(`/runs/${(await runs())[0].id}/events`, {
+      events: [started('15:50'), fact('15:55', 'boarded', aram)],
+    });
+    expect((await undo(family)).body.code).toBe('seat_gone');
+    expect(riderStates((await runs())[1])).toEqual({ Aram: 'waiting' });
   });
 
   test('one whose transfer is reported stands', async () => {

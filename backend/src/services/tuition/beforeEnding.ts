@@ -68,7 +68,9 @@ export async function restoreInvoices(
       status = case when i.status = 'void' and not was.withdrawn then 'unpaid' else i.status end
     from ${was} where i.id = was.id`.execute(trx);
   const discounted = await followSiblings(trx, 'billed', ids);
-  await settle(trx, [...ids, ...discounted], context.clock.now());
+  await settle(trx, [...ids, ...discounted], context.clock.now(), {
+    undoing: true,
+  });
 
   const { rows: waivers } = await sql<{ id: string }>`
     select a.id from ${was} join adjustments a on a.invoice_id = was.id
