@@ -18,7 +18,7 @@ const AREAS = {
   shuttle:
     'vans stops rides ride_requests trips ride_skips runs run_events run_riders run_alerts',
   // Of a session, attendance writes only its method and whether it is done.
-  attendance: 'attendance roster_events sessions',
+  attendance: 'attendance roster_events lost_days sessions',
   makeups: 'makeup_requests',
   classNotices: 'class_notices',
   enrollment: 'enrollments waitlist leaves change_requests',

@@ -460,6 +460,16 @@ export interface ListedChildren {
   vouchedFor: string | null;
 }
 
+export interface LostDays {
+  childId: string;
+  date: string;
+  mark: Json;
+  sessionId: string;
+  skips: Json;
+  trips: Json;
+  until: Instant;
+}
+
 export interface MakeupRequests {
   approvalNumber: number | null;
   childId: string;
@@ -819,6 +829,7 @@ export interface Tables {
   leaves: Leaves;
   lessonCredits: LessonCredits;
   listedChildren: ListedChildren;
+  lostDays: LostDays;
   makeupRequests: MakeupRequests;
   notices: Notices;
   noticeSettings: NoticeSettings;

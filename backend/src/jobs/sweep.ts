@@ -9,6 +9,7 @@ import { addressRoutine } from '../notices/outgoing';
 import { forgetOldNotices } from '../notices/prune';
 import { forgetOldRequests } from '../repeats/journal';
 import { forgetAbsenceNotices } from '../services/absences/records';
+import { forgetLostDays } from '../services/attendance/lostDays';
 import { finishExcusedSessions } from '../services/attendance/places';
 import { forgetExpired } from '../services/auth/devices';
 import { applyNextGrades } from '../services/classes/nextGrades';
@@ -46,6 +47,7 @@ const steps: SweepStep[] = [
   forgetExpiredInvitations,
   forgetClosedPlaces,
   forgetBeforeEndings,
+  forgetLostDays,
   forgetOldNotices,
   forgetClassNotices,
   forgetAbsenceNotices,

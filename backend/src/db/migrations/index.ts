@@ -29,6 +29,7 @@ import { largeBranches } from './028-large-branches';
 import { branchHistory } from './029-branch-history';
 import { endings } from './030-endings';
 import { noticeReaders } from './031-notice-readers';
+import { lostDays } from './032-lost-days';
 
 /** Applied in order of name. A released migration is never edited; add another. */
 export const migrations = {
@@ -63,4 +64,5 @@ export const migrations = {
   '029-branch-history': branchHistory,
   '030-endings': endings,
   '031-notice-readers': noticeReaders,
+  '032-lost-days': lostDays,
 };

@@ -8,7 +8,10 @@ import {
 } from '../../notices/prune';
 import { eraseNoticeSettings } from '../../notices/settings';
 import { eraseAbsenceNotices } from '../../services/absences/records';
-import { releaseLostPlaces } from '../../services/attendance/places';
+import {
+  eraseLostDays,
+  releaseLostPlaces,
+} from '../../services/attendance/lostDays';
 import { eraseAccount } from '../../services/auth/records';
 import { eraseCareNote } from '../../services/care/notes';
 import { eraseGuardianFromDeposits } from '../../services/deposits/forgetting';
@@ -37,6 +40,7 @@ export async function retireChild(context: Context, trx: Db, childId: string) {
   await eraseCareNote(trx, childId);
   await eraseAbsenceNotices(trx, childId);
   await eraseRidesOf(trx, childId);
+  await eraseLostDays(trx, childId);
   await unlistChild(trx, childId, now);
   await markChildDeleted(trx, childId, now);
 }

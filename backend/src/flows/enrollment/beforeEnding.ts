@@ -9,7 +9,6 @@ import {
   invoiceStatesOf,
   refundedSinceEnding,
 } from '../../services/tuition/beforeEnding';
-import { type DayAhead, daysAheadOf } from '../shuttle/daysAhead';
 import { countOffers } from '../term/withdrawOffer';
 
 // What is kept of an enrollment that is ended at once, so that a mistake can be undone.
@@ -23,14 +22,12 @@ export interface BeforeEnding extends Pick<
   /** If the class has made more since, the seat went to its line. */
   offers: number;
   invoices: InvoiceState[];
-  days: DayAhead[];
 }
 
 /** Runs `end`, and keeps what is needed to undo it. An unpaid seat, or one with a move ahead, is simply taken anew. */
 export async function endUndoably(
   trx: Db,
   seat: EnrollmentEntry,
-  now: Date,
   end: () => Promise<void>,
 ) {
   const { id, childId, classId, endMonth, lastDay, autopay } = seat;
@@ -43,7 +40,6 @@ export async function endUndoably(
     .execute();
   const offers = await countOffers(trx, classId);
   const invoices = await invoiceStatesOf(trx, childId);
-  const days = await daysAheadOf(trx, seat, now);
   await end();
   await storeBeforeEnding(trx, id, {
     endMonth,
@@ -52,7 +48,6 @@ export async function endUndoably(
     enrollmentIds: idsOf(enrollments),
     offers,
     invoices: await changedSince(trx, childId, invoices),
-    days,
   } satisfies BeforeEnding);
 }
 

@@ -28,7 +28,7 @@ import {
   settleMonthUnderWay,
 } from '../../services/tuition/leavingEarly';
 import { assertRefundable } from '../../services/tuition/refundsDue';
-import { followUsualRides } from '../shuttle/followRides';
+import { followRegainedSeat } from '../shuttle/followRides';
 import { reversibleMoveInto } from '../term/moveBack';
 import { tellDeskOfLeaving, tellDeskOfStaying } from '../term/tell';
 import { endUndoably } from './beforeEnding';
@@ -118,7 +118,7 @@ async function extendSeat(
   await assertNoClash(trx, { childId, classId, firstDay, lastDay });
   await changeEndMonth(context, trx, seat, endMonth);
   await releaseDisplacedMakeups(context, trx, classId, [childId]);
-  await followUsualRides(trx, [classId], context.clock.now());
+  await followRegainedSeat(trx, seat, context.clock.now());
   await refreshProgress(trx, classId, context.clock.now());
   await tellDeskOfStaying(context, trx, seat, 'end', firstDay);
 
@@ -216,7 +216,7 @@ export async function cancelEnrollment(
     const { seat, leaving, leavingEarly } = await seatAsShown(trx);
     const byBranch =
       seat.status === 'active' && !scope.familyIds.includes(seat.familyId);
-    await endUndoably(trx, seat, clock.now(), async () => {
+    await endUndoably(trx, seat, async () => {
       await endSeatNow(context, trx, seat, byBranch ? 'ended' : 'cancelled');
       if (leavingEarly)
         await settleMonthUnderWay(context, trx, leavingEarly, refund);

@@ -5,10 +5,8 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
 import { lock } from '../../db/locks';
-import {
-  refreshProgress,
-  releaseLostPlaces,
-} from '../../services/attendance/places';
+import { releaseLostPlaces } from '../../services/attendance/lostDays';
+import { refreshProgress } from '../../services/attendance/places';
 import { lockBooksOf } from '../../services/enrollment/locking';
 import { passOnUnbilledMonth } from '../../services/enrollment/moves';
 import {

@@ -29,8 +29,7 @@ import { announceIssued, issueFor } from '../../services/tuition/issue';
 import { moveLessonCredits } from '../../services/tuition/lessonCredits';
 import { refundsOwedFor } from '../../services/tuition/refundsDue';
 import { assertAsShown } from '../classes/impact';
-import { restoreDaysAhead } from '../shuttle/daysAhead';
-import { followUsualRides } from '../shuttle/followRides';
+import { followRegainedSeat } from '../shuttle/followRides';
 import { lockTerms, withEffects } from '../term/effects';
 import { aboutPupil, tellGuardians } from '../term/tell';
 import { countOffers, withdrawOffer } from '../term/withdrawOffer';
@@ -61,11 +60,9 @@ async function restoreRides(
   { clock, scope }: CallerContext,
   trx: Db,
   seat: EnrollmentEntry,
-  { days }: BeforeEnding,
 ) {
   const lostLegs = await dropRetiredLegs(trx, seat.id);
-  const wholeDays = await restoreDaysAhead(trx, days, clock.now());
-  await followUsualRides(trx, [seat.classId], clock.now());
+  const wholeDays = await followRegainedSeat(trx, seat, clock.now());
   await announceRides(trx, found(scope.branchId), seat.familyId);
   return wholeDays && lostLegs === 0;
 }
@@ -95,7 +92,7 @@ async function restoreSeat(
   await moveLessonCredits(context, trx, id, firstDay);
   await announceIssued(context, trx, await issueFor(trx, [id], now));
   await releaseDisplacedMakeups(context, trx, classId, [childId]);
-  const rideEnds = !(await restoreRides(context, trx, seat, before));
+  const rideEnds = !(await restoreRides(context, trx, seat));
   await refreshProgress(trx, classId, now);
   return {
     refundWithdrawn: refundOwed - (await refundsOwedFor(trx, childId)),

@@ -65,7 +65,7 @@ async function assertNothingBuiltOn(
       union all select child_id from enrollments e where ${among('child_id', children)} and not ${isMade}
       union all select id from children where ${among('family_id', families)} and not ${among('id', children)}
       union all select id from children where ${among('id', children)} and (entered_by is null or deleted_at is not null)
-      union all select ${await firstReferredTo(trx, 'children', children, ['enrollments', 'attendance', 'listed_children'])}::uuid
+      union all select ${await firstReferredTo(trx, 'children', children, ['enrollments', 'attendance', 'lost_days', 'listed_children'])}::uuid
       union all select id from children where family_id = ${await firstReferredTo(trx, 'families', families, ['children', 'invitations'])}`,
   );
 }

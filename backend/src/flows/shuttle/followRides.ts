@@ -1,4 +1,4 @@
-import { seoulDay } from '@hoopbell/domain';
+import { type Enrollment, seoulDay } from '@hoopbell/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context, SweepStep } from '../../context';
 import type { Db } from '../../db/connect';
@@ -6,6 +6,7 @@ import { idsOf } from '../../db/ids';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
 import { notify, staffOf } from '../../notices/notify';
+import { regainPlaces } from '../../services/attendance/lostDays';
 import {
   tickUsualRiders,
   untickFormerRiders,
@@ -41,16 +42,32 @@ export async function followUsualRidesAt(
   await untickFormerRiders(trx, await storeUsualTrips(trx, ids, now));
 }
 
-/** Call it whenever a ride changes, or a rider gains a session that the class already has. */
+/** Call it whenever a ride or a class's sessions change. */
 export const followUsualRides = (trx: Db, classIds: string[], now: Date) =>
   followUsualRidesAt(trx, sql`c.id = any(${classIds})`, now);
+
+/** For a child who has sessions of a class again: their days come back, and then the usual ride. False if a day's ride cannot. */
+export async function followRegainedSeat(
+  trx: Db,
+  { childId, classId }: Pick<Enrollment, 'childId' | 'classId'>,
+  now: Date,
+) {
+  const whole = await regainPlaces(
+    trx,
+    childId,
+    sql`s.class_id = ${classId}`,
+    now,
+  );
+  await followUsualRides(trx, [classId], now);
+  return whole;
+}
 
 /** A child who is back without having missed a session still expects the van. The caller holds the class's lock. */
 export async function resumeRide(trx: Db, enrollmentId: string, now: Date) {
   if (!(await takeOverRide(trx, enrollmentId, now))) return;
-  const { classId, branchId, familyId } = await usualRideOf(trx, enrollmentId);
-  await followUsualRides(trx, [classId], now);
-  await announceRides(trx, branchId, familyId);
+  const ride = await usualRideOf(trx, enrollmentId);
+  await followRegainedSeat(trx, ride, now);
+  await announceRides(trx, ride.branchId, ride.familyId);
 }
 
 export const tickNewSessions: SweepStep = async ({ db, clock }, stopping) => {

@@ -30,7 +30,7 @@ import { billMonthsAgain } from '../../services/tuition/leaves';
 import { assertAsShown } from '../classes/impact';
 import { enrollmentEntries } from '../enrollment/history';
 import { lockedEnrollment } from '../enrollment/release';
-import { followUsualRides } from '../shuttle/followRides';
+import { followRegainedSeat } from '../shuttle/followRides';
 import { lockTerms, withEffects } from './effects';
 import { aboutPupil, tellDeskOfStaying, tellGuardians } from './tell';
 
@@ -61,7 +61,7 @@ async function applyReturn(
     });
     for (const { classId } of links.filter(isSeated)) {
       await releaseDisplacedMakeups(context, trx, classId, [entry.childId]);
-      await followUsualRides(trx, [classId], now);
+      await followRegainedSeat(trx, { childId: entry.childId, classId }, now);
       await refreshProgress(trx, classId, now);
     }
     return { leave };

@@ -23,10 +23,10 @@ import { idsOf } from '../../db/ids';
 import { rehearse } from '../../db/rehearse';
 import { once } from '../../repeats/once';
 import { awayFromMissedClass, sameTerm, termOrigin } from '../../seats/terms';
+import { releaseLostPlaces } from '../../services/attendance/lostDays';
 import {
   lastRosterDay,
   refreshProgress,
-  releaseLostPlaces,
 } from '../../services/attendance/places';
 import { removeChangeRequest } from '../../services/enrollment/changeRequests';
 import { addLeave } from '../../services/enrollment/leaves';

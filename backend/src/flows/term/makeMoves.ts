@@ -13,11 +13,11 @@ import { sql } from 'kysely';
 import { audit } from '../../audit/audit';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
+import { releaseLostPlaces } from '../../services/attendance/lostDays';
 import {
   firstRosterDay,
   lastRosterDay,
   refreshProgress,
-  releaseLostPlaces,
 } from '../../services/attendance/places';
 import { passOnLeaveRequest } from '../../services/enrollment/changeRequests';
 import { storeMove } from '../../services/enrollment/moves';

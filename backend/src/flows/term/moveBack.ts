@@ -5,10 +5,8 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import { isHandedOver } from '../../seats/room';
-import {
-  refreshProgress,
-  releaseLostPlaces,
-} from '../../services/attendance/places';
+import { releaseLostPlaces } from '../../services/attendance/lostDays';
+import { refreshProgress } from '../../services/attendance/places';
 import { loadClass } from '../../services/classes/classes';
 import { passOnLeaveRequest } from '../../services/enrollment/changeRequests';
 import {
@@ -20,7 +18,7 @@ import { releaseDisplacedMakeups } from '../../services/makeups/displaced';
 import { namedEnrollments } from '../../services/tuition/invoices';
 import { moveLessonCredits } from '../../services/tuition/lessonCredits';
 import { passOnInvoices, takeAutopayBack } from '../../services/tuition/moves';
-import { followUsualRides } from '../shuttle/followRides';
+import { followRegainedSeat } from '../shuttle/followRides';
 import { aboutPupil, tellGuardians } from './tell';
 
 /** The moves out of those enrollments `e` that meet a condition. The names are the old enrollment's. */
@@ -73,7 +71,7 @@ async function followReturn(context: Context, trx: Db, move: MadeMove) {
   const now = context.clock.now();
   await releaseLostPlaces(trx, childId, now);
   await releaseDisplacedMakeups(context, trx, classId, [childId]);
-  await followUsualRides(trx, [classId], now);
+  await followRegainedSeat(trx, move, now);
   await refreshProgress(trx, classId, now);
   await refreshProgress(trx, move.newClassId, now);
   await audit(context, trx, {

@@ -80,20 +80,6 @@ export async function lastRosterDay(
   return begun || now >= startOf(session) ? today : shiftDay(today, -1);
 }
 
-/** Drops a child's shuttle ticks and advance marks at coming sessions where they have lost their place. One whom the van has brought keeps the ride home. */
-export async function releaseLostPlaces(trx: Db, childId: string, now: Date) {
-  await sql`
-    delete from attendance a using sessions s
-    where s.id = a.session_id and a.child_id = ${childId} and s.date >= ${seoulDay(now)}
-      and not exists (select from places p where p.session_id = s.id and p.child_id = ${childId} offset 0)
-      and not ${cameByVan(sql`a.child_id`)}`.execute(trx);
-}
-
-/** Puts back whole rows that were dropped so, at locked sessions. */
-export const restoreMarks = (trx: Db, rows: object[]) =>
-  sql`insert into attendance select * from jsonb_populate_recordset(null::attendance, ${JSON.stringify(rows)})
-    on conflict do nothing`.execute(trx);
-
 async function storeProgress(trx: Db, sessionId: string, now: Date) {
   await lock(trx, { sessions: sessionId });
   const { session, items } = await loadRoster(trx, sessionId);

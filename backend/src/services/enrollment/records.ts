@@ -63,11 +63,9 @@ export const storeBeforeEnding = (trx: Db, id: string, before: object) =>
 
 const BEFORE_ENDING_DAYS = 31;
 
-/** It holds a child's stops and times, so it goes once it is of no more use. */
 export async function forgetBeforeEndings({ db, clock }: Context) {
-  await sql`update enrollments e set before_ending = null where before_ending is not null
-    and (last_day < ${shiftDay(seoulDay(clock.now()), -BEFORE_ENDING_DAYS)}
-      or (select deleted_at is not null from children where id = e.child_id))`.execute(
+  await sql`update enrollments set before_ending = null where before_ending is not null
+    and last_day < ${shiftDay(seoulDay(clock.now()), -BEFORE_ENDING_DAYS)}`.execute(
     db,
   );
 }

@@ -5,7 +5,8 @@ import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import type { Tables } from '../../db/tables';
 import { publish, topic } from '../../db/publish';
-import { refreshProgress, releaseLostPlaces } from '../attendance/places';
+import { releaseLostPlaces } from '../attendance/lostDays';
+import { refreshProgress } from '../attendance/places';
 import { loadMakeup } from './lists';
 
 /** What every notice about a request says. */

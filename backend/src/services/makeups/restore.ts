@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import { guardiansOf, notify } from '../../notices/notify';
+import { regainPlaces } from '../attendance/lostDays';
 import { about, changeMakeup } from './change';
 import { lockedWhere, takeSlotAway } from './release';
 import { judgeSlot } from './slots';
@@ -38,6 +39,7 @@ export async function restoreWithdrawn(
     }
     const status = was.get(makeup.id) ?? 'pending';
     await changeMakeup(context, trx, makeup, { status });
+    await regainPlaces(trx, makeup.childId, sql`s.id = ${judged.slot.id}`, now);
     await notify(context, trx, [
       {
         to: guardiansOf(makeup.familyId),

@@ -1,0 +1,85 @@
+import { seoulDay } from '@hoopbell/domain';
+import { type RawBuilder, sql } from 'kysely';
+import type { Context } from '../../context';
+import type { Db } from '../../db/connect';
+import { idsOf } from '../../db/ids';
+import { cameByVan } from '../absences/records';
+import { lockSessions } from '../classes/sessions';
+import { restoreDayPlans } from '../shuttle/usualTrips';
+
+// What has been marked, planned or said for a child's coming session goes with their
+// place there. It is kept until that session is over, and comes back if the loss is undone.
+
+const hasPlace = (childId: string) =>
+  sql`exists (select from places p where p.session_id = s.id and p.child_id = ${childId} offset 0)`;
+
+const ofDay = sql`(session_id, child_id) = (a.session_id, a.child_id)`;
+
+/**
+ * Drops a child's days at coming sessions where they have lost their place. One whom the van has brought
+ * keeps the ride home. A later day that holds only the usual ride is not kept, since that makes it anew.
+ */
+export async function releaseLostPlaces(trx: Db, childId: string, now: Date) {
+  await sql`
+    with dropped as (
+      delete from attendance a using sessions s
+      where s.id = a.session_id and a.child_id = ${childId} and s.date >= ${seoulDay(now)}
+        and not ${hasPlace(childId)} and not ${cameByVan(sql`a.child_id`)}
+      returning a.*)
+    insert into lost_days (session_id, child_id, date, until, mark, trips, skips)
+    select s.id, a.child_id, s.date,
+      greatest(s.date + s.start_time + s.duration_min * interval '1 minute', s.date + planned.last_stop) at time zone 'Asia/Seoul',
+      to_jsonb(a), planned.trips, said.skips
+    from dropped a, lateral (select * from sessions where id = a.session_id offset 0) s,
+      lateral (select coalesce(jsonb_agg(t), '[]') as trips, max(time) as last_stop, bool_or(not usual) as by_hand from trips t where ${ofDay}) planned,
+      lateral (select coalesce(jsonb_agg(k), '[]') as skips from ride_skips k where ${ofDay}) said
+    where s.date = ${seoulDay(now)} or a.status_revision + a.shuttle_revision > 0 or planned.by_hand or said.skips <> '[]'
+    on conflict (session_id, child_id) do update
+      set (date, until, mark, trips, skips) = (excluded.date, excluded.until, excluded.mark, excluded.trips, excluded.skips)`.execute(
+    trx,
+  );
+}
+
+/**
+ * Puts back a child's days at those `sessions s` that meet a condition, where they have a place again
+ * and the date is the same. False if a ride could not be, as its van or stop has gone.
+ */
+export async function regainPlaces(
+  trx: Db,
+  childId: string,
+  condition: RawBuilder<unknown>,
+  now: Date,
+) {
+  const sessions = await lockSessions(
+    trx,
+    sql`${condition} and s.status <> 'cancelled' and ${hasPlace(childId)} and (s.id, s.date) in (
+      select session_id, date from lost_days where child_id = ${childId} and until > ${now})`,
+  );
+  if (sessions.length === 0) return true;
+  const { rows: days } = await sql<{
+    mark: object;
+    trips: object[];
+    skips: object[];
+  }>`delete from lost_days where child_id = ${childId} and session_id = any(${idsOf(sessions)})
+    returning mark, trips, skips`.execute(trx);
+  // Two records of the child may have been united since.
+  const own = (rows: object[]) =>
+    rows.map(row => ({ ...row, child_id: childId }));
+  await sql`insert into attendance
+    select * from jsonb_populate_recordset(null::attendance, ${JSON.stringify(own(days.map(day => day.mark)))})
+    on conflict do nothing`.execute(trx);
+  return restoreDayPlans(
+    trx,
+    own(days.flatMap(day => day.trips)),
+    own(days.flatMap(day => day.skips)),
+    now,
+  );
+}
+
+/** They hold where a child was to be picked up and set down. */
+export const eraseLostDays = (trx: Db, childId: string) =>
+  sql`delete from lost_days where child_id = ${childId}`.execute(trx);
+
+export async function forgetLostDays({ db, clock }: Context) {
+  await sql`delete from lost_days where until <= ${clock.now()}`.execute(db);
+}

@@ -1,0 +1,135 @@
+import { describe, expect, test } from 'vitest';
+import { TODAY } from '../support/academy';
+import { addAbsences, approve, askMakeup } from '../support/makeups';
+import { mark, ride, save } from '../support/roster';
+import { sharedAcademy } from '../support/sharedAcademy';
+import { addShuttleClass, leg, riderStates } from '../support/shuttle';
+import { familyInTerm } from '../support/term';
+
+const academy = await sharedAcademy();
+const DAYS = [TODAY, '2027-02-04', '2027-02-11', '2027-02-18', '2027-02-25'];
+
+const done = async call => expect((await call).status).toBeLessThan(300);
+const keptFor = child =>
+  academy.sql`select from lost_days where child_id = ${child.id}`;
+
+const notRidingHome = (parent, child, session) =>
+  parent.put(`/children/${child.id}/not-riding`, {
+    sessionId: session.id,
+    directions: ['home'],
+    notRiding: true,
+  });
+
+/** A usual rider, with something said, planned or marked for each of `DAYS`. */
+async function riderWithPlans() {
+  const family = await familyInTerm(academy, { autopay: false });
+  const { branch, coach, parent, child, enrollment } = family;
+  const branchId = branch.id;
+  const van = await academy.insert('vans', { branchId, name: 'Van', seats: 9 });
+  const [gate, granny] = await Promise.all(
+    ['Gate', 'Granny'].map(name => academy.insert('stops', { branchId, name })),
+  );
+  const usual = {
+    toClass: leg(van, gate, '15:55'),
+    home: leg(van, gate, '17:20'),
+  };
+  const path = `/enrollments/${enrollment.id}`;
+  await done(coach.put(`${path}/ride`, usual));
+  const sessions = await Promise.all(
+    DAYS.map(day => academy.sessionOf(family.academyClass, day)),
+  );
+  const [today, said, planned, unticked, excused] = sessions;
+  await done(notRidingHome(parent, child, today));
+  await done(notRidingHome(parent, child, said));
+  await done(
+    coach.put(`/sessions/${planned.id}/trips/${child.id}`, {
+      ...usual,
+      home: leg(van, granny, '17:40'),
+    }),
+  );
+  await done(save(coach, unticked, [ride(child, false)]));
+  await done(save(coach, excused, [mark(child, 'excused')]));
+  const rosterOf = async ({ id }) =>
+    (await coach.get(`/sessions/${id}/roster`)).body.items;
+  return Object.assign(family, {
+    path,
+    rosters: () => Promise.all(sessions.map(rosterOf)),
+  });
+}
+
+const end = it => it.coach.post(`${it.path}/cancel`, {});
+const undoEnd = it => it.coach.post(`${it.path}/cancel/undo`, {});
+const endAfter = endMonth => it =>
+  it.coach.put(`${it.path}/end-month`, { endMonth });
+
+describe('what was said, planned or marked for coming days is back', () => {
+  test.each([
+    ['a change of class from today', it => it.move(TODAY), it => it.undoMove()],
+    ['a later one', it => it.move('2027-02-01'), it => it.undoMove()],
+    [
+      'a leave',
+      it => it.leave('2027-02'),
+      async it =>
+        it.comeBack((await it.list('/enrollments'))[0].leaves[0], '2027-02'),
+    ],
+    ['a last month', endAfter('2027-01'), endAfter(null)],
+    ['an ending', end, undoEnd],
+  ])('each time that %s is undone', async (_, change, undo) => {
+    const it = await riderWithPlans();
+    const before = await it.rosters();
+    for (let turn = 0; turn < 2; turn++) {
+      await done(change(it));
+      expect((await it.rosters()).at(-1)).toEqual([]);
+      await done(undo(it));
+      expect(await it.rosters()).toEqual(before);
+    }
+    expect(await keptFor(it.child)).toEqual([]);
+  });
+
+  test('once the last of two changes over a day is undone', async () => {
+    const it = await riderWithPlans();
+    const before = await it.rosters();
+    await done(endAfter('2027-01')(it));
+    await done(end(it));
+    await done(undoEnd(it));
+    expect(await it.rosters()).toEqual([before[0], [], [], [], []]);
+    await done(endAfter(null)(it));
+    expect(await it.rosters()).toEqual(before);
+  });
+
+  test('for a makeup whose absence was corrected by mistake', async () => {
+    const it = await addShuttleClass(academy, ['Aram']);
+    const {
+      coach,
+      children: [aram],
+    } = it;
+    const { missed, slot } = await addAbsences(academy, it);
+    await done(approve(coach, (await askMakeup(aram, missed, slot)).body));
+    await done(save(coach, slot, [ride(aram)]));
+    await done(coach.put(`/sessions/${slot.id}/trips/${aram.id}`, it.bothWays));
+    await done(notRidingHome(aram.parent, aram, slot));
+    await done(save(coach, missed, [mark(aram, 'present', 'absent')]));
+    expect((await it.day(slot.date)).items).toEqual([]);
+    await done(save(coach, missed, [mark(aram, 'absent', 'present')]));
+    expect((await it.day(slot.date)).items.map(riderStates)).toEqual([
+      { Aram: 'waiting' },
+      { Aram: 'announced' },
+    ]);
+  });
+});
+
+test('it goes with a deleted child', async () => {
+  const it = await riderWithPlans();
+  await done(end(it));
+  expect(await keptFor(it.child)).toHaveLength(DAYS.length);
+  await done(it.parent.delete(`/children/${it.child.id}`));
+  expect(await keptFor(it.child)).toEqual([]);
+});
+
+test('each day goes once it is over', async () => {
+  const it = await riderWithPlans();
+  await done(end(it));
+  await academy.setClock('2027-02-11T17:30:00+09:00');
+  await academy.runJobs();
+  expect(await keptFor(it.child)).toHaveLength(3);
+});
