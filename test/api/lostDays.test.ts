@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { TODAY } from '../support/academy';
 import { addAbsences, approve, askMakeup } from '../support/makeups';
+import { classFields } from '../support/records';
 import { mark, ride, save } from '../support/roster';
 import { sharedAcademy } from '../support/sharedAcademy';
 import { addShuttleClass, leg, riderStates } from '../support/shuttle';
@@ -53,6 +54,8 @@ async function riderWithPlans() {
     (await coach.get(`/sessions/${id}/roster`)).body.items;
   return Object.assign(family, {
     path,
+    sessions,
+    granny,
     rosters: () => Promise.all(sessions.map(rosterOf)),
   });
 }
@@ -62,19 +65,21 @@ const undoEnd = it => it.coach.post(`${it.path}/cancel/undo`, {});
 const endAfter = endMonth => it =>
   it.coach.put(`${it.path}/end-month`, { endMonth });
 
+const CHANGES = [
+  ['a change of class from today', it => it.move(TODAY), it => it.undoMove()],
+  ['a later change of class', it => it.move('2027-02-01'), it => it.undoMove()],
+  [
+    'a leave',
+    it => it.leave('2027-02'),
+    async it =>
+      it.comeBack((await it.list('/enrollments'))[0].leaves[0], '2027-02'),
+  ],
+  ['a last month', endAfter('2027-01'), endAfter(null)],
+  ['an ending', end, undoEnd],
+];
+
 describe('what was said, planned or marked for coming days is back', () => {
-  test.each([
-    ['a change of class from today', it => it.move(TODAY), it => it.undoMove()],
-    ['a later one', it => it.move('2027-02-01'), it => it.undoMove()],
-    [
-      'a leave',
-      it => it.leave('2027-02'),
-      async it =>
-        it.comeBack((await it.list('/enrollments'))[0].leaves[0], '2027-02'),
-    ],
-    ['a last month', endAfter('2027-01'), endAfter(null)],
-    ['an ending', end, undoEnd],
-  ])('each time that %s is undone', async (_, change, undo) => {
+  test.each(CHANGES)('each time that %s is undone', async (_, change, undo) => {
     const it = await riderWithPlans();
     const before = await it.rosters();
     for (let turn = 0; turn < 2; turn++) {
@@ -115,6 +120,116 @@ describe('what was said, planned or marked for coming days is back', () => {
       { Aram: 'waiting' },
       { Aram: 'announced' },
     ]);
+  });
+});
+
+const atEachLater = (it, action, body) =>
+  Promise.all(
+    it.sessions
+      .slice(1)
+      .map(({ id }) => done(it.coach.post(`/sessions/${id}/${action}`, body))),
+  );
+const cancel = it => atEachLater(it, 'cancel', { reason: 'Snow' });
+const restore = it => atEachLater(it, 'restore', {});
+const endRide = it =>
+  done(it.coach.put(`${it.path}/ride`, { toClass: null, home: null }));
+const nothing = () => undefined;
+
+/** The later days, without what differs between two families. */
+const laterDays = async it =>
+  (await it.rosters())
+    .slice(1)
+    .map(rows =>
+      rows.map(({ status, shuttle, trips }) => [
+        status,
+        shuttle,
+        trips.map(({ direction, stopName, time, reason }) => [
+          direction,
+          stopName,
+          time,
+          reason,
+        ]),
+      ]),
+    );
+
+test('a usual rider keeps a day with its own stop through a cancellation that is undone', async () => {
+  const it = await riderWithPlans();
+  const before = await laterDays(it);
+  await cancel(it);
+  await restore(it);
+  expect(await laterDays(it)).toEqual(before);
+});
+
+describe.each(CHANGES.slice(1))('undoing %s', (_, change, undo) => {
+  test.each([
+    ['the ride ends', endRide, nothing],
+    ['the sessions are cancelled', cancel, restore],
+  ])(
+    'is like no change at all, if meanwhile %s',
+    async (__, meanwhile, afterwards) => {
+      const [untouched, changed] = [
+        await riderWithPlans(),
+        await riderWithPlans(),
+      ];
+      await done(change(changed));
+      for (const it of [untouched, changed]) await meanwhile(it);
+      await done(undo(changed));
+      for (const it of [untouched, changed]) await afterwards(it);
+      expect(await laterDays(changed)).toEqual(await laterDays(untouched));
+    },
+  );
+
+  test('gives the usual ride on a day whose own stop has been retired', async () => {
+    const it = await riderWithPlans();
+    await done(change(it));
+    await done(
+      it.coach.put(`/stops/${it.granny.id}/retired`, { retired: true }),
+    );
+    await done(undo(it));
+    const [{ trips }] = (await it.rosters())[2];
+    expect(trips.map(trip => trip.stopName)).toEqual(['Gate', 'Gate']);
+  });
+});
+
+describe('nothing is left to come back', () => {
+  test('once the class has changed its day', async () => {
+    const it = await riderWithPlans();
+    await done(end(it));
+    await done(
+      it.coach.put(
+        `/classes/${it.academyClass.id}`,
+        classFields({ weekday: 5 }),
+      ),
+    );
+    expect(await keptFor(it.child)).toEqual([]);
+  });
+
+  test('for a new enrollment', async () => {
+    const it = await riderWithPlans();
+    await done(end(it));
+    await done(
+      it.parent.post('/enrollments', {
+        childId: it.child.id,
+        classId: it.academyClass.id,
+        startMonth: '2027-02',
+      }),
+    );
+    expect(await keptFor(it.child)).toEqual([]);
+  });
+
+  test('for a makeup that is booked a second time', async () => {
+    const it = await addShuttleClass(academy, ['Aram']);
+    const [aram] = it.children;
+    const { missed, slot } = await addAbsences(academy, it);
+    const book = async () =>
+      (await approve(it.coach, (await askMakeup(aram, missed, slot)).body))
+        .body;
+    const { id } = await book();
+    await done(save(it.coach, slot, [ride(aram)]));
+    await done(aram.parent.post(`/makeups/${id}/withdraw`, {}));
+    expect(await keptFor(aram)).toHaveLength(1);
+    await book();
+    expect(await keptFor(aram)).toEqual([]);
   });
 });
 

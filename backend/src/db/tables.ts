@@ -462,7 +462,6 @@ export interface ListedChildren {
 
 export interface LostDays {
   childId: string;
-  date: string;
   mark: Json;
   sessionId: string;
   skips: Json;

@@ -4,7 +4,6 @@ export const lostDays = `
 create table lost_days (
   session_id uuid not null references sessions on delete cascade,
   child_id uuid not null references children on delete cascade,
-  date date not null,
   until timestamptz not null,
   mark jsonb not null,
   trips jsonb not null,

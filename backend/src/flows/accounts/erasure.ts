@@ -1,4 +1,5 @@
 import { eraseAccountFromAudit } from '../../audit/forget';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
 import {
@@ -9,7 +10,7 @@ import {
 import { eraseNoticeSettings } from '../../notices/settings';
 import { eraseAbsenceNotices } from '../../services/absences/records';
 import {
-  eraseLostDays,
+  dropLostDays,
   releaseLostPlaces,
 } from '../../services/attendance/lostDays';
 import { eraseAccount } from '../../services/auth/records';
@@ -40,7 +41,7 @@ export async function retireChild(context: Context, trx: Db, childId: string) {
   await eraseCareNote(trx, childId);
   await eraseAbsenceNotices(trx, childId);
   await eraseRidesOf(trx, childId);
-  await eraseLostDays(trx, childId);
+  await dropLostDays(trx, sql`child_id = ${childId}`);
   await unlistChild(trx, childId, now);
   await markChildDeleted(trx, childId, now);
 }

@@ -9,6 +9,7 @@ import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
 import { guardiansOf, notify } from '../../notices/notify';
+import { dropLostDays } from '../../services/attendance/lostDays';
 import {
   pupilsAt,
   tellCancelled,
@@ -53,6 +54,7 @@ async function leaveDays(
   await keepDaysOff(trx, sessions);
   await putBackOn(trx, sessions.filter(isCancelled), context.clock.now());
   await forgetDayPlans(trx, idsOf(sessions));
+  await dropLostDays(trx, sql`s.id = any(${idsOf(sessions)})`);
   await followUsualRides(
     trx,
     sessions.map(session => session.classId),

@@ -21,6 +21,7 @@ import { lock } from '../../db/locks';
 import { notify, payersOf } from '../../notices/notify';
 import { once } from '../../repeats/once';
 import { assertNoClash } from '../../seats/clashes';
+import { startAfresh } from '../../services/attendance/lostDays';
 import {
   firstRosterDay,
   refreshProgress,
@@ -150,6 +151,7 @@ async function takeSeat(context: CallerContext, trx: Db, request: Request) {
 
   await releaseDisplacedMakeups(context, trx, classId, [childId]);
   await resumeRide(trx, id, now);
+  await startAfresh(trx, [request]);
   await refreshProgress(trx, classId, now);
   if (atDesk) {
     const { familyId, childName, classTitle } = await lockedEnrollment(trx, id);

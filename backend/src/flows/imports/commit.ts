@@ -15,6 +15,7 @@ import { idsOf } from '../../db/ids';
 import { lock } from '../../db/locks';
 import { type NewNotice, notify, payersOf } from '../../notices/notify';
 import { once } from '../../repeats/once';
+import { startAfresh } from '../../services/attendance/lostDays';
 import {
   firstRosterDay,
   refreshProgress,
@@ -77,6 +78,7 @@ async function seatPlanned(
     );
   }
   await addActiveEnrollments(trx, seats, billFrom, now);
+  await startAfresh(trx, seats);
   await issueFor(trx, idsOf(seats), now);
 
   for (const [classId, ofClass] of byClass) {

@@ -21,6 +21,7 @@ import {
 } from '../../services/shuttle/usualRides';
 import {
   classesWithNewSessions,
+  dropDaysOfEndedRide,
   noteRidesFollowed,
   storeUsualTrips,
   usualTripsAt,
@@ -58,6 +59,7 @@ export async function followRegainedSeat(
     sql`s.class_id = ${classId}`,
     now,
   );
+  await dropDaysOfEndedRide(trx, { childId, classId }, now);
   await followUsualRides(trx, [classId], now);
   return whole;
 }

@@ -5,17 +5,13 @@ import {
   type Parsed,
   Problem,
   type ridesApi,
-  seoulDay,
   type UsualRide,
 } from '@hoopbell/domain';
-import { sql } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
 import type { CallerContext } from '../../context';
-import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
 import { guardiansOf, type NewNotice, notify } from '../../notices/notify';
-import { untouchedTick } from '../../services/shuttle/expected';
 import { announceRides } from '../../services/shuttle/announce';
 import {
   assertInFleet,
@@ -30,19 +26,10 @@ import {
   usualRideOf,
 } from '../../services/shuttle/usualRides';
 import {
-  dropHandPlans,
+  dropDaysOfEndedRide,
   moveHandPlans,
 } from '../../services/shuttle/usualTrips';
 import { followUsualRides } from './followRides';
-
-/** Ending a ride also ends the days on which only its stop was changed. A day that a coach ticked stays. */
-const dropChangedDays = (trx: Db, { classId, childId }: UsualRide, now: Date) =>
-  dropHandPlans(
-    trx,
-    sql`(t.session_id, t.child_id) in (
-      select s.id, a.child_id from sessions s join attendance a on a.session_id = s.id
-      where s.class_id = ${classId} and s.date >= ${seoulDay(now)} and a.child_id = ${childId} and ${untouchedTick})`,
-  );
 
 const rideIsSet = (ride: UsualRide & { familyId: string }): NewNotice => ({
   to: guardiansOf(ride.familyId),
@@ -66,7 +53,7 @@ export async function setUsualRide(
 
     await storeUsualRide(trx, id, legs);
     if (!rides && (before.toClass ?? before.home))
-      await dropChangedDays(trx, before, now);
+      await dropDaysOfEndedRide(trx, before, now);
     await followUsualRides(trx, [classId], now);
     if (before.needsReview)
       await moveHandPlans(trx, classId, [before.childId], now);

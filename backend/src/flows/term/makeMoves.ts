@@ -13,7 +13,10 @@ import { sql } from 'kysely';
 import { audit } from '../../audit/audit';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
-import { releaseLostPlaces } from '../../services/attendance/lostDays';
+import {
+  releaseLostPlaces,
+  startAfresh,
+} from '../../services/attendance/lostDays';
 import {
   firstRosterDay,
   lastRosterDay,
@@ -132,6 +135,7 @@ async function store(
   await moveLessonCredits(context, trx, id, days.firstNewDay);
   await realignSubscriptions(trx, [mover.id]);
   await releaseLostPlaces(trx, mover.childId, now);
+  await startAfresh(trx, [{ childId: mover.childId, classId: target.id }]);
   return { ...prepared, id, firstDay: days.firstNewDay };
 }
 

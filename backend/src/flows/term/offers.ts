@@ -12,6 +12,7 @@ import {
   staffOf,
 } from '../../notices/notify';
 import { staying } from '../../seats/room';
+import { startAfresh } from '../../services/attendance/lostDays';
 import {
   firstRosterDay,
   refreshProgress,
@@ -38,6 +39,7 @@ async function offerSeat(
     { ...seat, firstDay, offered: true },
     now,
   );
+  await startAfresh(trx, [seat]);
   const { balance: amount } = await billStartMonth(
     trx,
     id,

@@ -1,4 +1,4 @@
-import { seoulDay } from '@hoopbell/domain';
+import { type Enrollment, seoulDay } from '@hoopbell/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connect';
@@ -26,8 +26,8 @@ export async function releaseLostPlaces(trx: Db, childId: string, now: Date) {
       where s.id = a.session_id and a.child_id = ${childId} and s.date >= ${seoulDay(now)}
         and not ${hasPlace(childId)} and not ${cameByVan(sql`a.child_id`)}
       returning a.*)
-    insert into lost_days (session_id, child_id, date, until, mark, trips, skips)
-    select s.id, a.child_id, s.date,
+    insert into lost_days (session_id, child_id, until, mark, trips, skips)
+    select s.id, a.child_id,
       greatest(s.date + s.start_time + s.duration_min * interval '1 minute', s.date + planned.last_stop) at time zone 'Asia/Seoul',
       to_jsonb(a), planned.trips, said.skips
     from dropped a, lateral (select * from sessions where id = a.session_id offset 0) s,
@@ -35,14 +35,14 @@ export async function releaseLostPlaces(trx: Db, childId: string, now: Date) {
       lateral (select coalesce(jsonb_agg(k), '[]') as skips from ride_skips k where ${ofDay}) said
     where s.date = ${seoulDay(now)} or a.status_revision + a.shuttle_revision > 0 or planned.by_hand or said.skips <> '[]'
     on conflict (session_id, child_id) do update
-      set (date, until, mark, trips, skips) = (excluded.date, excluded.until, excluded.mark, excluded.trips, excluded.skips)`.execute(
+      set (until, mark, trips, skips) = (excluded.until, excluded.mark, excluded.trips, excluded.skips)`.execute(
     trx,
   );
 }
 
 /**
- * Puts back a child's days at those `sessions s` that meet a condition, where they have a place again
- * and the date is the same. False if a ride could not be, as its van or stop has gone.
+ * Puts back a child's days at those `sessions s` that meet a condition, where they have a place again.
+ * False if a ride could not be, as its van or stop has gone.
  */
 export async function regainPlaces(
   trx: Db,
@@ -52,8 +52,8 @@ export async function regainPlaces(
 ) {
   const sessions = await lockSessions(
     trx,
-    sql`${condition} and s.status <> 'cancelled' and ${hasPlace(childId)} and (s.id, s.date) in (
-      select session_id, date from lost_days where child_id = ${childId} and until > ${now})`,
+    sql`${condition} and ${hasPlace(childId)} and s.id in (
+      select session_id from lost_days where child_id = ${childId} and until > ${now})`,
   );
   if (sessions.length === 0) return true;
   const { rows: days } = await sql<{
@@ -61,7 +61,12 @@ export async function regainPlaces(
     trips: object[];
     skips: object[];
   }>`delete from lost_days where child_id = ${childId} and session_id = any(${idsOf(sessions)})
-    returning mark, trips, skips`.execute(trx);
+    returning trips, skips,
+      -- A cancellation meanwhile would have cleared the tick.
+      mark || case when (mark->'shuttle')::boolean and (select status from sessions where id = session_id) = 'cancelled'
+        then jsonb_build_object('shuttle', false, 'cleared_revision', mark->'shuttle_revision') else '{}' end as mark`.execute(
+    trx,
+  );
   // Two records of the child may have been united since.
   const own = (rows: object[]) =>
     rows.map(row => ({ ...row, child_id: childId }));
@@ -76,9 +81,22 @@ export async function regainPlaces(
   );
 }
 
-/** They hold where a child was to be picked up and set down. */
-export const eraseLostDays = (trx: Db, childId: string) =>
-  sql`delete from lost_days where child_id = ${childId}`.execute(trx);
+/** Makes final the lost days that meet a condition on their `child_id` and `sessions s`. */
+export const dropLostDays = (trx: Db, condition: RawBuilder<unknown>) =>
+  sql`delete from lost_days using sessions s where s.id = session_id and ${condition}`.execute(
+    trx,
+  );
+
+/** For children who join a class afresh, which undoes nothing. */
+export const startAfresh = (
+  trx: Db,
+  seats: Pick<Enrollment, 'childId' | 'classId'>[],
+) =>
+  dropLostDays(
+    trx,
+    sql`(child_id, s.class_id) in (
+    select * from unnest(${seats.map(seat => seat.childId)}::uuid[], ${seats.map(seat => seat.classId)}::uuid[]))`,
+  );
 
 export async function forgetLostDays({ db, clock }: Context) {
   await sql`delete from lost_days where until <= ${clock.now()}`.execute(db);

@@ -10,6 +10,7 @@ import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { transaction } from '../../db/transaction';
 import { guardiansOf, notify } from '../../notices/notify';
+import { dropLostDays } from '../attendance/lostDays';
 import { about, changeMakeup, lockMakeup } from './change';
 import { loadMakeup, makeupsWhere } from './lists';
 import { takeSlotAway } from './release';
@@ -65,6 +66,11 @@ export async function approveMakeup(
       for (const rival of await makeupsWhere(trx, rivals))
         await takeSlotAway(context, trx, rival, 'slot_full');
     }
+    // An earlier booking of this slot may have had a ride.
+    await dropLostDays(
+      trx,
+      sql`child_id = ${makeup.childId} and s.id = ${judged.slot.id}`,
+    );
     return changeMakeup(context, trx, makeup, { status: 'approved' });
   });
   if (outcome instanceof Problem) throw outcome;

@@ -1,8 +1,8 @@
-import { SEATED, seoulDay } from '@hoopbell/domain';
+import { type Enrollment, SEATED, seoulDay } from '@hoopbell/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
-import { classTime, stillAhead } from './expected';
+import { classTime, stillAhead, untouchedTick } from './expected';
 import { inUse } from './fleet';
 
 // The caller holds the sessions' locks.
@@ -10,7 +10,7 @@ import { inUse } from './fleet';
 /** The session `s` kept its time when its class moved. Its stops do too, whatever time the ride was set for. */
 const stayedBehind = sql`(s.start_time, s.duration_min) <> (select start_time, duration_min from classes where id = s.class_id)`;
 
-/** The trips that usual rides call for at these sessions, from now on. A day planned by hand is left out. */
+/** The trips that usual rides call for at these sessions, from now on. */
 export const usualTripsAt = (sessionIds: string[], now: Date) => sql`
   select s.id as session_id, r.child_id, r.direction, r.van_id, r.stop_id, r.time + shift as time, r.class_time + shift as class_time
   from sessions s, lateral (
@@ -18,10 +18,9 @@ export const usualTripsAt = (sessionIds: string[], now: Date) => sql`
     where e.class_id = s.class_id and s.date between e.first_day and coalesce(e.last_day, 'infinity') offset 0) r,
     lateral (select case when ${stayedBehind} then ${classTime('r.direction', 's')} - r.class_time else '0' end) kept (shift)
   where s.id = any(${sessionIds}) and ${stillAhead('r.direction', now)}
-    and exists (select from places p where p.session_id = s.id and p.child_id = r.child_id offset 0)
-    and not exists (select from trips where (session_id, child_id) = (s.id, r.child_id) and not usual)`;
+    and exists (select from places p where p.session_id = s.id and p.child_id = r.child_id offset 0)`;
 
-/** Replaces the coming copies of usual rides. Gives a query of those who had a trip, and now have none at that session. */
+/** Replaces the coming copies of usual rides, but not a day planned by hand. Gives a query of those who had a trip, and now have none at that session. */
 export async function storeUsualTrips(
   trx: Db,
   sessionIds: string[],
@@ -33,9 +32,9 @@ export async function storeUsualTrips(
     returning t.session_id, t.child_id`.execute(trx);
   await sql`
     insert into trips (session_id, child_id, direction, van_id, stop_id, time, class_time, usual)
-    select *, true from (${usualTripsAt(sessionIds, now)}) wanted on conflict do nothing`.execute(
-    trx,
-  );
+    select *, true from (${usualTripsAt(sessionIds, now)}) wanted
+    where not exists (select from trips where (session_id, child_id) = (wanted.session_id, wanted.child_id) and not usual)
+    on conflict do nothing`.execute(trx);
   return sql`
     select * from jsonb_to_recordset(${JSON.stringify(had)}) as had("sessionId" uuid, "childId" uuid)
     where not exists (select from trips where (session_id, child_id) = ("sessionId", "childId"))`;
@@ -45,6 +44,21 @@ export async function storeUsualTrips(
 export const dropHandPlans = (trx: Db, condition: RawBuilder<unknown>) =>
   sql`update trips t set usual = true where not usual and ${condition}`.execute(
     trx,
+  );
+
+/** A usual ride that has ended takes with it the days on which only its stop was changed. A day that a coach ticked stays. */
+export const dropDaysOfEndedRide = (
+  trx: Db,
+  { classId, childId }: Pick<Enrollment, 'childId' | 'classId'>,
+  now: Date,
+) =>
+  dropHandPlans(
+    trx,
+    sql`(t.session_id, t.child_id) in (
+      select s.id, a.child_id from sessions s join attendance a on a.session_id = s.id
+      where s.class_id = ${classId} and s.date >= ${seoulDay(now)} and a.child_id = ${childId} and ${untouchedTick}
+        and not exists (select from enrollments e join rides on enrollment_id = e.id
+          where (e.child_id, e.class_id) = (a.child_id, s.class_id) and s.date between e.first_day and coalesce(e.last_day, 'infinity')))`,
   );
 
 /** Brings these children's coming days that were planned by hand as far as their sessions have moved, but not past midnight. */
@@ -71,7 +85,10 @@ export const forgetDayPlans = (trx: Db, sessionIds: string[]) =>
     trx,
   );
 
-/** Puts back whole rows of `trips` whose stop is still to come, and of `ride_skips`. False if a van or stop of those has gone. */
+/**
+ * Puts back a child's whole rows of `trips` whose stop is still to come, and of `ride_skips`. False if a van or stop
+ * has gone. That day then gets no trips, since half a plan would keep the usual ride from filling the other half.
+ */
 export async function restoreDayPlans(
   trx: Db,
   trips: object[],
@@ -82,11 +99,12 @@ export async function restoreDayPlans(
     with coming as (
       select t from jsonb_populate_recordset(null::trips, ${JSON.stringify(trips)}) t join sessions s on s.id = t.session_id
       where (s.date + t.time) at time zone 'Asia/Seoul' > ${now}),
-    planned as (insert into trips select (t).* from coming where ${inUse(sql`(t)`)} on conflict do nothing),
+    spoiled as (select (t).session_id from coming where not ${inUse(sql`(t)`)}),
+    planned as (insert into trips select (t).* from coming where (t).session_id not in (table spoiled) on conflict do nothing),
     said as (
       insert into ride_skips select * from jsonb_populate_recordset(null::ride_skips, ${JSON.stringify(skips)})
       on conflict do nothing)
-    select 1 from coming where not ${inUse(sql`(t)`)}`.execute(trx);
+    select session_id from spoiled`.execute(trx);
   return lost.length === 0;
 }
 
