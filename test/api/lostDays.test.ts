@@ -178,18 +178,24 @@ describe.each(CHANGES.slice(1))('undoing %s', (_, change, undo) => {
       expect(await laterDays(changed)).toEqual(await laterDays(untouched));
     },
   );
+});
 
-  test('gives the usual ride on a day whose own stop has been retired', async () => {
+test.each([...CHANGES.slice(1), ['a cancellation', cancel, restore]])(
+  'undoing %s gives the usual ride on a day whose own stop has been retired',
+  async (_, change, undo) => {
     const it = await riderWithPlans();
-    await done(change(it));
+    await change(it);
     await done(
       it.coach.put(`/stops/${it.granny.id}/retired`, { retired: true }),
     );
-    await done(undo(it));
+    await undo(it);
     const [{ trips }] = (await it.rosters())[2];
-    expect(trips.map(trip => trip.stopName)).toEqual(['Gate', 'Gate']);
-  });
-});
+    expect(trips).toMatchObject([
+      { stopName: 'Gate', state: 'waiting' },
+      { stopName: 'Gate', state: 'waiting' },
+    ]);
+  },
+);
 
 describe('nothing is left to come back', () => {
   test('once the class has changed its day', async () => {

@@ -15,6 +15,7 @@ import { loadRoster } from '../../services/attendance/roster';
 import { noteTicksCleared } from '../../services/attendance/usualTicks';
 import { updateSessions } from '../../services/classes/sessions';
 import { releaseMakeupsAt } from '../../services/makeups/release';
+import { dropRetiredPlans } from '../../services/shuttle/usualTrips';
 import {
   creditSessions,
   lessonCreditsAt,
@@ -109,6 +110,7 @@ export async function putBackOn(trx: Db, sessions: Session[], now: Date) {
     cancelReason: null,
     closureId: null,
   });
+  await dropRetiredPlans(trx, idsOf(sessions));
   await followUsualRidesAt(trx, sql`s.id = any(${idsOf(sessions)})`, now);
   await refreshToday(trx, sessions, now);
 }

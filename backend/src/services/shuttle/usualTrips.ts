@@ -46,6 +46,14 @@ export const dropHandPlans = (trx: Db, condition: RawBuilder<unknown>) =>
     trx,
   );
 
+/** For sessions that are back on: while they were cancelled, a day's own van or stop could be retired. */
+export const dropRetiredPlans = (trx: Db, sessionIds: string[]) =>
+  dropHandPlans(
+    trx,
+    sql`t.session_id = any(${sessionIds}) and exists (
+      select from trips leg where (session_id, child_id) = (t.session_id, t.child_id) and not ${inUse(sql`leg`)})`,
+  );
+
 /** A usual ride that has ended takes with it the days on which only its stop was changed. A day that a coach ticked stays. */
 export const dropDaysOfEndedRide = (
   trx: Db,
