@@ -41,7 +41,7 @@ export async function storeUsualTrips(
 }
 
 /** Lets the usual ride, or the lack of one, decide again for those trips `t` that meet a condition. */
-export const dropHandPlans = (trx: Db, condition: RawBuilder<unknown>) =>
+const dropHandPlans = (trx: Db, condition: RawBuilder<unknown>) =>
   sql`update trips t set usual = true where not usual and ${condition}`.execute(
     trx,
   );
