@@ -133,6 +133,13 @@ const cancel = it => atEachLater(it, 'cancel', { reason: 'Snow' });
 const restore = it => atEachLater(it, 'restore', {});
 const endRide = it =>
   done(it.coach.put(`${it.path}/ride`, { toClass: null, home: null }));
+const moveClass = (it, to) =>
+  done(it.coach.put(`/classes/${it.academyClass.id}`, classFields(to)));
+const later = it => moveClass(it, { startTime: '18:00' });
+const moveRides = it =>
+  done(it.coach.post(`/classes/${it.academyClass.id}/rides/move`, {}));
+const laterWithRides = it => later(it).then(() => moveRides(it));
+const anotherDay = it => moveClass(it, { weekday: 5 });
 const nothing = () => undefined;
 
 /** The later days, without what differs between two families. */
@@ -164,6 +171,9 @@ describe.each(CHANGES.slice(1))('undoing %s', (_, change, undo) => {
   test.each([
     ['the ride ends', endRide, nothing],
     ['the sessions are cancelled', cancel, restore],
+    ['the class starts later', later, nothing],
+    ['the class starts later, and its rides too', laterWithRides, moveRides],
+    ['the class changes its day', anotherDay, moveRides],
   ])(
     'is like no change at all, if meanwhile %s',
     async (__, meanwhile, afterwards) => {
@@ -177,6 +187,14 @@ describe.each(CHANGES.slice(1))('undoing %s', (_, change, undo) => {
       for (const it of [untouched, changed]) await afterwards(it);
       expect(await laterDays(changed)).toEqual(await laterDays(untouched));
     },
+  );
+});
+
+test('a class that changes its day takes no untick along', async () => {
+  const it = await riderWithPlans();
+  await anotherDay(it);
+  expect((await laterDays(it)).map(([[, shuttle]]) => shuttle)).toEqual(
+    DAYS.slice(1).map(() => true),
   );
 });
 
@@ -201,12 +219,7 @@ describe('nothing is left to come back', () => {
   test('once the class has changed its day', async () => {
     const it = await riderWithPlans();
     await done(end(it));
-    await done(
-      it.coach.put(
-        `/classes/${it.academyClass.id}`,
-        classFields({ weekday: 5 }),
-      ),
-    );
+    await anotherDay(it);
     expect(await keptFor(it.child)).toEqual([]);
   });
 
@@ -247,10 +260,20 @@ test('it goes with a deleted child', async () => {
   expect(await keptFor(it.child)).toEqual([]);
 });
 
-test('each day goes once it is over', async () => {
-  const it = await riderWithPlans();
+test('each day goes after its last stop, wherever its class has moved', async () => {
+  const [it, moved] = [await riderWithPlans(), await riderWithPlans()];
   await done(end(it));
-  await academy.setClock('2027-02-11T17:30:00+09:00');
-  await academy.runJobs();
-  expect(await keptFor(it.child)).toHaveLength(3);
+  await done(end(moved));
+  await later(moved);
+  const keptAt = async time => {
+    await academy.setClock(`2027-02-11T${time}:00+09:00`);
+    await academy.runJobs();
+    return [
+      (await keptFor(it.child)).length,
+      (await keptFor(moved.child)).length,
+    ];
+  };
+  expect(await keptAt('17:30')).toEqual([3, 3]);
+  expect(await keptAt('19:30')).toEqual([2, 3]);
+  expect(await keptAt('19:40')).toEqual([2, 2]);
 });

@@ -3,10 +3,13 @@
 import type { Instant, NewSubscription, Stored } from "./columns";
 import type { AuditAction, AuditFacts, BankLayout, ClassChoice, Collector, DeclineReason, Duty, GuardianKind, ImportChoices, ImportDraft, ImportMade, InvoiceLine, Leftover, Makeup, NextGrades, NoticeContent, RefundLine, RosterChange, RunEvent, TouchedSwitches } from "@hoopbell/domain";
 import type { ColumnType } from "kysely";
+import type { IPostgresInterval } from "postgres-interval";
 
 export type Generated<T> = T extends ColumnType<infer S, infer I, infer U>
   ? ColumnType<S, I | undefined, U>
   : ColumnType<T, T | undefined, T>;
+
+export type Interval = ColumnType<IPostgresInterval, IPostgresInterval | number | string, IPostgresInterval | number | string>;
 
 export type Json = JsonValue;
 
@@ -463,10 +466,10 @@ export interface ListedChildren {
 export interface LostDays {
   childId: string;
   mark: Json;
+  rideHome: Interval;
   sessionId: string;
   skips: Json;
   trips: Json;
-  until: Instant;
 }
 
 export interface MakeupRequests {

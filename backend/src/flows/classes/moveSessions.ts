@@ -10,6 +10,7 @@ import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
 import { guardiansOf, notify } from '../../notices/notify';
 import { dropLostDays } from '../../services/attendance/lostDays';
+import { forgetUnticks } from '../../services/attendance/usualTicks';
 import {
   pupilsAt,
   tellCancelled,
@@ -54,6 +55,7 @@ async function leaveDays(
   await keepDaysOff(trx, sessions);
   await putBackOn(trx, sessions.filter(isCancelled), context.clock.now());
   await forgetDayPlans(trx, idsOf(sessions));
+  await forgetUnticks(trx, idsOf(sessions));
   await dropLostDays(trx, sql`s.id = any(${idsOf(sessions)})`);
   await followUsualRides(
     trx,

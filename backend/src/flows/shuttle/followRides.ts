@@ -15,6 +15,7 @@ import { lockSessions } from '../../services/classes/sessions';
 import { announceRides } from '../../services/shuttle/announce';
 import { vansAt } from '../../services/shuttle/expected';
 import {
+  rideFitsClass,
   ridesToReview,
   takeOverRide,
   usualRideOf,
@@ -22,6 +23,7 @@ import {
 import {
   classesWithNewSessions,
   dropDaysOfEndedRide,
+  moveHandPlans,
   noteRidesFollowed,
   storeUsualTrips,
   usualTripsAt,
@@ -61,6 +63,9 @@ export async function followRegainedSeat(
   );
   await dropDaysOfEndedRide(trx, { childId, classId }, now);
   await followUsualRides(trx, [classId], now);
+  // The class may have moved meanwhile, and the ride with it.
+  if (await rideFitsClass(trx, { childId, classId }))
+    await moveHandPlans(trx, classId, [childId], now);
   return whole;
 }
 

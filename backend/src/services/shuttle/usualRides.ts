@@ -1,5 +1,6 @@
 import {
   DIRECTIONS,
+  type Enrollment,
   found,
   LEG_OF,
   type Parsed,
@@ -84,6 +85,18 @@ export const ridesToReview = (db: Db, classId: string) =>
     db,
     sql`c.id = ${classId} and ${hasSeat} and ${rideNeedsReview}`,
   );
+
+/** Whether a child has a usual ride that was set for their class's timetable as it is now. */
+export async function rideFitsClass(
+  db: Db,
+  { childId, classId }: Pick<Enrollment, 'childId' | 'classId'>,
+) {
+  const seats = await usualRidesWhere(
+    db,
+    sql`(e.child_id, c.id) = (${childId}, ${classId}) and ${hasSeat}`,
+  );
+  return seats.some(ride => (ride.toClass ?? ride.home) && !ride.needsReview);
+}
 
 export const listUsualRides = async (
   { db }: Context,
