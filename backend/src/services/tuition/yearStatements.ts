@@ -23,53 +23,53 @@ import { money } from './balances';
 import { namedInvoices } from './invoices';
 import { RECEIPT_PDFS } from './limits';
 
-/** The invoices of which the academy keeps anything, and when they were paid. */
-const paidInvoices = (db: Db) =>
+/** Each payment of an invoice `i` with money `m`, and then the credit that was spent on it. */
+const sources = sql<{ day: string; amount: number }>`(
+  (select paid_on as day, amount, surplus, number from payments where invoice_id = i.id and status = 'succeeded')
+  union all
+  (select (max(created_at) at time zone 'Asia/Seoul')::date, m.kept, null, null from credit_moves
+    where invoice_id = i.id and amount > 0 having m.drawn > 0))`;
+
+/** A row for each source of each invoice's money. */
+const invoiceSources = (db: Db) =>
   namedInvoices(db)
     .crossJoinLateral(money.as('m'))
+    .crossJoinLateral(sources.as('source'))
     .clearSelect()
     .select([
+      'i.id',
       'ch.familyId',
       'e.childId',
       'ch.name as childName',
       'm.kept',
-      sql<{ day: string; amount: number }[]>`(
-        select coalesce(json_agg(json_build_object('day', paid_on, 'amount', amount) order by surplus, number), '[]')
-        from payments where invoice_id = i.id and status = 'succeeded')`.as(
-        'payments',
-      ),
-      sql<string>`((select coalesce(max(created_at), i.created_at) from credit_moves
-        where m.drawn > 0 and invoice_id = i.id and amount > 0) at time zone 'Asia/Seoul')::date`.as(
-        'creditedOn',
-      ),
+      'source.day',
+      'source.amount',
     ])
-    .where('m.kept', '>', 0)
     .orderBy('ch.name')
-    .orderBy('i.month');
+    .orderBy('i.month')
+    .orderBy(sql`source.surplus, source.number`);
 
-type PaidInvoice = InferResult<ReturnType<typeof paidInvoices>>[number];
+type Source = InferResult<ReturnType<typeof invoiceSources>>[number];
 
 /**
  * What is kept of each invoice, by the days on which it was paid.
  * Credit counts on the day that it was spent, and for the child whom it was spent on.
  */
-const partsOf = <I extends PaidInvoice>(invoices: I[]) =>
-  invoices.flatMap(invoice =>
-    spread(
-      invoice.kept,
-      [...invoice.payments, { day: invoice.creditedOn, amount: invoice.kept }],
-      source => source.amount,
-    ).parts.map(({ item, amount }) => ({
-      invoice,
-      year: item.day.slice(0, 4),
-      month: monthOf(item.day),
-      amount,
-    })),
+const partsOf = <S extends Source>(rows: S[]) =>
+  groupsOf(rows, row => row.id).flatMap(own =>
+    spread(own[0].kept, own, source => source.amount).parts.map(
+      ({ item, amount }) => ({
+        invoice: item,
+        year: item.day.slice(0, 4),
+        month: monthOf(item.day),
+        amount,
+      }),
+    ),
   );
 
 export async function listYearStatements({ db, scope }: CallerContext) {
   const paid = partsOf(
-    await paidInvoices(db).where(ofFamilies(scope.familyIds)).execute(),
+    await invoiceSources(db).where(ofFamilies(scope.familyIds)).execute(),
   );
   const items = groupsOf(paid, part => part.invoice.childId + part.year).map(
     parts => ({
@@ -95,7 +95,7 @@ export async function exportYearStatement(
   ];
   const ownFamily = scope.familyIds.includes(id);
   const paid = partsOf(
-    await paidInvoices(db)
+    await invoiceSources(db)
       .select([
         'c.title as classTitle',
         'b.name as branchName',
