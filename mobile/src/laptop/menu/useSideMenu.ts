@@ -8,6 +8,7 @@ import {
 import { useCallback } from 'react';
 import { useRead } from '../../api/useRead';
 import { useAccount, useBranchFor } from '../../hooks/useAccount';
+import { afterNextFrame } from '../../hooks/useFrameLate';
 import { useToday } from '../../hooks/useNow';
 import { TAB_NAMES } from '../../navigation/TabBar';
 import { useRooms } from '../../screens/news/useRooms';
@@ -45,7 +46,8 @@ export function useSideMenu(onOpened: () => void) {
   const open = useCallback(
     (to: MenuEntry['to']) => {
       navigation.dispatch(state => wayTo(to, date, state));
-      onOpened();
+      // Focusing lays the page out, which the click must not wait for.
+      afterNextFrame(onOpened);
     },
     [navigation, date, onOpened],
   );
