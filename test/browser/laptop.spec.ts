@@ -164,6 +164,7 @@ test('the keyboard works a table and its pane, and resizing loses nothing typed'
   await openSection(desk, 'Today');
   await desk.tap('Not now');
   await expect(desk.field("Child's name")).toHaveValue('Yejun');
+  await expect(page.locator('nav [aria-current=page]')).toHaveText('Children');
 });
 
 test('the search leads with the child found, and the menu asks about a form that lies under it', async ({

@@ -1,9 +1,11 @@
 /** Presses an entry of the side menu, whatever count it carries. */
-export const openSection = ({ page }, name) =>
-  page
+export async function openSection({ page }, name) {
+  await page
     .getByRole('navigation')
     .getByRole('button', { name: new RegExp(`^${name}(,|$)`) })
     .click();
+  await page.locator('nav[aria-busy=true]').waitFor({ state: 'detached' });
+}
 
 /** Drops files, given by name, on the window. */
 export async function dropFiles({ page }, files) {

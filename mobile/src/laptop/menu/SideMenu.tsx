@@ -145,10 +145,15 @@ const AccountEntry = memo(({ current, open }: Choosable) => {
 
 export function SideMenu({ state, onOpened }: Props) {
   const t = useText(laptopText);
-  const { entries, open } = useSideMenu(onOpened);
-  const section = sectionIn(state);
+  const { entries, clicked, open } = useSideMenu(onOpened);
+  const section = clicked ?? sectionIn(state);
   return (
-    <View role="navigation" aria-label={t('menu')} style={styles.menu}>
+    <View
+      role="navigation"
+      aria-label={t('menu')}
+      aria-busy={Boolean(clicked)}
+      style={styles.menu}
+    >
       <Top onOpened={onOpened} />
       <ScrollView contentContainerStyle={styles.entries}>
         {entries.map(entry => (

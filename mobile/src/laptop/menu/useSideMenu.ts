@@ -5,7 +5,7 @@ import {
   StackActions,
   useNavigation,
 } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useRead } from '../../api/useRead';
 import { useAccount, useBranchFor } from '../../hooks/useAccount';
 import { afterNextFrame } from '../../hooks/useFrameLate';
@@ -43,13 +43,26 @@ export function useSideMenu(onOpened: () => void) {
     BranchMenu: may(duty, 'families.manage') ? desk?.changeRequests : 0,
   };
 
-  const open = useCallback(
+  const go = useCallback(
     (to: MenuEntry['to']) => {
       navigation.dispatch(state => wayTo(to, date, state));
-      // Focusing lays the page out, which the click must not wait for.
-      afterNextFrame(onOpened);
+      onOpened();
     },
     [navigation, date, onOpened],
+  );
+
+  // A click is answered by marking its entry, and the page follows a frame later.
+  // A key goes there at once, since the next key may be for the new page.
+  const [clicked, setClicked] = useState<MenuEntry['to']>();
+  const open = useCallback(
+    (to: MenuEntry['to']) => {
+      setClicked(to);
+      afterNextFrame(() => {
+        go(to);
+        setClicked(undefined);
+      });
+    },
+    [go],
   );
 
   const entries = MENU_ENTRIES.filter(entry =>
@@ -58,8 +71,8 @@ export function useSideMenu(onOpened: () => void) {
   // As the keys lie: 1 to 9, and then 0.
   useKeys(
     Object.fromEntries(
-      entries.slice(0, 10).map(({ to }, at) => [(at + 1) % 10, () => open(to)]),
+      entries.slice(0, 10).map(({ to }, at) => [(at + 1) % 10, () => go(to)]),
     ),
   );
-  return { entries, open };
+  return { entries, clicked, open };
 }
