@@ -5,7 +5,7 @@ import {
   StackActions,
   useNavigation,
 } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useRead } from '../../api/useRead';
 import { useAccount, useBranchFor } from '../../hooks/useAccount';
 import { afterNextFrame } from '../../hooks/useFrameLate';
@@ -43,27 +43,31 @@ export function useSideMenu(onOpened: () => void) {
     BranchMenu: may(duty, 'families.manage') ? desk?.changeRequests : 0,
   };
 
+  const [clicked, setClicked] = useState<MenuEntry['to']>();
+  const callOffClick = useRef<() => void>(undefined);
   const go = useCallback(
     (to: MenuEntry['to']) => {
+      callOffClick.current?.();
+      setClicked(undefined);
       navigation.dispatch(state => wayTo(to, date, state));
-      onOpened();
     },
-    [navigation, date, onOpened],
+    [navigation, date],
   );
-
-  // A click is answered by marking its entry, and the page follows a frame later.
-  // A key goes there at once, since the next key may be for the new page.
-  const [clicked, setClicked] = useState<MenuEntry['to']>();
+  /** A click is answered by marking its entry, and the page follows a frame later. */
   const open = useCallback(
     (to: MenuEntry['to']) => {
+      callOffClick.current?.();
       setClicked(to);
-      afterNextFrame(() => {
-        go(to);
-        setClicked(undefined);
-      });
+      onOpened();
+      callOffClick.current = afterNextFrame(() => go(to));
     },
-    [go],
+    [go, onOpened],
   );
+  /** A key waits for no frame, since the next may be for the new page. */
+  function openByKey(to: MenuEntry['to']) {
+    go(to);
+    onOpened();
+  }
 
   const entries = MENU_ENTRIES.filter(entry =>
     entry.isFor({ duty, isParent }),
@@ -71,7 +75,9 @@ export function useSideMenu(onOpened: () => void) {
   // As the keys lie: 1 to 9, and then 0.
   useKeys(
     Object.fromEntries(
-      entries.slice(0, 10).map(({ to }, at) => [(at + 1) % 10, () => go(to)]),
+      entries
+        .slice(0, 10)
+        .map(({ to }, at) => [(at + 1) % 10, () => openByKey(to)]),
     ),
   );
   return { entries, clicked, open };
