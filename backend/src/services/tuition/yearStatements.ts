@@ -46,6 +46,7 @@ const invoiceSources = (db: Db) =>
       'source.amount',
     ])
     .orderBy('ch.name')
+    .orderBy('ch.id')
     .orderBy('i.month')
     .orderBy(sql`source.surplus, source.number`);
 
