@@ -1,5 +1,5 @@
-import { describe, expect, test } from 'vitest';
-import { TODAY } from '../support/academy';
+import { afterEach, describe, expect, test } from 'vitest';
+import { NOW, TODAY } from '../support/academy';
 import { addAbsences, approve, askMakeup } from '../support/makeups';
 import { classFields } from '../support/records';
 import { mark, ride, save } from '../support/roster';
@@ -13,6 +13,11 @@ const DAYS = [TODAY, '2027-02-04', '2027-02-11', '2027-02-18', '2027-02-25'];
 const done = async call => expect((await call).status).toBeLessThan(300);
 const keptFor = child =>
   academy.sql`select from lost_days where child_id = ${child.id}`;
+
+const toldOf = async (reader, kind) =>
+  (
+    await academy.sql`select data from notices where parent_id = ${reader.id} and kind = ${kind} order by id desc`
+  ).map(notice => notice.data);
 
 const notRidingHome = (parent, child, session) =>
   parent.put(`/children/${child.id}/not-riding`, {
@@ -55,6 +60,7 @@ async function riderWithPlans() {
   return Object.assign(family, {
     path,
     sessions,
+    van,
     granny,
     rosters: () => Promise.all(sessions.map(rosterOf)),
   });
@@ -190,12 +196,31 @@ describe.each(CHANGES.slice(1))('undoing %s', (_, change, undo) => {
   );
 });
 
-test('a class that changes its day takes no untick along', async () => {
+test.each([CHANGES[0], CHANGES.at(-1)])(
+  'undoing %s asks for a look at a ride that missed its class moving',
+  async (_, change, undo) => {
+    const it = await riderWithPlans();
+    await done(change(it));
+    await laterWithRides(it);
+    const before = await toldOf(it.coach, 'rides_outdated');
+    await done(undo(it));
+    expect(await toldOf(it.coach, 'rides_outdated')).toEqual([
+      expect.objectContaining({ count: 1 }),
+      ...before,
+    ]);
+  },
+);
+
+test('a class that changes its day takes no untick along, and says so', async () => {
   const it = await riderWithPlans();
   await anotherDay(it);
   expect((await laterDays(it)).map(([[, shuttle]]) => shuttle)).toEqual(
     DAYS.slice(1).map(() => true),
   );
+  const told = await toldOf(it.parent, 'attendance_changed');
+  expect(told.filter(news => news.shuttle)).toMatchObject([
+    { date: '2027-02-19' },
+  ]);
 });
 
 test.each([...CHANGES.slice(1), ['a cancellation', cancel, restore]])(
@@ -258,6 +283,45 @@ test('it goes with a deleted child', async () => {
   expect(await keptFor(it.child)).toHaveLength(DAYS.length);
   await done(it.parent.delete(`/children/${it.child.id}`));
   expect(await keptFor(it.child)).toEqual([]);
+});
+
+describe("today's own plan", () => {
+  async function undoneAt(time, legs, meanwhile) {
+    const it = await riderWithPlans();
+    const [today] = it.sessions;
+    const [toClass, home] = legs.map(at => at && leg(it.van, it.granny, at));
+    await done(
+      it.coach.put(`/sessions/${today.id}/trips/${it.child.id}`, {
+        toClass,
+        home,
+      }),
+    );
+    await done(end(it));
+    await meanwhile(it);
+    await academy.setClock(`${TODAY}T${time}:00+09:00`);
+    await it.coach.signIn();
+    await done(undoEnd(it));
+    await moveRides(it);
+    const [[{ trips }]] = await it.rosters();
+    return trips.map(trip => `${trip.stopName} ${trip.time}`);
+  }
+  afterEach(() => academy.setClock(NOW));
+
+  test.each([
+    ['15:45', { startTime: '18:00' }, ['Granny 17:30', 'Granny 19:40']],
+    ['17:45', { startTime: '19:00' }, ['Granny 18:30', 'Granny 20:40']],
+    ['17:45', { durationMin: 120 }, ['Granny 18:40']],
+  ])('is back at %s in a class changed to %j', async (time, to, trips) => {
+    expect(
+      await undoneAt(time, ['15:30', '17:40'], it => moveClass(it, to)),
+    ).toEqual(trips);
+  });
+
+  test('gains no ride home when its only stop has passed', async () => {
+    expect(await undoneAt('16:30', ['15:30', null], nothing)).toEqual([
+      'Granny 15:30',
+    ]);
+  });
 });
 
 test('each day goes after its last stop, wherever its class has moved', async () => {

@@ -38,6 +38,7 @@ import {
   clearRosters,
   putBackOn,
   refreshToday,
+  tickRidersAgain,
   uncredit,
 } from './sessionSteps';
 
@@ -55,7 +56,6 @@ async function leaveDays(
   await keepDaysOff(trx, sessions);
   await putBackOn(trx, sessions.filter(isCancelled), context.clock.now());
   await forgetDayPlans(trx, idsOf(sessions));
-  await forgetUnticks(trx, idsOf(sessions));
   await dropLostDays(trx, sql`s.id = any(${idsOf(sessions)})`);
   await followUsualRides(
     trx,
@@ -107,15 +107,21 @@ async function tellBackOn(
     );
 }
 
-/** Takes the usual riders off sessions that have moved onto a day without classes, and has the rest looked at. */
+/** Puts the usual riders on the sessions' new days, unless those have no classes, and has their times looked at. */
 async function moveRides(
   context: CallerContext,
   trx: Db,
   classId: string,
   moved: LockedSession[],
 ) {
-  const cancelled = sql`s.id = any(${idsOf(moved)}) and s.status = 'cancelled'`;
-  await clearRosters(context, trx, await lockSessions(trx, cancelled), []);
+  const sessions = await lockSessions(trx, sql`s.id = any(${idsOf(moved)})`);
+  await clearRosters(context, trx, sessions.filter(isCancelled), []);
+  await tickRidersAgain(
+    context,
+    trx,
+    sessions.filter(session => !isCancelled(session)),
+  );
+  await forgetUnticks(trx, idsOf(moved));
   await askForRideReview(context, trx, classId);
 }
 

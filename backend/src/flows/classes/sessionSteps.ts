@@ -1,11 +1,12 @@
 import {
   hasRidden,
   type Mark,
+  type RosterChange,
   type RosterRow,
   seoulDay,
   type Session,
 } from '@hoopbell/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
@@ -15,6 +16,7 @@ import { loadRoster } from '../../services/attendance/roster';
 import { noteTicksCleared } from '../../services/attendance/usualTicks';
 import { updateSessions } from '../../services/classes/sessions';
 import { releaseMakeupsAt } from '../../services/makeups/release';
+import { untouchedTick } from '../../services/shuttle/expected';
 import { dropRetiredPlans } from '../../services/shuttle/usualTrips';
 import {
   creditSessions,
@@ -24,30 +26,26 @@ import {
 import { record } from '../attendance/record';
 import { followUsualRidesAt } from '../shuttle/followRides';
 
-/** Takes the riders who have yet to board, and some kinds of mark, off rosters as a save would: in the history, and told to the family. */
-export async function clearRosters(
+/**
+ * Changes the rosters that have a row of `attendance` meeting a condition, as a save would: in the
+ * history, and told to the family. Usual rides go on deciding the ticks that it changes.
+ */
+async function changeRosters(
   context: CallerContext,
   trx: Db,
   sessions: Session[],
-  marks: Mark[],
-  losesTick = (row: RosterRow) => row.shuttle && !row.trips?.some(hasRidden),
+  condition: RawBuilder<unknown>,
+  changeOf: (row: RosterRow) => Omit<RosterChange, 'childId'>,
 ) {
-  const cleared = (status: Mark | null) => marks.some(mark => mark === status);
   const { rows } = await sql<{ id: string }>`
-    select distinct session_id as id from attendance
-    where session_id = any(${idsOf(sessions)}) and (shuttle or status = any(${marks}))`.execute(
-    trx,
-  );
+    select distinct session_id as id from attendance a
+    where session_id = any(${idsOf(sessions)}) and ${condition}`.execute(trx);
   const revisions = [];
   for (const { id } of rows) {
     const roster = await loadRoster(trx, id);
     const changes = roster.items
-      .filter(row => losesTick(row) || cleared(row.status))
-      .map(row => ({
-        childId: row.childId,
-        ...(cleared(row.status) && { status: { from: row.status, to: null } }),
-        ...(losesTick(row) && { shuttle: { from: true, to: false } }),
-      }));
+      .map(row => ({ childId: row.childId, ...changeOf(row) }))
+      .filter(change => change.status ?? change.shuttle);
     if (changes.length === 0) continue;
     const { revision } = await record(context, trx, roster, {
       method: 'manual',
@@ -57,6 +55,44 @@ export async function clearRosters(
   }
   if (revisions.length > 0) await noteTicksCleared(trx, idsOf(rows), revisions);
 }
+
+/** Takes the riders who have yet to board, and some kinds of mark, off rosters. */
+export const clearRosters = (
+  context: CallerContext,
+  trx: Db,
+  sessions: Session[],
+  marks: Mark[],
+  losesTick = (row: RosterRow) => row.shuttle && !row.trips?.some(hasRidden),
+) =>
+  changeRosters(
+    context,
+    trx,
+    sessions,
+    sql`(shuttle or status = any(${marks}))`,
+    row => ({
+      ...(marks.some(mark => mark === row.status) && {
+        status: { from: row.status, to: null },
+      }),
+      ...(losesTick(row) && { shuttle: { from: true, to: false } }),
+    }),
+  );
+
+/** For sessions that have moved to another day: a usual rider who was unticked was so for the old one. */
+export const tickRidersAgain = (
+  context: CallerContext,
+  trx: Db,
+  sessions: Session[],
+) =>
+  changeRosters(
+    context,
+    trx,
+    sessions,
+    sql`not shuttle and not ${untouchedTick}`,
+    row =>
+      !row.shuttle && row.trips?.some(trip => trip.planned)
+        ? { shuttle: { from: false, to: true } }
+        : {},
+  );
 
 /** Brings today's progress and the staff's screens up to date. One event makes a phone read everything again. */
 export async function refreshToday(trx: Db, sessions: Session[], now: Date) {

@@ -118,7 +118,7 @@ async function extendSeat(
   await assertNoClash(trx, { childId, classId, firstDay, lastDay });
   await changeEndMonth(context, trx, seat, endMonth);
   await releaseDisplacedMakeups(context, trx, classId, [childId]);
-  await followRegainedSeat(trx, seat, context.clock.now());
+  await followRegainedSeat(context, trx, seat);
   await refreshProgress(trx, classId, context.clock.now());
   await tellDeskOfStaying(context, trx, seat, 'end', firstDay);
 

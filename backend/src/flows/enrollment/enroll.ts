@@ -150,7 +150,7 @@ async function takeSeat(context: CallerContext, trx: Db, request: Request) {
     throw new Problem('amount_changed');
 
   await releaseDisplacedMakeups(context, trx, classId, [childId]);
-  await resumeRide(trx, id, now);
+  await resumeRide(context, trx, id);
   await startAfresh(trx, [request]);
   await refreshProgress(trx, classId, now);
   if (atDesk) {

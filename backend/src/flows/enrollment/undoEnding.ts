@@ -57,13 +57,13 @@ async function takeSeatBack(
 
 /** False if a ride cannot come back, as its van or stop has been retired. */
 async function restoreRides(
-  { clock, scope }: CallerContext,
+  context: CallerContext,
   trx: Db,
   seat: EnrollmentEntry,
 ) {
   const lostLegs = await dropRetiredLegs(trx, seat.id);
-  const wholeDays = await followRegainedSeat(trx, seat, clock.now());
-  await announceRides(trx, found(scope.branchId), seat.familyId);
+  const wholeDays = await followRegainedSeat(context, trx, seat);
+  await announceRides(trx, found(context.scope.branchId), seat.familyId);
   return wholeDays && lostLegs === 0;
 }
 

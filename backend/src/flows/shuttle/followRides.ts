@@ -15,7 +15,7 @@ import { lockSessions } from '../../services/classes/sessions';
 import { announceRides } from '../../services/shuttle/announce';
 import { vansAt } from '../../services/shuttle/expected';
 import {
-  rideFitsClass,
+  rideOfSeat,
   ridesToReview,
   takeOverRide,
   usualRideOf,
@@ -51,10 +51,11 @@ export const followUsualRides = (trx: Db, classIds: string[], now: Date) =>
 
 /** For a child who has sessions of a class again: their days come back, and then the usual ride. False if a day's ride cannot. */
 export async function followRegainedSeat(
+  context: Context,
   trx: Db,
   { childId, classId }: Pick<Enrollment, 'childId' | 'classId'>,
-  now: Date,
 ) {
+  const now = context.clock.now();
   const whole = await regainPlaces(
     trx,
     childId,
@@ -63,17 +64,22 @@ export async function followRegainedSeat(
   );
   await dropDaysOfEndedRide(trx, { childId, classId }, now);
   await followUsualRides(trx, [classId], now);
-  // The class may have moved meanwhile, and the ride with it.
-  if (await rideFitsClass(trx, { childId, classId }))
-    await moveHandPlans(trx, classId, [childId], now);
+  // The class may have moved meanwhile, with or without this ride.
+  const ride = await rideOfSeat(trx, { childId, classId });
+  if (ride?.needsReview) await askForRideReview(context, trx, classId);
+  else if (ride) await moveHandPlans(trx, classId, [childId], now);
   return whole;
 }
 
 /** A child who is back without having missed a session still expects the van. The caller holds the class's lock. */
-export async function resumeRide(trx: Db, enrollmentId: string, now: Date) {
-  if (!(await takeOverRide(trx, enrollmentId, now))) return;
+export async function resumeRide(
+  context: Context,
+  trx: Db,
+  enrollmentId: string,
+) {
+  if (!(await takeOverRide(trx, enrollmentId, context.clock.now()))) return;
   const ride = await usualRideOf(trx, enrollmentId);
-  await followRegainedSeat(trx, ride, now);
+  await followRegainedSeat(context, trx, ride);
   await announceRides(trx, ride.branchId, ride.familyId);
 }
 
@@ -88,7 +94,7 @@ export const tickNewSessions: SweepStep = async ({ db, clock }, stopping) => {
   }
 };
 
-/** For a class that has just moved. Its riders keep their old times until a manager has looked. */
+/** For a class that has moved. Its riders keep their old times until a manager has looked. */
 export async function askForRideReview(
   context: Context,
   trx: Db,

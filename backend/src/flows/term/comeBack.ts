@@ -61,7 +61,10 @@ async function applyReturn(
     });
     for (const { classId } of links.filter(isSeated)) {
       await releaseDisplacedMakeups(context, trx, classId, [entry.childId]);
-      await followRegainedSeat(trx, { childId: entry.childId, classId }, now);
+      await followRegainedSeat(context, trx, {
+        childId: entry.childId,
+        classId,
+      });
       await refreshProgress(trx, classId, now);
     }
     return { leave };

@@ -71,7 +71,7 @@ async function followReturn(context: Context, trx: Db, move: MadeMove) {
   const now = context.clock.now();
   await releaseLostPlaces(trx, childId, now);
   await releaseDisplacedMakeups(context, trx, classId, [childId]);
-  await followRegainedSeat(trx, move, now);
+  await followRegainedSeat(context, trx, move);
   await refreshProgress(trx, classId, now);
   await refreshProgress(trx, move.newClassId, now);
   await audit(context, trx, {

@@ -17,13 +17,13 @@ export const untickFormerRiders = (trx: Db, riders: RawBuilder<unknown>) =>
     trx,
   );
 
-/** For sessions that move to another day: whoever was taken off the van was so for the old one. */
+/** Lets usual rides decide again for whoever has been unticked at these sessions. */
 export const forgetUnticks = (trx: Db, sessionIds: string[]) =>
   sql`update attendance set cleared_revision = shuttle_revision where session_id = any(${sessionIds}) and not shuttle`.execute(
     trx,
   );
 
-/** Notes that these history entries took ticks away only because their sessions were cancelled or moved. */
+/** Notes that these history entries changed ticks only because their sessions were cancelled or moved. */
 export const noteTicksCleared = (
   trx: Db,
   sessionIds: string[],

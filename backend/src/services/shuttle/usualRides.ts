@@ -86,16 +86,16 @@ export const ridesToReview = (db: Db, classId: string) =>
     sql`c.id = ${classId} and ${hasSeat} and ${rideNeedsReview}`,
   );
 
-/** Whether a child has a usual ride that was set for their class's timetable as it is now. */
-export async function rideFitsClass(
+/** A child's usual ride in a class where they have a seat, if there is one. */
+export async function rideOfSeat(
   db: Db,
   { childId, classId }: Pick<Enrollment, 'childId' | 'classId'>,
 ) {
-  const seats = await usualRidesWhere(
+  const [ride] = await usualRidesWhere(
     db,
     sql`(e.child_id, c.id) = (${childId}, ${classId}) and ${hasSeat}`,
   );
-  return seats.some(ride => (ride.toClass ?? ride.home) && !ride.needsReview);
+  return (ride?.toClass ?? ride?.home) ? ride : undefined;
 }
 
 export const listUsualRides = async (

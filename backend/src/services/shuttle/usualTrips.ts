@@ -94,7 +94,8 @@ export const forgetDayPlans = (trx: Db, sessionIds: string[]) =>
   );
 
 /**
- * Puts back a child's whole rows of `trips` whose stop is still to come, and of `ride_skips`. False if a van or stop
+ * Puts back a child's whole rows of `ride_skips`, and of `trips` whose stop is still to come by the session's time now.
+ * A day planned one way only is put back even later, or the usual ride would add the other way. False if a van or stop
  * has gone. That day then gets no trips, since half a plan would keep the usual ride from filling the other half.
  */
 export async function restoreDayPlans(
@@ -104,9 +105,11 @@ export async function restoreDayPlans(
   now: Date,
 ) {
   const { rows: lost } = await sql`
-    with coming as (
-      select t from jsonb_populate_recordset(null::trips, ${JSON.stringify(trips)}) t join sessions s on s.id = t.session_id
-      where (s.date + t.time) at time zone 'Asia/Seoul' > ${now}),
+    with kept as (
+      select t, (s.date + ${classTime('t.direction', 's')} + (t.time - t.class_time)) at time zone 'Asia/Seoul' as stops_at,
+        not t.usual and count(*) over (partition by s.id) = 1 as one_way
+      from jsonb_populate_recordset(null::trips, ${JSON.stringify(trips)}) t join sessions s on s.id = t.session_id),
+    coming as (select t from kept where stops_at > ${now} or one_way),
     spoiled as (select (t).session_id from coming where not ${inUse(sql`(t)`)}),
     planned as (insert into trips select (t).* from coming where (t).session_id not in (table spoiled) on conflict do nothing),
     said as (
