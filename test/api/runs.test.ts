@@ -304,6 +304,26 @@ describe('a run', () => {
     ]);
   });
 
+  test('tells a rider from a child of that name who walks, or has no stop', async () => {
+    const { coach, branch, session, walker, ...it } = await afternoon();
+    await academy.sql`update children set name = 'Aram' where id = ${walker.id}`;
+    await save(coach, session, [ride(walker)]);
+    const pupils = (await coach.get(`/branches/${branch.id}/pupils`)).body
+      .items;
+    expect(pupils.map(pupil => pupil.name).sort()).toEqual([
+      'Aram (Parent of Aram)',
+      'Aram (Parent of Walker)',
+      'Bora',
+    ]);
+    expect(Object.keys(riderStates(await it.run('home'))).sort()).toEqual([
+      'Aram (Parent of Aram)',
+      'Bora',
+    ]);
+    expect((await it.day()).unplaced).toMatchObject([
+      { name: 'Aram (Parent of Walker)' },
+    ]);
+  });
+
   test('tells a family of a missed stop, and of a child whom nobody met', async () => {
     const { send, there, home, aram } = await afternoon();
     await send(there, fact('15:50', 'no_show', aram));

@@ -1,5 +1,6 @@
 import {
   type DayPupil,
+  distinctName,
   found,
   type Parsed,
   type RunDay,
@@ -9,6 +10,7 @@ import {
 import { sql } from 'kysely';
 import { audit } from '../../audit/audit';
 import type { CallerContext, Context } from '../../context';
+import { namesakeOnDay } from '../../seats/namesakes';
 import { classEnd, clockTime, heldAt, vansAt, whyNotRiding } from './expected';
 import { loadRuns } from './runs';
 import { ridesWaitingAt } from './usualRides';
@@ -16,12 +18,19 @@ import { ridesWaitingAt } from './usualRides';
 /** The starts of a van that are looked through for names to offer. */
 const RECENT_RUNS = 20;
 
-const pupilColumns = sql`
-  ch.id as "childId", ch.name, ch.school, s.id as "sessionId", (select title from classes where id = s.class_id),
+const pupilColumns = (branchId: string, date: string) => sql`
+  ch.id as "childId", ch.name, ${namesakeOnDay(branchId, date)} as "namesakeHint", ch.school, s.id as "sessionId", (select title from classes where id = s.class_id),
   ${clockTime(sql`s.start_time`)} as "startTime", ${clockTime(classEnd('s'))} as "endTime"`;
 
+type Hinted<T> = T & { namesakeHint: string | null };
+
+const toldApart = <T extends DayPupil>(pupil: Hinted<T>) => ({
+  ...pupil,
+  name: distinctName(pupil),
+});
+
 const unplacedAt = (branchId: string, date: string) => sql`
-  select ${pupilColumns}, contact.name as "parentName", contact.phone as "parentPhone"
+  select ${pupilColumns(branchId, date)}, contact.name as "parentName", contact.phone as "parentPhone"
   from sessions s,
     lateral (select * from attendance where session_id = s.id and shuttle offset 0) a,
     lateral (select * from children where id = a.child_id limit 1) ch,
@@ -34,7 +43,11 @@ export async function readRunDay(
   { db, clock }: Context,
   { id, date = seoulDay(clock.now()) }: Parsed<typeof runsApi.day>,
 ): Promise<RunDay> {
-  const around = sql<Omit<RunDay, 'items'>>`
+  const around = sql<
+    Omit<RunDay, 'items' | 'unplaced'> & {
+      unplaced: Hinted<RunDay['unplaced'][number]>[];
+    }
+  >`
     select ${vansAt(sql.val(id))} as has_vans, ${ridesWaitingAt(id)} as rides_waiting,
       (select coalesce(json_agg(child order by "startTime", name), '[]') from (${unplacedAt(id, date)}) child) as unplaced,
       (select coalesce(json_agg(event || jsonb_build_object('vanId', v.id) order by event->>'at' desc), '[]')
@@ -49,7 +62,8 @@ export async function readRunDay(
     loadRuns(db, id, date),
     around.execute(db),
   ]);
-  return { items, ...found(rows[0]) };
+  const { unplaced, ...rest } = found(rows[0]);
+  return { ...rest, items, unplaced: unplaced.map(toldApart) };
 }
 
 /** A child whom a van has carried that day can be boarded for home, even with no place left. */
@@ -57,8 +71,8 @@ export async function listPupils(
   { db, clock }: Context,
   { id, date = seoulDay(clock.now()) }: Parsed<typeof runsApi.pupils>,
 ) {
-  const { rows } = await sql<DayPupil>`
-    select ${pupilColumns} from sessions s,
+  const { rows } = await sql<Hinted<DayPupil>>`
+    select ${pupilColumns(id, date)} from sessions s,
       lateral (
         select child_id from places where session_id = s.id
         union select child_id from run_riders where session_id = s.id and state <> 'no_show') p,
@@ -66,7 +80,7 @@ export async function listPupils(
     where ${heldAt(id, date)} and ch.deleted_at is null order by s.start_time, ch.name, ch.id`.execute(
     db,
   );
-  return { items: rows };
+  return { items: rows.map(toldApart) };
 }
 
 export const logSharedList = (

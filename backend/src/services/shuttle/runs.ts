@@ -9,12 +9,14 @@ import {
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../db/connect';
+import { namesakeOnDay } from '../../seats/namesakes';
 import { absenceNoticeOf } from '../absences/records';
 import { clockTime, heldAt, plannedTrips } from './expected';
 
 type RunKey = Pick<Run, 'vanId' | 'direction' | 'classTime'>;
 type ListedRider = Omit<Rider, keyof RiderProgress> & {
   familyId: string;
+  namesakeHint: string | null;
   /** That day's session, even if it has been cancelled. */
   rodeFor: string | null;
 };
@@ -49,7 +51,7 @@ async function listRuns(db: Db, branchId: string, date: string, only?: string) {
       select van_id, direction, class_time,
         json_agg(rider order by e.time, rider."stopName", e.stop_id, e.reason is not null, rider.name, e.child_id) as riders
       from everyone e, lateral (
-        select ch.id as "childId", ch.name, ch.family_id as "familyId",
+        select ch.id as "childId", ch.name, ch.family_id as "familyId", ${namesakeOnDay(branchId, date)} as "namesakeHint",
           contact.name as "parentName", contact.phone as "parentPhone",
           s.id as "sessionId", (select title from classes where id = s.class_id), ${clockTime(sql`s.start_time`)} as "startTime",
           (a.status = 'present') is true as present,
@@ -109,7 +111,7 @@ export async function loadRuns(
       ...rider,
       name: distinctName({
         ...rider,
-        namesakeHint: namesakeHint(rider, riders),
+        namesakeHint: namesakeHint(rider, riders) ?? rider.namesakeHint,
       }),
     }));
     runs.push(currentRun({ ...run, id, branchId, date }, named));
