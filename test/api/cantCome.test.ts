@@ -251,3 +251,18 @@ test("a coach enters it for a family that phones, and reaches no other branch's 
   });
   expect(await toldOf(aram)).toEqual(['02-04 Owls Flu']);
 });
+
+test.each([
+  ['has not set off', [], []],
+  ['has set off', [started('15:45')], ['The van may not stop for Aram']],
+])('taking it back when the van %s', async (_, events, warnings) => {
+  const it = await addShuttleClass(academy, ['Aram', 'Bora']);
+  const [aram] = it.children;
+  for (const child of it.children) await it.giveRide(child);
+  await tell(aram, it.session);
+  if (events.length > 0) await it.send(await it.run('to_class'), ...events);
+  await aram.parent.delete(pathOf(it.session, aram));
+  expect(
+    (await noticeTitles(aram.parent)).filter(title => /van/.test(title)),
+  ).toEqual(warnings);
+});

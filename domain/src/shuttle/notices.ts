@@ -123,6 +123,17 @@ export const shuttleNotices = {
     ko: d => [`${d.childName}: 차량 신청`, d.title],
     link: ({ enrollmentId }) => ({ to: 'usualRide', enrollmentId }),
   }),
+  van_has_left: noticeKind<OnDay>({
+    en: d => [
+      `The van may not stop for ${d.childName}`,
+      'It set off before the absence was taken back. Please call the branch.',
+    ],
+    ko: d => [
+      `${d.childName}: 차량이 정차하지 못할 수 있습니다`,
+      '결석 알림을 취소하기 전에 차량이 출발했습니다. 지점으로 전화해 주세요.',
+    ],
+    link: theDay,
+  }),
   rides_outdated: noticeKind<{ title: string; count: number }>({
     en: d => [
       `${d.title} has moved: check its rides`,

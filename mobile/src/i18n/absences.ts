@@ -35,8 +35,8 @@ export const absencesText = strings('absences', {
   ],
   withdraw: ['Coming after all', '결석 알림 취소'],
   withdrawEffect: [
-    'The coach, and any shuttle ride, will expect {{name}} as usual.',
-    '코치와 차량이 평소대로 {{name}} 학생을 기다립니다.',
+    'The coach will expect {{name}} as usual, and so will any shuttle that has not set off.',
+    '코치가 평소대로 {{name}} 학생을 기다립니다. 차량도 아직 출발 전이면 평소대로 정차합니다.',
   ],
   withdrawn: [
     '{{name}} is expected again',

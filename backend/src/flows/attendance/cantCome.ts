@@ -22,6 +22,7 @@ import {
   type ComingPlace,
   comingPlaces,
 } from '../../services/absences/records';
+import { vanHasLeft } from '../../services/shuttle/skips';
 
 type Days = Parsed<typeof absenceApi.withdrawDays>;
 
@@ -138,6 +139,16 @@ async function announce(
       },
     },
   ]);
+  // The van may be past the stop, or have no signal.
+  const sessionIds = [first, ...others].map(place => place.sessionId);
+  if (coming && (await vanHasLeft(trx, childId, sessionIds)))
+    await notify(context, trx, [
+      {
+        to: guardiansOf(familyId),
+        kind: 'van_has_left',
+        data: { childId, childName, date },
+      },
+    ]);
 }
 
 const asTold = (place: ComingPlace, reason: string | null, now: Date) => ({

@@ -9,6 +9,7 @@ import {
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
+import type { Db } from '../../db/connect';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
 import { announceRides } from './announce';
@@ -59,3 +60,19 @@ export const sayNotRiding = (
     ).execute(trx);
     await announceRides(trx, first.branchId, found(scope.familyId));
   });
+
+/** Whether the van that should bring a child to one of these sessions has set off. */
+export async function vanHasLeft(
+  db: Db,
+  childId: string,
+  sessionIds: string[],
+) {
+  const pickUps = plannedTrips(
+    sql`s.id = any(${sessionIds}) and t.child_id = ${childId} and t.direction = 'to_class'`,
+  );
+  const { rows } = await sql`
+    select from (${pickUps}) t where run_status <> 'planned' and coalesce(reason, 'too_late') = 'too_late'`.execute(
+    db,
+  );
+  return rows.length > 0;
+}
