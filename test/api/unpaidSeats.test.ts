@@ -1,5 +1,6 @@
 import { enrollmentApi } from '@hoopbell/domain';
 import { expect, test } from 'vitest';
+import { noticeTitles } from '../support/guardians';
 import { clientFor } from '../support/http';
 import { mark, save } from '../support/roster';
 import { sharedAcademy } from '../support/sharedAcademy';
@@ -114,4 +115,32 @@ test("a bar shows on the list and the family's page, and follows the number to a
       })
     ).body.code,
   ).toBe('barred');
+});
+
+test('staff hear of a month that is paid after its seat has gone, and enrolling again costs nothing', async () => {
+  const { coach, academyClass, holders, list, release } = await openDesk({
+    Ahn: ['Ara'],
+    Baek: ['Bada'],
+  });
+  const [[gone], [held]] = [holders.Ahn.seats, holders.Baek.seats];
+  await save(coach, await academy.sessionOf(academyClass, '2027-01-21'), [
+    mark(gone.child, 'present'),
+  ]);
+  await release((await list()).items.find(each => each.name === 'Ahn').seats);
+  for (const { invoice } of [gone, held])
+    await coach.post(`/invoices/${invoice.id}/manual-payment`, {
+      method: 'bank_transfer',
+    });
+  expect(
+    (await noticeTitles(coach)).filter(title => /no seat/.test(title)),
+  ).toEqual(['Ara has paid, but has no seat']);
+  const again = await holders.Ahn.post('/enrollments', {
+    childId: gone.child.id,
+    classId: academyClass.id,
+    startMonth: '2027-01',
+  });
+  expect(again.body).toMatchObject({
+    enrollment: { status: 'active' },
+    invoice: { status: 'paid' },
+  });
 });

@@ -50,4 +50,15 @@ export const deskNotices = {
     ],
     link: ({ familyId }) => ({ to: 'family', parentId: familyId }),
   }),
+  paid_without_seat: noticeKind<Seat & { familyId: string; month: string }>({
+    en: ({ childName, classTitle, month }, f) => [
+      `${childName} has paid, but has no seat`,
+      `The unpaid seat in ${classTitle} was gone before the payment was recorded. If the child is staying, enroll them again; ${f.month(month)} is not billed twice.`,
+    ],
+    ko: ({ childName, classTitle, month }, f) => [
+      `${childName} 학생이 납부했지만 수강 자리가 없습니다`,
+      `납부가 기록되기 전에 ${classTitle} 미결제 자리가 취소되었습니다. 계속 다니면 다시 등록해 주세요. ${f.month(month)} 수강료는 다시 청구되지 않습니다.`,
+    ],
+    link: ({ familyId }) => ({ to: 'family', parentId: familyId }),
+  }),
 };

@@ -39,3 +39,6 @@ export const confirmSeats = (trx: Db, enrollmentIds: string[]) =>
   sql`update enrollments set status = 'active', paid_in = true where id = any(${enrollmentIds}) and status = 'pending'`.execute(
     trx,
   );
+
+/** The enrollment `e` was given up while it still waited for its first payment. */
+export const releasedUnpaid = sql<boolean>`(e.status = 'cancelled' and not e.paid_in and not e.imported and e.origin_id is null)`;

@@ -4,6 +4,8 @@ import {
   type FamilyAtBranch,
   groupsOf,
   type NoticeContent,
+  SEATED,
+  seoulMonth,
   totalOf,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
@@ -214,5 +216,31 @@ export async function announceToStaff(
         kind,
         data,
       })),
+  );
+}
+
+/** Of invoices whose unpaid seats were released. The money may have come in time, and the child still be coming. */
+export async function announcePaidWithoutSeat(
+  context: Context,
+  trx: Db,
+  invoiceIds: string[],
+) {
+  if (invoiceIds.length === 0) return;
+  const rows = await invoiceFacts(trx)
+    .where(among(invoiceIds))
+    .where('i.status', '=', 'paid')
+    .where('i.month', '>=', seoulMonth(context.clock.now()))
+    .where(
+      sql<boolean>`not exists (select from enrollments where child_id = e.child_id and created_at > e.created_at and status = any(${SEATED}))`,
+    )
+    .execute();
+  await notify(
+    context,
+    trx,
+    rows.map(data => ({
+      to: staffOf(data.branchId, 'families.manage'),
+      kind: 'paid_without_seat',
+      data,
+    })),
   );
 }

@@ -6,12 +6,14 @@ import type { NewSubscription } from '../../db/columns';
 import type { Db } from '../../db/connect';
 import { idsOf } from '../../db/ids';
 import type { Tables } from '../../db/tables';
+import { releasedUnpaid } from '../enrollment/hold';
 import { transaction } from '../../db/transaction';
 import { notify, payersOf } from '../../notices/notify';
 import type { ChargeResult, Decline } from '../../ports/billing';
 import { lockBooksOf } from '../enrollment/locking';
 import {
   announceInvoices,
+  announcePaidWithoutSeat,
   announcePayments,
   announceTogether,
   announceToStaff,
@@ -74,13 +76,17 @@ export async function bookPayments(
     id: string;
     invoiceId: string;
     surplus: boolean;
+    seatless: boolean;
     newSubscription: NewSubscription | null;
   }>`
     update payments p set status = 'succeeded', decline_reason = null,
       provider_ref = (${refs}::text[])[array_position(${ids}::uuid[], coalesce(p.part_of, p.id))],
       surplus = p.surplus or p.recorded_by is null and (select not ${owed} from invoices i where i.id = p.invoice_id)
     where (p.id = any(${ids}) or p.part_of = any(${ids})) and p.status <> 'succeeded'
-    returning p.id, p.invoice_id, p.surplus, p.new_subscription`.execute(trx);
+    returning p.id, p.invoice_id, p.surplus, p.new_subscription,
+      (select ${releasedUnpaid} from enrollments e where id = (select enrollment_id from invoices where id = p.invoice_id)) as seatless`.execute(
+    trx,
+  );
   await settlePaid(
     trx,
     rows.map(row => row.invoiceId),
@@ -94,6 +100,11 @@ export async function bookPayments(
     await announcePayments(context, trx, 'payment_surplus', [id]);
     await announceToStaff(context, trx, 'refund_owed', [invoiceId]);
   }
+  await announcePaidWithoutSeat(
+    context,
+    trx,
+    rows.filter(row => row.seatless && !row.surplus).map(row => row.invoiceId),
+  );
   if (payer === 'waiting') return;
   await announcePayments(
     context,
