@@ -148,6 +148,9 @@ test('a wrong file is refused, and a mistaken import is undone', async ({
   await chooseFile(desk, 'Choose a file', sampleSheet('children-problems.csv'));
   await expect(desk.button('Import 1 new row')).toBeVisible();
   await desk.page.reload();
+  await desk.tap('Back');
+  await desk.tap('Import');
+  await desk.tap('Go on with it');
   await desk.tap('Import 1 new row');
   await desk.tap('Import');
   await expect(desk.text('They are in')).toBeVisible();
@@ -158,6 +161,8 @@ test('a wrong file is refused, and a mistaken import is undone', async ({
   await desk.tap('Undo');
   await desk.tap('Undo the import');
   await expect(desk.text('The import is undone')).toBeVisible();
+  await expect(desk.text('Earlier imports')).toBeVisible();
+  await expect(desk.button('Go on with it')).toBeHidden();
   await desk.tap('Back');
   await expect(desk.text('No children yet')).toBeVisible();
 });

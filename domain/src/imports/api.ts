@@ -113,9 +113,14 @@ export const importsApi = {
     method: 'GET',
     path: '/branches/:id/imports',
     action: 'families.manage',
-    summary: "A branch's latest committed imports",
+    summary:
+      "A branch's latest committed imports, and the caller's last preview if that is still open",
     input: byId,
-    output: listOf(importSummarySchema),
+    output: listOf(importSummarySchema).extend({
+      unfinished: z
+        .object({ id: field.id, createdAt: field.instant })
+        .nullable(),
+    }),
   }),
   problemRows: endpoint({
     method: 'GET',

@@ -20,6 +20,8 @@ export const importsText = strings('imports', {
   template: ['Template', '양식 받기'],
   chooseFile: ['Choose a file', '파일 선택'],
   otherFile: ['Choose another file', '다른 파일 선택'],
+  unfinished: ['A list that you were checking', '확인하던 명단'],
+  resume: ['Go on with it', '이어서 확인'],
   earlier: ['Earlier imports', '지난 일괄 등록'],
   childCount: [
     { one: '1 child', other: '{{count}} children' },

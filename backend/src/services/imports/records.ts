@@ -154,7 +154,7 @@ export const outcomeOfImport = async (db: Db, id: string) =>
   );
 
 export async function listImports(
-  { db }: CallerContext,
+  { db, caller }: CallerContext,
   { id }: { id: string },
 ) {
   const { rows } = await sql<ImportSummary>`
@@ -164,7 +164,15 @@ export async function listImports(
     order by committed_at desc, number desc limit ${sql.lit(IMPORTS_LISTED)}`.execute(
     db,
   );
-  return { items: rows };
+  const latest = await db
+    .selectFrom('imports')
+    .select(['id', 'createdAt', sql<boolean>`draft is not null`.as('open')])
+    .where('branchId', '=', id)
+    .where('createdBy', '=', caller.id)
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return { items: rows, unfinished: latest?.open ? latest : null };
 }
 
 export async function forgetOldImportRows({ db, clock }: Context) {

@@ -42,17 +42,21 @@ const MAIN_FIELDS = [...REQUIRED_FIELDS, 'classes' as const];
 export function FileStep({
   upload,
   notice,
+  onResume,
 }: {
   upload: Upload;
   notice?: string;
+  onResume(importId: string): void;
 }) {
   const t = useText(importsText);
+  const f = useFormats();
   const language = useLanguage();
   const word = listWords(language);
   const id = useAdminBranchId();
   const laptop = useLaptop();
   const template = useShareFile(importsApi.template);
   const history = useRead(importsApi.history, { id });
+  const unfinished = history.data?.unfinished;
   const others = LIST_FIELDS.filter(field => !MAIN_FIELDS.includes(field)).map(
     field => FIELD_NAMES[field][language].toLowerCase(),
   );
@@ -91,6 +95,22 @@ export function FileStep({
         title={t('heroTitle')}
         detail={t('heroDetail')}
       />
+      {unfinished && (
+        <Card tone="warning">
+          <Row>
+            <Stack grow gap={0}>
+              <Text bold>{t('unfinished')}</Text>
+              <Text variant="secondary">{f.moment(unfinished.createdAt)}</Text>
+            </Stack>
+            <Button
+              small
+              kind="secondary"
+              label={t('resume')}
+              onPress={() => onResume(unfinished.id)}
+            />
+          </Row>
+        </Card>
+      )}
       {laptop && <laptop.FileDropZone onChoose={upload.chooseFile} />}
       {Boolean(history.data?.items.length) && (
         <History items={history.data?.items ?? []} />

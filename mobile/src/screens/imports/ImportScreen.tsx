@@ -21,10 +21,11 @@ export function ImportScreen({
   const t = useText(importsText);
   const id = route.params?.importId;
   const [committed, setCommitted] = useState<Committed>();
-  const upload = useUpload(importId => {
+  function showPreview(importId: string) {
     setCommitted(undefined);
     navigation.setParams({ importId });
-  });
+  }
+  const upload = useUpload(showPreview);
   const read = useRead(importsApi.preview, id ? { id } : null);
   // The read of a preview fails once its own commit has arrived, whose answer may still be on its way.
   const over =
@@ -42,7 +43,13 @@ export function ImportScreen({
         />
       );
     if (!id || over)
-      return <FileStep upload={upload} notice={id && read.error?.message} />;
+      return (
+        <FileStep
+          upload={upload}
+          notice={id && read.error?.message}
+          onResume={showPreview}
+        />
+      );
     if (!read.data)
       return (
         <Screen title={t('preview')} read={read}>
