@@ -165,12 +165,12 @@ test.describe('with no card provider', () => {
     ])
       await admin.tap(next);
     await expect(admin.text('to 31 March 2027')).toBeVisible();
-    await admin.tap('End enrollment');
+    await admin.tap('Change or undo the ending');
     await expect(admin.button('Stay enrolled after all')).toBeVisible();
     await admin.choose('May');
     await admin.tap('End after May');
     await expect(admin.text('to 31 May 2027')).toBeVisible();
-    await admin.tap('End enrollment');
+    await admin.tap('Change or undo the ending');
     await admin.tap('Stay enrolled after all');
     await expect(admin.text('From January 2027')).toBeVisible();
   });

@@ -1,5 +1,6 @@
 import { childrenText } from '../../mobile/src/i18n/children';
 import { commonText } from '../../mobile/src/i18n/common';
+import { historyText } from '../../mobile/src/i18n/enrollmentHistory';
 import { importsText } from '../../mobile/src/i18n/imports';
 import { sessionsText } from '../../mobile/src/i18n/sessions';
 import { chooseFile } from '../support/filePicker';
@@ -104,6 +105,15 @@ export const importsScenes = [
   },
   { name: 'import-preview', steps: problems },
   {
+    name: 'import-unfinished',
+    steps: [
+      ...problems,
+      tap(commonText, 'back'),
+      tap(childrenText, 'import'),
+      ({ phone, say }) => phone.text(say(importsText, 'unfinished')).waitFor(),
+    ],
+  },
+  {
     name: 'import-mend',
     steps: [...problems, ({ phone }) => phone.tap(/신하준/)],
   },
@@ -139,6 +149,24 @@ export const importsScenes = [
     steps: [...enrollIn('수요반'), enroll, tap(commonText, 'close')],
   },
   { name: 'desk-family', arrange: withChildren, steps: family },
+  {
+    name: 'desk-end-unbilled',
+    arrange: async stage =>
+      (await withClasses(stage)).take(
+        sampleSheet('children.csv'),
+        'billFrom=2027-02',
+      ),
+    steps: [
+      ...family,
+      ({ phone, say }) =>
+        phone.button(say(historyText, 'endTitle')).first().click(),
+      ({ phone, say }) => phone.choose(say(historyText, 'now')),
+      ({ phone }) =>
+        phone
+          .text(/Billing here starts in February|앱 청구는 2월부터/)
+          .waitFor(),
+    ],
+  },
   {
     name: 'desk-contact',
     arrange: withChildren,

@@ -137,3 +137,16 @@ export function enrollmentRefusal(
     (seatsIn(academyClass, month) > 0 ? null : 'class_full')
   );
 }
+
+/** An imported child is on rosters before the first month that is billed. */
+export const comesUnbilled = (
+  {
+    startMonth,
+    firstDay,
+    movedFrom,
+  }: Pick<EnrollmentEntry, 'startMonth' | 'firstDay' | 'movedFrom'>,
+  today: string,
+) =>
+  !movedFrom &&
+  firstDay !== undefined &&
+  [firstDay, today].every(day => monthOf(day) < startMonth);

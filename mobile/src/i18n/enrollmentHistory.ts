@@ -38,6 +38,7 @@ export const historyText = strings('enrollmentHistory', {
   pay: ['Pay', '결제'],
   end: ['End', '수강 종료'],
   changeEnd: ['Change end', '종료 월 변경'],
+  changeOrUndoEnd: ['Change or undo the ending', '수강 종료 변경·되돌리기'],
   cancel: ['Cancel', '신청 취소'],
   endTitle: ['End enrollment', '수강 종료'],
   cancelTitle: ['Cancel enrollment', '수강 취소'],

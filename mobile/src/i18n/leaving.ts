@@ -1,6 +1,14 @@
 import { strings } from '.';
 
 export const leavingText = strings('leaving', {
+  paidElsewhere: [
+    'Billing here starts in {{month}}, so no refund is worked out for earlier tuition. Settle that with the family yourself.',
+    '앱 청구는 {{month}}부터여서 그 전 수강료의 환불액은 계산되지 않습니다. 가족과 직접 정산해 주세요.',
+  ],
+  paidElsewhereAsk: [
+    'Billing here starts in {{month}}. Ask the branch about a refund of earlier tuition.',
+    '앱 청구는 {{month}}부터입니다. 그 전 수강료의 환불은 지점에 문의해 주세요.',
+  ],
   byRule: ["By the branch's refund rule", '환불 규정에 따른 계산'],
   fee: ['Tuition for {{month}}', '{{month}} 수강료'],
   used: ['{{used}} of {{all}} sessions used', '{{all}}회 중 {{used}}회 이용'],

@@ -1,4 +1,5 @@
 import {
+  comesUnbilled,
   endMonths,
   enrollmentApi,
   type EnrollmentDetail,
@@ -177,6 +178,8 @@ function CancelNow({
 }: ChoiceProps & { onTry(): void }) {
   const t = useText(historyText);
   const refunds = useText(leavingText);
+  const f = useFormats();
+  const today = useToday();
   const { id, status } = entry;
   const early = useLeavingEarly(entry);
   const { leaving, month, refund } = early;
@@ -200,6 +203,14 @@ function CancelNow({
         )}
       </Text>
       <LeavingEarly {...early} />
+      {comesUnbilled(entry, today) && (
+        <Callout
+          tone="warning"
+          text={refunds(entry.byStaff ? 'paidElsewhere' : 'paidElsewhereAsk', {
+            month: f.month(entry.startMonth),
+          })}
+        />
+      )}
       {leaving && <LeavingMoney {...leaving} credit={entry.creditLeft} />}
       {month && Boolean(shown?.refundDue) && (
         <Text variant="secondary">

@@ -26,7 +26,8 @@ export function EnrollmentRecordCard({ entry }: Props) {
   const term = useText(termText);
   const [sheet, setSheet] = useState<'end' | 'undo'>();
   const close = () => setSheet(undefined);
-  const label = t(entry.status === 'active' ? 'endTitle' : 'cancelTitle');
+  const endLabel = entry.endMonth ? 'changeOrUndoEnd' : 'endTitle';
+  const label = t(entry.status === 'active' ? endLabel : 'cancelTitle');
   return (
     <EnrollmentFrame entry={entry}>
       <Marks entry={entry} />
