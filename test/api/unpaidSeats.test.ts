@@ -144,3 +144,27 @@ test('staff hear of a month that is paid after its seat has gone, and enrolling 
     invoice: { status: 'paid' },
   });
 });
+
+test('they hear of it next month too, and though the child has another class', async () => {
+  const { branch, coach, academyClass, holders } = await openDesk({
+    Ahn: ['Ara'],
+  });
+  const [{ child, invoice }] = holders.Ahn.seats;
+  await academy.setClock('2027-01-21T16:30:00+09:00');
+  await coach.signIn();
+  await save(coach, await academy.sessionOf(academyClass, '2027-01-21'), [
+    mark(child, 'present'),
+  ]);
+  await academy.addEnrollment(
+    child,
+    await academy.addClass(branch, { weekday: 6 }),
+  );
+  await academy.setClock('2027-02-01T09:00:00+09:00');
+  await academy.runJobs();
+  await coach.signIn();
+  await coach.post(`/invoices/${invoice.id}/manual-payment`, {
+    method: 'bank_transfer',
+    paidOn: '2027-01-25',
+  });
+  expect(await noticeTitles(coach)).toContain('Ara has paid, but has no seat');
+});

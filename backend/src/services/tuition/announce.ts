@@ -6,6 +6,7 @@ import {
   type NoticeContent,
   SEATED,
   seoulMonth,
+  shiftMonth,
   totalOf,
 } from '@hoopbell/domain';
 import { sql } from 'kysely';
@@ -219,7 +220,7 @@ export async function announceToStaff(
   );
 }
 
-/** Of invoices whose unpaid seats were released. The money may have come in time, and the child still be coming. */
+/** Of invoices whose unpaid seats were released. The money may have come in time, and the child still be coming, unless enrolled since. */
 export async function announcePaidWithoutSeat(
   context: Context,
   trx: Db,
@@ -229,9 +230,10 @@ export async function announcePaidWithoutSeat(
   const rows = await invoiceFacts(trx)
     .where(among(invoiceIds))
     .where('i.status', '=', 'paid')
-    .where('i.month', '>=', seoulMonth(context.clock.now()))
+    .where('i.month', '>=', shiftMonth(seoulMonth(context.clock.now()), -1))
     .where(
-      sql<boolean>`not exists (select from enrollments where child_id = e.child_id and created_at > e.created_at and status = any(${SEATED}))`,
+      sql<boolean>`not exists (select from enrollments where child_id = e.child_id and status = any(${SEATED})
+        and (class_id = e.class_id or (created_at at time zone 'Asia/Seoul')::date > e.last_day + 1))`,
     )
     .execute();
   await notify(
