@@ -3,6 +3,7 @@ import { managedBranch } from '../support/classes';
 import { addGuardian } from '../support/guardians';
 import { addAbsences, askMakeup } from '../support/makeups';
 import { storedMarks } from '../support/roster';
+import { addShuttleClass, started } from '../support/shuttle';
 
 const confirm = (phone, name) =>
   phone.page.getByRole('dialog').locator(phone.role('button', name)).click();
@@ -160,4 +161,20 @@ test('a coach writes to a class, sees who has not read it, and withdraws it', as
   await coach.tap('Withdraw this notice');
   await confirm(coach, 'Withdraw');
   await expect(parent.text('No notices yet')).toBeVisible();
+});
+
+test('a parent who takes an absence back is warned that the van has set off', async ({
+  academy,
+  open,
+}) => {
+  const it = await addShuttleClass(academy, ['Aram', 'Bora']);
+  const [aram] = it.children;
+  for (const child of it.children) await it.giveRide(child);
+  await aram.parent.put(
+    `/sessions/${it.session.id}/absence-notices/${aram.id}`,
+  );
+  await it.send(await it.run('to_class'), started('15:35'));
+  const parent = await open(aram.parent);
+  await parent.tap('Can come: Aram');
+  await expect(parent.text("Today's van has set off")).toBeVisible();
 });

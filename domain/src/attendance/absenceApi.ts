@@ -33,7 +33,11 @@ export const absenceApi = {
     summary:
       "A child's sessions that have not begun, with their absence notices",
     input: byId,
-    output: listOf(comingSessionSchema).extend({ childName: z.string() }),
+    output: listOf(comingSessionSchema).extend({
+      childName: z.string(),
+      /** The sessions whose van has set off without expecting the child. */
+      vanLeftFor: z.array(field.id),
+    }),
   }),
   tell: endpoint({
     method: 'PUT',

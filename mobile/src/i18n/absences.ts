@@ -38,6 +38,10 @@ export const absencesText = strings('absences', {
     'The coach will expect {{name}} as usual, and so will any shuttle that has not set off.',
     '코치가 평소대로 {{name}} 학생을 기다립니다. 차량도 아직 출발 전이면 평소대로 정차합니다.',
   ],
+  vanHasLeft: [
+    "Today's van has set off and may not stop. Please call the branch.",
+    '오늘 차량은 이미 출발해 정차하지 못할 수 있습니다. 지점으로 전화해 주세요.',
+  ],
   withdrawn: [
     '{{name}} is expected again',
     '{{name}} 학생의 결석 알림을 취소했습니다',

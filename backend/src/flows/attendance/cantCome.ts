@@ -22,7 +22,7 @@ import {
   type ComingPlace,
   comingPlaces,
 } from '../../services/absences/records';
-import { vanHasLeft } from '../../services/shuttle/skips';
+import { vanLeftFor } from '../../services/shuttle/skips';
 
 type Days = Parsed<typeof absenceApi.withdrawDays>;
 
@@ -105,6 +105,14 @@ function spanOf(
   };
 }
 
+/** The sessions whose van has set off while the child was not coming. It may be past the stop, or have no signal. */
+const leftBehind = (db: Db, childId: string, places: ComingPlace[]) =>
+  vanLeftFor(
+    db,
+    childId,
+    places.filter(place => place.absenceNotice).map(place => place.sessionId),
+  );
+
 /** Open rosters and runs reload, and the child's other guardians hear of it. */
 async function announce(
   context: CallerContext,
@@ -139,9 +147,7 @@ async function announce(
       },
     },
   ]);
-  // The van may be past the stop, or have no signal.
-  const sessionIds = [first, ...others].map(place => place.sessionId);
-  if (coming && (await vanHasLeft(trx, childId, sessionIds)))
+  if (coming && (await leftBehind(trx, childId, places)).length > 0)
     await notify(context, trx, [
       {
         to: guardiansOf(familyId),
@@ -166,7 +172,12 @@ export async function listComingSessions(
     id,
     context.clock.now(),
   );
-  return { childName, items: coming.filter(place => !place.cameByVan) };
+  const items = coming.filter(place => !place.cameByVan);
+  return {
+    childName,
+    items,
+    vanLeftFor: await leftBehind(context.db, id, items),
+  };
 }
 
 export const tellAbsence = (

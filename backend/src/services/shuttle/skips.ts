@@ -10,6 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../db/connect';
+import { idsOf } from '../../db/ids';
 import { lock } from '../../db/locks';
 import { transaction } from '../../db/transaction';
 import { announceRides } from './announce';
@@ -61,18 +62,19 @@ export const sayNotRiding = (
     await announceRides(trx, first.branchId, found(scope.familyId));
   });
 
-/** Whether the van that should bring a child to one of these sessions has set off. */
-export async function vanHasLeft(
+/** Those of these sessions whose van has set off, if the child is to be picked up for them. */
+export async function vanLeftFor(
   db: Db,
   childId: string,
   sessionIds: string[],
 ) {
-  const pickUps = plannedTrips(
-    sql`s.id = any(${sessionIds}) and t.child_id = ${childId} and t.direction = 'to_class'`,
-  );
-  const { rows } = await sql`
-    select from (${pickUps}) t where run_status <> 'planned' and coalesce(reason, 'too_late') = 'too_late'`.execute(
+  if (sessionIds.length === 0) return [];
+  const pickUps =
+    plannedTrips(sql`s.id = any(${sessionIds}) and t.child_id = ${childId} and t.direction = 'to_class'
+    and a.shuttle and not exists (select from ride_skips where (session_id, child_id, direction) = (s.id, t.child_id, t.direction))`);
+  const { rows } = await sql<{ id: string }>`
+    select session_id as id from (${pickUps}) t where run_status <> 'planned'`.execute(
     db,
   );
-  return rows.length > 0;
+  return idsOf(rows);
 }

@@ -16,6 +16,7 @@ import { useFormats, useText } from '../../i18n';
 import { absencesText } from '../../i18n/absences';
 import { ReasonField } from './ReasonField';
 import { useNotComing } from './useNotComing';
+import { WithdrawEffect } from './WithdrawEffect';
 
 interface Props {
   childId: string;
@@ -126,7 +127,11 @@ export function CantComeButton({
           onConfirm={() => withdraw.run(place)}
         >
           <Callout tone="neutral" text={notComing(shown.absenceNotice)} />
-          <Text variant="secondary">{t('withdrawEffect', { name })}</Text>
+          <WithdrawEffect
+            childId={childId}
+            name={name}
+            sessionId={shown.sessionId}
+          />
           {severalDays}
         </ConfirmSheet>
       )}

@@ -11,13 +11,13 @@ import {
   Menu,
   MenuRow,
   Section,
-  Text,
   useToast,
 } from '../../components';
 import { useToday } from '../../hooks/useNow';
 import { useFormats, useText } from '../../i18n';
 import { absencesText } from '../../i18n/absences';
 import { CantComeButton } from './CantComeButton';
+import { WithdrawEffect } from './WithdrawEffect';
 
 interface Props {
   childId: string;
@@ -80,7 +80,7 @@ export function ToldSessions({ childId, name, sessions }: Props) {
           }
           onClose={() => setAsking(false)}
         >
-          <Text variant="secondary">{t('withdrawEffect', { name })}</Text>
+          <WithdrawEffect childId={childId} name={name} />
         </ConfirmSheet>
       )}
     </Section>
