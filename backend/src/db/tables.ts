@@ -3,13 +3,10 @@
 import type { Instant, NewSubscription, Stored } from "./columns";
 import type { AuditAction, AuditFacts, BankLayout, ClassChoice, Collector, DeclineReason, Duty, GuardianKind, ImportChoices, ImportDraft, ImportMade, InvoiceLine, Leftover, Makeup, NextGrades, NoticeContent, RefundLine, RosterChange, RunEvent, TouchedSwitches } from "@hoopbell/domain";
 import type { ColumnType } from "kysely";
-import type { IPostgresInterval } from "postgres-interval";
 
 export type Generated<T> = T extends ColumnType<infer S, infer I, infer U>
   ? ColumnType<S, I | undefined, U>
   : ColumnType<T, T | undefined, T>;
-
-export type Interval = ColumnType<IPostgresInterval, IPostgresInterval | number | string, IPostgresInterval | number | string>;
 
 export type Json = JsonValue;
 
@@ -466,7 +463,7 @@ export interface ListedChildren {
 export interface LostDays {
   childId: string;
   mark: Json;
-  rideHome: Interval;
+  rideHomeMin: number;
   sessionId: string;
   skips: Json;
   trips: Json;

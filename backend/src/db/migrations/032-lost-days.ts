@@ -5,7 +5,7 @@ create table lost_days (
   session_id uuid not null references sessions on delete cascade,
   child_id uuid not null references children on delete cascade,
   -- How long after the session's end its last stop is.
-  ride_home interval not null,
+  ride_home_min int not null,
   mark jsonb not null,
   trips jsonb not null,
   skips jsonb not null,

@@ -14,7 +14,7 @@ const hasPlace = (childId: string) =>
   sql`exists (select from places p where p.session_id = s.id and p.child_id = ${childId} offset 0)`;
 
 const isOver = (now: Date) =>
-  sql`((s.date + s.start_time + s.duration_min * interval '1 minute' + ride_home) at time zone 'Asia/Seoul' <= ${now})`;
+  sql`((s.date + s.start_time + (s.duration_min + ride_home_min) * interval '1 minute') at time zone 'Asia/Seoul' <= ${now})`;
 
 const ofDay = sql`(session_id, child_id) = (a.session_id, a.child_id)`;
 
@@ -29,14 +29,14 @@ export async function releaseLostPlaces(trx: Db, childId: string, now: Date) {
       where s.id = a.session_id and a.child_id = ${childId} and s.date >= ${seoulDay(now)}
         and not ${hasPlace(childId)} and not ${cameByVan(sql`a.child_id`)}
       returning a.*)
-    insert into lost_days (session_id, child_id, ride_home, mark, trips, skips)
-    select s.id, a.child_id, greatest('0', planned.ride_home), to_jsonb(a), planned.trips, said.skips
+    insert into lost_days (session_id, child_id, ride_home_min, mark, trips, skips)
+    select s.id, a.child_id, greatest(0, extract(epoch from planned.ride_home) / 60), to_jsonb(a), planned.trips, said.skips
     from dropped a, lateral (select * from sessions where id = a.session_id offset 0) s,
       lateral (select coalesce(jsonb_agg(t), '[]') as trips, max(time - class_time) as ride_home, bool_or(not usual) as by_hand from trips t where ${ofDay}) planned,
       lateral (select coalesce(jsonb_agg(k), '[]') as skips from ride_skips k where ${ofDay}) said
     where s.date = ${seoulDay(now)} or a.status_revision + a.shuttle_revision > 0 or planned.by_hand or said.skips <> '[]'
     on conflict (session_id, child_id) do update
-      set (ride_home, mark, trips, skips) = (excluded.ride_home, excluded.mark, excluded.trips, excluded.skips)`.execute(
+      set (ride_home_min, mark, trips, skips) = (excluded.ride_home_min, excluded.mark, excluded.trips, excluded.skips)`.execute(
     trx,
   );
 }
